@@ -1,0 +1,48 @@
+import deburr from 'lodash/deburr.js'
+
+// Control characters, direction marks and the like that ride along with pasted text. The
+// zero-width joiner stays, since emoji are built with it.
+// eslint-disable-next-line no-control-regex
+const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069]/g
+const LONE_SURROGATE = /[\ud800-\udfff]/gu
+const SEPARATORS = /[\s.()\-\u200d\u2010-\u2015\u2212]/g
+
+/** Text as it was meant: composed accents, single spaces, nothing invisible. */
+export const cleanText = text =>
+	text.replace(INVISIBLE, '').replace(LONE_SURROGATE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
+
+/** A number as typed or pasted, without the spaces, dots, dashes and brackets that group it. */
+export const withoutSeparators = text => cleanText(text).normalize('NFKC').replace(SEPARATORS, '')
+
+/** Text for searching and comparing: lower case, no accents. */
+export const foldText = text => deburr(cleanText(text)).toLowerCase()
+
+/** Text for networks that carry printable ASCII only. */
+export const toAscii = text => cleanText(deburr(text).replace(/[^\x20-\x7e]/g, ' '))
+
+/**
+ * A parser for free text of at most `maxLength` characters. Like every parser in `rules/`, it
+ * answers `{value}` or `{problem}`, where the problem is a key of `PROBLEMS`.
+ */
+export const textParser =
+	(maxLength, { optional = false } = {}) =>
+	text => {
+		const value = cleanText(text)
+		if (!value) return optional ? { value: null } : { problem: 'required' }
+		return [...value].length > maxLength ? { problem: 'too_long' } : { value }
+	}
+
+/** Reads a number that is made of digits alone. */
+export const parseDigits = text => {
+	const value = withoutSeparators(text)
+	if (!value) return { problem: 'required' }
+	return /^\d+$/.test(value) ? { value } : { problem: 'not_digits' }
+}
+
+export const CONCEPT_LENGTH = 40
+export const ALIAS_LENGTH = 40
+export const POCKET_NAME_LENGTH = 30
+
+export const parseConcept = textParser(CONCEPT_LENGTH, { optional: true })
+export const parseAlias = textParser(ALIAS_LENGTH)
+export const parsePocketName = textParser(POCKET_NAME_LENGTH)
