@@ -26,6 +26,7 @@ export const PROBLEMS = {
 	pin_length: 'A PIN has 6 digits',
 	pin_weak: 'Choose a PIN without repeated or consecutive digits',
 	date_invalid: 'Write a real date as day/month/year',
+	date_past: 'Choose today or a later date',
 	insufficient_funds: 'Insufficient funds',
 	daily_limit: 'This goes over your daily limit',
 	airtime_limit: 'A single airtime purchase is at most $500.00',

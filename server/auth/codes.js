@@ -1,0 +1,85 @@
+import { sql } from 'kysely'
+import { addMinutes } from '../../rules/calendar.js'
+import { inTransaction } from '../db/kysely.js'
+import { Refusal } from '../http/refusal.js'
+import { deliverText, queueText } from '../sms/outbox.js'
+import { peppered, randomDigits } from './secrets.js'
+
+const CODE_MINUTES = 5
+const CODE_TRIES = 5
+const WINDOW_MINUTES = 15
+const CODES_PER_WINDOW = 5
+
+export const wrongCode = () => new Refusal(401, 'wrong_code', 'That code is wrong or has expired', { field: 'code' })
+
+const hashCode = (bank, challengeId, code) => peppered(bank.config, `code:${challengeId}:${code}`)
+
+const hasRoom = async (db, column, value, now) => {
+	const { count } = await db
+		.selectFrom('oneTimeCodes')
+		.select(db.fn.countAll().as('count'))
+		.where(column, '=', value)
+		.where('createdAt', '>', addMinutes(now, -WINDOW_MINUTES))
+		.executeTakeFirstOrThrow()
+	return count < CODES_PER_WINDOW
+}
+
+/**
+ * Texts a one-time code to `phone` and returns the id of its challenge. Without a phone it sends
+ * nothing and answers alike, limit included, so the caller cannot tell who is a customer.
+ */
+export const issueCode = async (bank, { purpose, identifier, phone, customerId }) => {
+	const id = crypto.randomUUID()
+	const code = randomDigits(6)
+	const now = bank.clock.now()
+
+	const text = await inTransaction(bank.db, async db => {
+		await sql`select pg_advisory_xact_lock(hashtext(${`code:${phone ?? identifier}`}))`.execute(db)
+		if (!(await hasRoom(db, 'identifier', identifier, now))) {
+			throw new Refusal(429, 'too_many_codes', 'Too many codes. Try again in 15 minutes')
+		}
+		const sentTo = phone && (await hasRoom(db, 'phone', phone, now)) ? phone : null
+		await db
+			.insertInto('oneTimeCodes')
+			.values({ id, purpose, identifier, phone: sentTo, customerId, codeHash: hashCode(bank, id, code), createdAt: now })
+			.execute()
+		if (!sentTo) return undefined
+		const body = `Tu codigo de ${bank.config.bankName} es ${code}. Vence en ${CODE_MINUTES} minutos. No lo compartas: nunca te lo pediremos.`
+		return queueText(db, { phone: sentTo, body, now, minutes: CODE_MINUTES })
+	})
+
+	if (text) deliverText(bank, text)
+	return id
+}
+
+/** The challenge, if `code` is its code. A wrong code uses up a try; a right one is not spent yet. */
+export const checkCode = async (bank, { purpose, challengeId, code }) => {
+	const codeHash = hashCode(bank, challengeId, code)
+	const challenge = await bank.db
+		.updateTable('oneTimeCodes')
+		.set({ tries: sql`tries + (code_hash <> ${codeHash})::int` })
+		.where('id', '=', challengeId)
+		.where('purpose', '=', purpose)
+		.where('phone', 'is not', null)
+		.where('spent', '=', false)
+		.where('tries', '<', CODE_TRIES)
+		.where('createdAt', '>', addMinutes(bank.clock.now(), -CODE_MINUTES))
+		.returningAll()
+		.executeTakeFirst()
+	if (challenge?.codeHash !== codeHash) throw wrongCode()
+	return challenge
+}
+
+/** Spends a checked code. Of two requests that race for it, one is refused. */
+export const spendCode = (db, challenge) =>
+	db
+		.updateTable('oneTimeCodes')
+		.set({ spent: true })
+		.where('id', '=', challenge.id)
+		.where('spent', '=', false)
+		.returning('id')
+		.executeTakeFirstOrThrow(wrongCode)
+
+/** Deletes the codes that no limit counts any more. */
+export const forgetOldCodes = bank =>
+	bank.db.deleteFrom('oneTimeCodes').where('createdAt', '<', addMinutes(bank.clock.now(), -WINDOW_MINUTES)).execute()

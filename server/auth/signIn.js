@@ -1,0 +1,42 @@
+import { Refusal } from '../http/refusal.js'
+import { withBooks } from '../ledger/books.js'
+import { checkCode, issueCode, spendCode, wrongCode } from './codes.js'
+import { countPinTry } from './pinCheck.js'
+import { hashPin, sameHash } from './secrets.js'
+import { startSession } from './session.js'
+
+const PURPOSE = 'sign_in'
+
+/** Texts a sign-in code to the customer with this phone or customer number, if there is one. */
+export const requestSignInCode = async (bank, identifier) => {
+	const customer = await bank.db
+		.selectFrom('customers')
+		.select(['id', 'phone'])
+		.where(row => row.or({ phone: identifier, customerNumber: identifier }))
+		.executeTakeFirst()
+	return issueCode(bank, { purpose: PURPOSE, identifier, phone: customer?.phone, customerId: customer?.id })
+}
+
+/** Exchanges a code and a PIN for a token. A wrong PIN does not spend the code. */
+export const signIn = async (bank, { challengeId, code, pin }) => {
+	const challenge = await checkCode(bank, { purpose: PURPOSE, challengeId, code })
+	const { pinHash } = await bank.db
+		.selectFrom('customers')
+		.select('pinHash')
+		.where('id', '=', challenge.customerId)
+		.executeTakeFirstOrThrow()
+	if (!pinHash) throw new Refusal(409, 'activation_required', 'Choose your PIN with your activation code first')
+
+	// The slow hash runs before the lock is taken; the verdict is reached under it.
+	const offered = await hashPin(bank.config, pin, pinHash)
+	return withBooks(bank, async books => {
+		const [customer] = await books.lockCustomers([challenge.customerId])
+		if (customer.phone !== challenge.phone) throw wrongCode()
+		if (customer.frozen) throw new Refusal(403, 'access_frozen', 'Your access is paused. Call an advisor')
+		const refusal = countPinTry(books, customer, sameHash(customer.pinHash, offered))
+		if (refusal) return refusal
+
+		await spendCode(books.db, challenge)
+		return { token: await startSession(bank, books.db, customer.id, pin), user: customer }
+	})
+}

@@ -1,0 +1,35 @@
+import { forgetOldCodes } from './auth/codes.js'
+import { createBackground } from './background.js'
+import { sweepPending } from './operations/settlement.js'
+import { sweepTexts } from './sms/outbox.js'
+
+const SWEEP_MS = 1000
+const HOUSEKEEPING_MS = 10 * 60_000
+
+/**
+ * All that the server's code depends on, passed to it as `bank`. Live mode and the sandbox differ
+ * only in what they hand in here.
+ *
+ * - `db`: Kysely on PostgreSQL
+ * - `clock`: `{now()}`, the only source of time
+ * - `config`: `{bankCode, bankName, foundationName, pinPepper}`
+ * - `network`: the payment networks; see `operations/settlement.js`
+ * - `smsGateway`: `{send({id, phone, body})}`, which rejects unless the gateway took the text
+ * - `log`: pino
+ */
+export const createBank = ({ db, clock, config, network, smsGateway, log }) => ({
+	db,
+	clock,
+	config,
+	network,
+	smsGateway,
+	log,
+	background: createBackground(log),
+})
+
+/** Starts the sweeps that finish what a request, or a process that died, left undone. */
+export const startSweeps = bank => {
+	bank.background.every('sweep of pending operations', SWEEP_MS, () => sweepPending(bank))
+	bank.background.every('sweep of unsent texts', SWEEP_MS, () => sweepTexts(bank))
+	bank.background.every('sweep of old codes', HOUSEKEEPING_MS, () => forgetOldCodes(bank))
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod'
+import { parseReference } from '../../rules/bills.js'
+import { sortByName } from '../../rules/order.js'
+import { cents, listOf, slug, text, typedText } from '../http/fields.js'
+import { found, unlessRefused, valueOf } from '../http/refusal.js'
+import { BANKS } from './banks.js'
+import { quoteBill } from './bills.js'
+import { Bank, Biller, Carrier } from './schemas.js'
+import { findInCatalog } from './store.js'
+
+export const catalogRoutes = async (app, { bank }) => {
+	const list = (path, summary, item, read) =>
+		app.get(path, { schema: { summary, response: { 200: listOf(item) } } }, async () => ({
+			items: sortByName(await read(), 'name'),
+		}))
+	const allOf = table => () => bank.db.selectFrom(table).selectAll().execute()
+
+	list('/banks', 'The banks that a card can belong to', Bank, () => BANKS)
+	list('/billers', 'The billers that can be paid', Biller, allOf('billers'))
+	list('/carriers', 'The carriers and the airtime amounts that they sell', Carrier, allOf('carriers'))
+
+	app.get(
+		'/billers/:id/bill',
+		{
+			schema: {
+				summary: 'What a reference owes. The amount is null where the customer chooses it',
+				params: z.object({ id: slug }),
+				querystring: z.object({ reference: typedText }),
+				response: { 200: z.object({ reference: text, amountCents: cents.nullable() }) },
+			},
+		},
+		async ({ params, query }) => {
+			const biller = found(await findInCatalog(bank.db, 'billers', params.id))
+			const reference = valueOf(parseReference(biller, query.reference), 'reference')
+			return { reference, ...unlessRefused(await quoteBill(bank, biller, reference)) }
+		},
+	)
+}

@@ -1,0 +1,22 @@
+import { Refusal } from '../http/refusal.js'
+
+/** Adds records to a catalogue table, replacing those with the same id. */
+export const loadCatalog = (db, table, records) =>
+	db
+		.insertInto(table)
+		.values(records)
+		.onConflict(conflict =>
+			conflict
+				.column('id')
+				.doUpdateSet(row =>
+					Object.fromEntries(Object.keys(records[0]).map(field => [field, row.ref(`excluded.${field}`)])),
+				),
+		)
+		.execute()
+
+export const unknownBiller = () => new Refusal(422, 'unknown_biller', 'Choose a biller from the list', { field: 'billerId' })
+export const unknownCarrier = () => new Refusal(422, 'unknown_carrier', 'Choose a carrier from the list', { field: 'carrier' })
+
+/** The record of a catalogue table with this id, or undefined. */
+export const findInCatalog = (db, table, id = null) =>
+	db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst()

@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict'
+import { mkdtemp, rm } from 'node:fs/promises'
+import { get } from 'node:http'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { after, test } from 'node:test'
+import { sql } from 'kysely'
+import { openEmbedded } from './db/embedded.js'
+import { migrate } from './db/migrate.js'
+import { bodyOf, sandboxClient } from './testing/client.js'
+import { spawnCli, spawnServer } from './testing/process.js'
+
+const data = await mkdtemp(join(tmpdir(), 'microcredit-'))
+after(() => rm(data, { recursive: true }))
+
+const startSandbox = async t => {
+	const server = await spawnServer(['sandbox', '--port', '0', '--data', data])
+	t.after(() => server.stop())
+	return { ...server, client: sandboxClient(server.url) }
+}
+
+test('a second server on the same folder is refused', async t => {
+	await startSandbox(t)
+	const { code, output } = await spawnCli(['sandbox', '--port', '0', '--data', data]).ended
+	assert.equal(code, 1)
+	assert.match(output, /Another server is using/)
+})
+
+test('after kill -9 the sandbox starts again with its payments and its clock', async t => {
+	const first = await startSandbox(t)
+	const customer = await first.client.customer()
+	const paid = bodyOf(await customer.pay())
+	const later = await first.client.advanceClock(3600)
+	await first.stop('SIGKILL')
+
+	const { client } = await startSandbox(t)
+	assert.deepEqual(await (await client.signIn(customer)).list('/operations'), [paid])
+	assert.ok((await client.advanceClock(0)) >= later)
+})
+
+test('sandbox calls refuse a foreign Origin or Host', async t => {
+	const { url } = await startSandbox(t)
+	const statusWith = headers =>
+		new Promise(resolve => get(`${url}/sandbox/sms`, { headers }, response => resolve(response.resume().statusCode)))
+	assert.equal(await statusWith({ origin: url }), 200)
+	assert.equal(await statusWith({ origin: 'https://other.example' }), 403)
+	assert.equal(await statusWith({ host: 'other.example' }), 403)
+})
+
+test('audit passes sound books, and names the account in broken ones', async () => {
+	const runAudit = () => spawnCli(['audit', '--data', data]).ended
+	assert.equal((await runAudit()).code, 0)
+
+	const db = await openEmbedded(data)
+	await assert.rejects(migrate(db, 'live'), /This is a sandbox database/)
+	const { rows } = await sql`update accounts set balance_cents = balance_cents + 1 where type = 'savings' returning id`.execute(db)
+	await db.destroy()
+
+	const { code, output } = await runAudit()
+	assert.equal(code, 1)
+	assert.ok(output.includes(`account balance differs from its entries: ${rows[0].id}`))
+})

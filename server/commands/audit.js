@@ -1,0 +1,12 @@
+import { audit } from '../ledger/audit.js'
+import { createLog } from '../log.js'
+import { withDatabaseOptions, withExistingDatabase } from './database.js'
+
+export const addAuditCommand = program =>
+	withDatabaseOptions(program.command('audit'))
+		.description('check the books, and name each fault')
+		.action(async options => {
+			const { ok, problems } = await withExistingDatabase(options, createLog('warn'), audit)
+			console.log(ok ? 'The books are in order.' : problems.join('\n'))
+			if (!ok) process.exitCode = 1
+		})

@@ -1,0 +1,32 @@
+import { notFound, Refusal } from './refusal.js'
+
+const invalid = (message, field) => new Refusal(400, 'invalid_request', message, { field })
+
+const refusalOf = ({ path, keys, message, params }) => {
+	const field = [...path, ...(keys?.slice(0, 1) ?? [])].join('.') || undefined
+	return params?.problem ? new Refusal(422, params.problem, message, { field }) : invalid(message, field)
+}
+
+/** Fastify's validator for zod schemas. The first fault becomes the answer, with its field. */
+export const validatorCompiler =
+	({ schema }) =>
+	input => {
+		const { data, error } = schema.safeParse(input)
+		return error ? { error: refusalOf(error.issues[0]) } : { value: data }
+	}
+
+const asRefusal = error => {
+	if (error instanceof Refusal) return error
+	if (error.statusCode === 413) return new Refusal(413, 'too_large', 'The request is too large')
+	if (error.statusCode >= 400 && error.statusCode < 500) return invalid('The request could not be read')
+}
+
+/** Answers every error as `{code, message}`. Only a fault of ours is a 5xx, and only that is logged. */
+export const answerError = (error, request, reply) => {
+	const refusal = asRefusal(error)
+	if (refusal) return reply.code(refusal.status).send(refusal.body)
+	request.log.error({ err: error, req: request }, 'request failed')
+	return reply.code(500).send({ code: 'server_error', message: 'Something went wrong on our side' })
+}
+
+export const answerNotFound = (request, reply) => answerError(notFound(), request, reply)

@@ -1,0 +1,36 @@
+import { PROBLEMS } from '../../rules/problems.js'
+
+/** The bank's "no": a status and the body `{code, message, field?, ...}`. */
+export class Refusal extends Error {
+	constructor(status, code, message, extra) {
+		super(message)
+		this.status = status
+		this.body = { code, message, ...extra }
+	}
+}
+
+/** A problem that one of the shared rules found. */
+export const ruleRefusal = (problem, field, extra) => new Refusal(422, problem, PROBLEMS[problem], { field, ...extra })
+
+/** The answer for a missing record, and for another customer's. */
+export const notFound = field => new Refusal(404, 'not_found', 'We could not find that', { field })
+
+export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to continue')
+
+/** The value that a parser from `rules/` read. Throws its problem as a refusal of `field`. */
+export const valueOf = ({ value, problem }, field) => {
+	if (problem) throw ruleRefusal(problem, field)
+	return value
+}
+
+/** The record, or a thrown 404. */
+export const found = (record, field) => {
+	if (!record) throw notFound(field)
+	return record
+}
+
+/** The outcome, unless it is a refusal, which is thrown. */
+export const unlessRefused = outcome => {
+	if (outcome instanceof Refusal) throw outcome
+	return outcome
+}

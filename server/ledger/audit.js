@@ -1,0 +1,69 @@
+import { sql } from 'kysely'
+import { DAILY_LIMIT_CENTS } from '../../rules/limits.js'
+
+const MOST_PER_CHECK = 100
+
+// Each query finds the rows that break one invariant, working from the raw records rather than
+// from the running totals that the write path keeps.
+const CHECKS = {
+	'account balance differs from its entries': sql`
+		select a.id from accounts a
+		left join (select credit_account_id id, sum(amount_cents) cents from entries group by 1) credits using (id)
+		left join (select debit_account_id id, sum(amount_cents) cents from entries group by 1) debits using (id)
+		where a.balance_cents <> coalesce(credits.cents, 0) - coalesce(debits.cents, 0)`,
+
+	'account holds differ from its pending operations': sql`
+		select a.id from accounts a
+		left join (select source_account_id id, sum(amount_cents) cents from operations where status = 'pending' group by 1) pending using (id)
+		where a.held_cents <> coalesce(pending.cents, 0)`,
+
+	'account set-aside differs from its open pockets': sql`
+		select a.id from accounts a
+		left join (select account_id id, sum(balance_cents) cents from pockets where status = 'open' group by 1) open using (id)
+		where a.pocketed_cents <> coalesce(open.cents, 0)`,
+
+	'available balance is negative': sql`
+		select id from accounts where type <> 'credit' and balance_cents < pocketed_cents + held_cents`,
+
+	'loan balance differs from its unpaid principal': sql`
+		select a.id from accounts a join installments i on i.loan_account_id = a.id
+		group by a.id having -a.balance_cents <> sum(i.amount_cents - greatest(i.paid_cents, i.interest_cents))`,
+
+	'operation carries a fee': sql`select id from operations where fee_cents <> 0`,
+
+	'operation was not debited, or returned, exactly once and for its amount': sql`
+		select o.id from operations o left join entries e on e.operation_id = o.id
+		group by o.id
+		having coalesce(array_agg(e.amount_cents) filter (where e.debit_account_id = o.source_account_id), '{}')
+				<> case when o.status in ('completed', 'returned') and o.type <> 'pocket_move' then array[o.amount_cents] else '{}' end
+			or coalesce(array_agg(e.amount_cents) filter (where e.credit_account_id = o.source_account_id), '{}')
+				<> case when o.status = 'returned' then array[o.amount_cents] else '{}' end`,
+
+	'entry names an operation that does not exist': sql`
+		select e.id from entries e
+		where operation_id is not null and not exists (select from operations o where o.id = e.operation_id)`,
+
+	'operation has a key that was refused or voided': sql`
+		select id from operations join closed_keys using (customer_id, idempotency_key)`,
+
+	'customer went over the daily limit, or her count for the day is wrong': sql`
+		select c.id from customers c join operations o on o.customer_id = c.id and o.limit_date is not null
+		group by c.id, o.limit_date
+		having sum(o.amount_cents) filter (where o.status in ('pending', 'completed')) > ${DAILY_LIMIT_CENTS}
+			or o.limit_date = c.outgoing_date
+				and c.outgoing_cents <> coalesce(sum(o.amount_cents) filter (where o.status in ('pending', 'completed')), 0)`,
+}
+
+/** Checks the books in one snapshot, so it can run beside payments. Each problem names its record. */
+export const audit = db =>
+	db
+		.transaction()
+		.setIsolationLevel('repeatable read')
+		.execute(async snapshot => {
+			const problems = []
+			for (const [fault, query] of Object.entries(CHECKS)) {
+				const { rows } = await sql`${query} limit ${MOST_PER_CHECK}`.execute(snapshot)
+				problems.push(...rows.map(({ id }) => `${fault}: ${id}`))
+			}
+			return { ok: problems.length === 0, problems }
+		})

@@ -1,0 +1,111 @@
+import { v7 as timeOrderedId } from 'uuid'
+import { FEE_CENTS } from '../../rules/money.js'
+import { needsPin } from '../../rules/operations.js'
+import { accessRefusal } from '../auth/pinCheck.js'
+import { digest, randomDigits } from '../auth/secrets.js'
+import { Refusal, unauthorized } from '../http/refusal.js'
+import { withBooks } from '../ledger/books.js'
+import { loadRequests } from './load.js'
+import { planOperation } from './plan.js'
+import { nextAttempt } from './settlement.js'
+
+// prettier-ignore
+const COMPARED = [
+	'type', 'sourceAccountId', 'amountCents', 'concept', 'payeeId', 'loanAccountId',
+	'billerId', 'reference', 'phone', 'carrier', 'pocketId', 'direction',
+]
+
+/** Equal for two copies of one payment, as they were sent. The PIN and the location may differ. */
+const fingerprintOf = payment => digest(JSON.stringify(COMPARED.map(field => payment[field])))
+
+/** Letters and digits, at most 30, and as unique as the id. */
+const trackingKeyOf = id => `MC${BigInt(`0x${id.replaceAll('-', '')}`).toString(36).toUpperCase()}`
+
+const record = (books, { payment, customer, source }, plan, fingerprint) => {
+	const id = timeOrderedId()
+	const operation = {
+		id,
+		customerId: customer.id,
+		idempotencyKey: payment.idempotencyKey,
+		fingerprint,
+		type: plan.type,
+		sourceAccountId: source.id,
+		payeeId: payment.payeeId ?? null,
+		recipient: plan.recipient,
+		destination: plan.destination,
+		details: plan.details,
+		amountCents: plan.amountCents,
+		feeCents: FEE_CENTS,
+		concept: payment.concept ?? null,
+		reference: plan.reference ?? randomDigits(7),
+		trackingKey: plan.type === 'transfer_interbank' ? trackingKeyOf(id) : null,
+		status: plan.complete ? 'completed' : 'pending',
+		reason: null,
+		limitDate: plan.outsideLimit ? null : books.today,
+		latitude: payment.latitude ?? null,
+		longitude: payment.longitude ?? null,
+		createdAt: books.now,
+		settledAt: plan.complete ? books.now : null,
+		nextAttemptAt: plan.complete ? null : nextAttempt(books.now),
+	}
+
+	books.addOperation(operation)
+	if (operation.limitDate) books.countOutgoing(customer, operation.limitDate, operation.amountCents)
+	if (plan.complete) plan.complete(books, operation)
+	else books.hold(source, operation.amountCents)
+	return operation
+}
+
+/** Gives an unused key its ending: an operation, or a refusal that is final. */
+const endKey = (bank, books, request, fingerprint) => {
+	try {
+		return { fingerprint, operation: record(books, request, planOperation(bank, books.today, request), fingerprint) }
+	} catch (error) {
+		if (!(error instanceof Refusal)) throw error
+		const ending = { fingerprint, refusal: { status: error.status, body: error.body } }
+		books.closeKey(request.customer, request.payment.idempotencyKey, ending)
+		return ending
+	}
+}
+
+const answerFrom = ({ operation, refusal }, created) =>
+	operation ? { operation, created } : new Refusal(refusal.status, refusal.body.code, refusal.body.message, refusal.body)
+
+const decide = (bank, books, request, endedInBatch) => {
+	const { payment, customer, token } = request
+	const fingerprint = fingerprintOf(payment)
+	const key = customer.id + payment.idempotencyKey
+
+	const earlier = request.ending ?? endedInBatch.get(key)
+	if (earlier) {
+		if (!earlier.fingerprint || earlier.fingerprint === fingerprint) return answerFrom(earlier, false)
+		return new Refusal(422, 'key_reused', 'This key belongs to another payment', { field: 'idempotencyKey' })
+	}
+
+	const denied = accessRefusal(bank.config, books, customer, { token, pin: needsPin(payment.type) ? payment.pin : undefined })
+	if (denied) return denied
+
+	const ending = endKey(bank, books, request, fingerprint)
+	endedInBatch.set(key, ending)
+	return answerFrom(ending, true)
+}
+
+/**
+ * The write path: load, decide and write a batch of `{token, payment, quote?}` in one transaction.
+ * Answers, in order and after the commit, `{operation, created}` or a refusal for each.
+ */
+export const decideBatch = (bank, submissions) =>
+	withBooks(bank, async books => {
+		const tokenHashes = submissions.map(({ token }) => digest(token))
+		const customers = new Map((await books.lockSignedIn(tokenHashes)).map(customer => [customer.tokenHash, customer]))
+		const signedIn = submissions
+			.map((submission, at) => ({ ...submission, at, customer: customers.get(tokenHashes[at]) }))
+			.filter(({ customer }) => customer)
+
+		const answers = new Map()
+		const endedInBatch = new Map()
+		for (const request of await loadRequests(books, signedIn)) {
+			answers.set(request.at, decide(bank, books, request, endedInBatch))
+		}
+		return submissions.map((submission, at) => answers.get(at) ?? unauthorized())
+	})

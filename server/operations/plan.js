@@ -1,0 +1,31 @@
+import { availableCents, dailyLeftCents, spendingProblem } from '../../rules/limits.js'
+import { formatMoney } from '../../rules/money.js'
+import { NETWORK_TYPES } from '../../rules/operations.js'
+import { PROBLEMS } from '../../rules/problems.js'
+import { payingAccount } from '../accounts/open.js'
+import { found, Refusal, ruleRefusal } from '../http/refusal.js'
+import { TYPES } from './types.js'
+
+/** Judges a loaded request without changing anything. Returns what would happen, or throws the refusal. */
+export const planOperation = ({ config, network }, today, request) => {
+	const { payment, customer } = request
+	const source = payingAccount(found(request.source, 'sourceAccountId'), 'sourceAccountId')
+	const plan = {
+		type: payment.type,
+		amountCents: payment.amountCents,
+		fundsCents: availableCents(source),
+		...TYPES[payment.type](request, { config, today }),
+	}
+	if (NETWORK_TYPES.includes(plan.type) && !network.types.includes(plan.type)) {
+		throw new Refusal(422, 'operation_unavailable', 'This kind of payment is not available')
+	}
+
+	const leftCents = plan.outsideLimit ? undefined : dailyLeftCents(customer, today)
+	const problem = spendingProblem({ amountCents: plan.amountCents, fundsCents: plan.fundsCents, leftCents })
+	if (problem === 'daily_limit') {
+		const message = `${PROBLEMS[problem]}. You can still send ${formatMoney(leftCents)} today`
+		throw new Refusal(422, problem, message, { field: 'amountCents', leftCents })
+	}
+	if (problem) throw ruleRefusal(problem, 'amountCents')
+	return plan
+}

@@ -1,0 +1,101 @@
+import { z } from 'zod'
+import { FEE_CENTS } from '../../rules/money.js'
+import { OPERATION_STATUSES, OPERATION_TYPES } from '../../rules/operations.js'
+import { parsePhone } from '../../rules/phone.js'
+import { parseConcept, withoutSeparators } from '../../rules/text.js'
+import { amount, cents, id, instant, pin, slug, text, typed, typedText } from '../http/fields.js'
+
+const direction = z.enum(['in', 'out'])
+
+const TARGETS = {
+	transfer_internal: { payeeId: id },
+	transfer_interbank: { payeeId: id },
+	credit_payment: { loanAccountId: id },
+	bill: { payeeId: id.nullish(), billerId: slug.nullish(), reference: typedText.transform(withoutSeparators).nullish() },
+	airtime: { payeeId: id.nullish(), phone: typed(parsePhone).nullish(), carrier: slug.nullish() },
+	donation: {},
+	pocket_move: { pocketId: id, direction },
+}
+
+/** What names the recipient when `payeeId` does not. */
+const IN_PLACE_OF_PAYEE = { bill: 'reference', airtime: 'phone' }
+
+const hasOneRecipient = payment =>
+	!(payment.type in IN_PLACE_OF_PAYEE) || !payment.payeeId !== !payment[IN_PLACE_OF_PAYEE[payment.type]]
+
+// Strict, so that a fee under any name is refused rather than ignored.
+const paymentWith = fieldsFor =>
+	z
+		.discriminatedUnion(
+			'type',
+			OPERATION_TYPES.map(type =>
+				z.strictObject({
+					type: z.literal(type),
+					sourceAccountId: id,
+					amountCents: amount,
+					feeCents: z.literal(FEE_CENTS, 'Operations carry no fee').optional(),
+					concept: typed(parseConcept).nullish(),
+					...TARGETS[type],
+					...fieldsFor(type),
+				}),
+			),
+		)
+		.refine(hasOneRecipient, { message: 'Name either a saved payee or a typed recipient', path: ['payeeId'] })
+
+export const Payment = paymentWith(() => ({}))
+
+export const NewOperation = paymentWith(type => ({
+	idempotencyKey: id,
+	pin: type === 'pocket_move' ? pin.optional() : pin,
+	latitude: z.number().min(-90).max(90).nullish(),
+	longitude: z.number().min(-180).max(180).nullish(),
+}))
+
+const Split = z.object({ toArrearsCents: cents, toInstallmentCents: cents, remainingCents: cents })
+
+export const Operation = z.object({
+	id,
+	userId: id,
+	type: z.enum(OPERATION_TYPES),
+	sourceAccountId: id,
+	payeeId: id.nullable(),
+	recipient: z
+		.object({ name: text, bankName: text.nullish(), last4: text.nullish(), holderName: text.nullish() })
+		.describe('The recipient as it was when she paid'),
+	amountCents: cents,
+	feeCents: cents.describe('Always 0'),
+	concept: text.nullable(),
+	reference: text,
+	trackingKey: text.nullable(),
+	status: z.enum(OPERATION_STATUSES),
+	reason: text.nullable().describe("The network's code for a rejection or a return"),
+	idempotencyKey: id,
+	latitude: z.number().nullable(),
+	longitude: z.number().nullable(),
+	createdAt: instant,
+	settledAt: instant.nullable(),
+	loanAccountId: id.optional(),
+	split: Split.optional(),
+	billerId: text.optional(),
+	phone: text.optional(),
+	carrier: text.optional(),
+	pocketId: id.optional(),
+	direction: direction.optional(),
+})
+
+export const Preview = z.object({
+	amountCents: cents,
+	feeCents: cents,
+	availableAfterCents: cents,
+	dailyLeftCents: cents.describe('What is left of the daily limit, before this payment'),
+	split: Split.optional(),
+	repeatedAt: instant.nullable().describe('When the same amount last went to this recipient, if in the last 10 minutes'),
+})
+
+/** An operation as the API shows it. Its tracking key shows once the network has accepted it. */
+export const operationView = operation => ({
+	...operation,
+	...operation.details,
+	userId: operation.customerId,
+	trackingKey: operation.status === 'completed' || operation.status === 'returned' ? operation.trackingKey : null,
+})

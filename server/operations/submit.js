@@ -1,0 +1,36 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { parseReference } from '../../rules/bills.js'
+import { authenticate } from '../auth/session.js'
+import { quoteBill } from '../catalog/bills.js'
+import { findInCatalog } from '../catalog/store.js'
+import { unlessRefused } from '../http/refusal.js'
+import { createBatcher } from './batcher.js'
+import { decideBatch } from './decide.js'
+import { loadKeysAndPayees } from './load.js'
+import { sendToNetwork } from './settlement.js'
+
+const NETWORK_WAIT_MS = 2000
+
+/** Asks the biller ahead of the transaction. What is wrong with the request is for the decision to say. */
+export const quoteFor = async (bank, token, payment) => {
+	if (payment.type !== 'bill') return undefined
+	const [{ payee, ending }] = await loadKeysAndPayees(bank.db, [{ customer: await authenticate(bank, token), payment }])
+	const biller = await findInCatalog(bank.db, 'billers', payee?.billerId ?? payment.billerId)
+	if (ending || !biller) return undefined
+	const { value: reference } = parseReference(biller, payee?.destination ?? payment.reference ?? '')
+	return reference && { reference, answer: await quoteBill(bank, biller, reference) }
+}
+
+/** Makes `submit(token, payment) → {operation, created}`, the way in for every operation. */
+export const createSubmit = bank => {
+	const decide = createBatcher(submissions => decideBatch(bank, submissions))
+
+	return async (token, payment) => {
+		const quote = await quoteFor(bank, token, payment)
+		const { operation, created } = unlessRefused(await decide({ token, payment, quote }))
+		if (!created || operation.status !== 'pending') return { operation, created }
+
+		const answered = await Promise.race([sendToNetwork(bank, operation), sleep(NETWORK_WAIT_MS, null, { ref: false })])
+		return { operation: answered ?? operation, created }
+	}
+}

@@ -1,0 +1,16 @@
+import { sql } from 'kysely'
+import { openEmbedded } from '../db/embedded.js'
+import { openPostgres } from '../db/postgres.js'
+
+/** Creates an empty database on the PostgreSQL server in `TEST_DATABASE_URL`, and returns its URL. */
+export const createPostgresDatabase = async log => {
+	const name = `test_${crypto.randomUUID().replaceAll('-', '')}`
+	const admin = openPostgres(process.env.TEST_DATABASE_URL, log)
+	await sql`create database ${sql.id(name)}`.execute(admin)
+	await admin.destroy()
+	return Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href
+}
+
+/** An empty database: on real PostgreSQL when `TEST_DATABASE_URL` is set, else embedded in memory. */
+export const openTestDatabase = async log =>
+	process.env.TEST_DATABASE_URL ? openPostgres(await createPostgresDatabase(log), log) : openEmbedded()
