@@ -54,7 +54,11 @@ export const allocatePayment = (installments, amountCents) => {
 		const cents = Math.min(leftCents, unpaidCents(installment))
 		if (cents === 0) continue
 		const after = { ...installment, paidCents: installment.paidCents + cents }
-		shares.push({ installment, cents, interestCents: paidInterestCents(after) - paidInterestCents(installment) })
+		shares.push({
+			installment,
+			cents,
+			interestCents: paidInterestCents(after) - paidInterestCents(installment),
+		})
 		leftCents -= cents
 	}
 	return shares

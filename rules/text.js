@@ -2,14 +2,11 @@ import deburr from 'lodash/deburr.js'
 
 // Control characters, direction marks and the like that ride along with pasted text. The
 // zero-width joiner stays, since emoji are built with it.
-// eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069]/g
-const LONE_SURROGATE = /[\ud800-\udfff]/gu
-const SEPARATORS = /[\s.()\-\u200d\u2010-\u2015\u2212]/g
+const INVISIBLE = /(?![\t-\r\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu
+const SEPARATORS = /[\s.()\-\u2010-\u2015\u2212\u200d]/g
 
 /** Text as it was meant: composed accents, single spaces, nothing invisible. */
-export const cleanText = text =>
-	text.replace(INVISIBLE, '').replace(LONE_SURROGATE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
+export const cleanText = text => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
 
 /** A number as typed or pasted, without the spaces, dots, dashes and brackets that group it. */
 export const withoutSeparators = text => cleanText(text).normalize('NFKC').replace(SEPARATORS, '')

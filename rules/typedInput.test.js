@@ -3,7 +3,13 @@ import { describe, test } from 'node:test'
 import fc from 'fast-check'
 import { parseReference } from './bills.js'
 import { parseDate } from './calendar.js'
-import { interbankKeyFor, ownAccountNumber, parseCard, parseDestination, parseInterbankKey } from './destinations.js'
+import {
+	interbankKeyFor,
+	ownAccountNumber,
+	parseCard,
+	parseDestination,
+	parseInterbankKey,
+} from './destinations.js'
 import { formatMoney, MAX_CENTS, parseAmount } from './money.js'
 import { sortByName } from './order.js'
 import { formatPhone, parseIdentifier, parsePhone } from './phone.js'
@@ -108,13 +114,18 @@ test('a key for one of our accounts is valid, and names that account', () => {
 })
 
 test('names are ordered without case or accents, with ñ after n', () => {
-	const order = (...names) => sortByName(names.map(alias => ({ alias })), 'alias').map(({ alias }) => alias.trim())
+	const order = (...names) =>
+		sortByName(
+			names.map(alias => ({ alias })),
+			'alias',
+		).map(({ alias }) => alias.trim())
 	assert.deepEqual(order('Zoe', 'ana', 'Ángel'), ['ana', 'Ángel', 'Zoe'])
 	assert.deepEqual(order('Ñandú', 'Óscar', 'Nuria', ' beto'), ['beto', 'Nuria', 'Ñandú', 'Óscar'])
 	assert.deepEqual(order('Pen\u0303a', 'Penz', 'Pepe'), ['Penz', 'Pen\u0303a', 'Pepe'])
 })
 
-test('text for a network is plain ASCII', () => assert.equal(toAscii('¡Piñata 🎉 de José!'), 'Pinata de Jose!'))
+test('text for a network is plain ASCII', () =>
+	assert.equal(toAscii('¡Piñata 🎉 de José!'), 'Pinata de Jose!'))
 
 test('a phone is grouped by its area code', () => {
 	assert.equal(formatPhone('5512345678'), '55 1234 5678')

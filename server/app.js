@@ -2,7 +2,9 @@ import Fastify, { LogController } from 'fastify'
 import { serializerCompiler } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import { signInRoutes } from './auth/routes.js'
+import { coreRoutes } from './core/routes.js'
 import { customerApi } from './customerApi.js'
+import { deskRoutes } from './desk/routes.js'
 import { answerError, answerNotFound, validatorCompiler } from './http/errors.js'
 import { serveOpenApi } from './http/openapi.js'
 
@@ -44,7 +46,6 @@ export const buildApp = async (bank, fastifyOptions) => {
 		{ schema: { summary: 'Whether the server is up', response: { 200: z.object({ ok: z.boolean() }) } } },
 		() => ({ ok: true }),
 	)
-	app.register(signInRoutes, { bank })
-	app.register(customerApi, { bank })
+	for (const routes of [signInRoutes, customerApi, deskRoutes, coreRoutes]) app.register(routes, { bank })
 	return app
 }

@@ -41,7 +41,9 @@ test('after kill -9 the sandbox starts again with its payments and its clock', a
 test('sandbox calls refuse a foreign Origin or Host', async t => {
 	const { url } = await startSandbox(t)
 	const statusWith = headers =>
-		new Promise(resolve => get(`${url}/sandbox/sms`, { headers }, response => resolve(response.resume().statusCode)))
+		new Promise(resolve =>
+			get(`${url}/sandbox/sms`, { headers }, response => resolve(response.resume().statusCode)),
+		)
 	assert.equal(await statusWith({ origin: url }), 200)
 	assert.equal(await statusWith({ origin: 'https://other.example' }), 403)
 	assert.equal(await statusWith({ host: 'other.example' }), 403)
@@ -53,7 +55,10 @@ test('audit passes sound books, and names the account in broken ones', async () 
 
 	const db = await openEmbedded(data)
 	await assert.rejects(migrate(db, 'live'), /This is a sandbox database/)
-	const { rows } = await sql`update accounts set balance_cents = balance_cents + 1 where type = 'savings' returning id`.execute(db)
+	const { rows } =
+		await sql`update accounts set balance_cents = balance_cents + 1 where type = 'savings' returning id`.execute(
+			db,
+		)
 	await db.destroy()
 
 	const { code, output } = await runAudit()

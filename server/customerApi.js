@@ -1,13 +1,25 @@
 import { accountRoutes } from './accounts/routes.js'
-import { signOutRoutes } from './auth/routes.js'
+import { sessionRoutes } from './auth/routes.js'
 import { authenticate, bearerToken } from './auth/session.js'
 import { catalogRoutes } from './catalog/routes.js'
+import { profileRoutes } from './customers/routes.js'
 import { loanRoutes } from './loans/routes.js'
 import { operationRoutes } from './operations/routes.js'
 import { payeeRoutes } from './payees/routes.js'
 import { pocketRoutes } from './pockets/routes.js'
+import { supportRoutes } from './support/routes.js'
 
-const ROUTES = [accountRoutes, catalogRoutes, loanRoutes, operationRoutes, payeeRoutes, pocketRoutes, signOutRoutes]
+const ROUTES = [
+	accountRoutes,
+	catalogRoutes,
+	loanRoutes,
+	operationRoutes,
+	payeeRoutes,
+	pocketRoutes,
+	profileRoutes,
+	sessionRoutes,
+	supportRoutes,
+]
 
 /** Every route that needs a customer's token. Each gets `request.token` and `request.customer`. */
 export const customerApi = async (app, { bank }) => {
@@ -19,7 +31,8 @@ export const customerApi = async (app, { bank }) => {
 	app.addHook('onRequest', async request => {
 		request.token = bearerToken(request)
 		// A payment's token is checked in its batch, under the lock, which saves it a query.
-		if (!request.routeOptions.config.checksOwnToken) request.customer = await authenticate(bank, request.token)
+		if (!request.routeOptions.config.checksOwnToken)
+			request.customer = await authenticate(bank, request.token)
 	})
 	for (const routes of ROUTES) app.register(routes, { bank })
 }

@@ -26,7 +26,10 @@ export const listAccounts = async (bank, customerId) => {
 		.orderBy('openedAt')
 		.orderBy('id')
 		.execute()
-	const schedules = await schedulesOf(bank.db, accounts.filter(({ kind }) => kind).map(({ id }) => id))
+	const schedules = await schedulesOf(
+		bank.db,
+		accounts.filter(({ kind }) => kind).map(({ id }) => id),
+	)
 	const today = bankDate(bank.clock.now())
 
 	return accounts

@@ -26,7 +26,9 @@ export const listMovements = async (db, accountId, { from, to, direction, ...pag
 		return newestFirst(query, 'postedAt', page)
 	}
 	const both = () => {
-		const [credits, debits] = Object.values(SIDES).map(column => db.selectFrom(side(column).as('side')).selectAll())
+		const [credits, debits] = Object.values(SIDES).map(column =>
+			db.selectFrom(side(column).as('side')).selectAll(),
+		)
 		return newestFirst(credits.unionAll(debits), 'postedAt', { limit: page.limit })
 	}
 	const entries = await (direction ? side(SIDES[direction]) : both()).execute()

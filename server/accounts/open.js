@@ -5,7 +5,12 @@ import { Refusal } from '../http/refusal.js'
 import { BANK_ACCOUNTS } from '../ledger/books.js'
 
 /** Opens an empty account. No other transaction can see it yet, so it counts as locked. */
-export const openAccount = (bank, books, customer, { id = crypto.randomUUID(), type, productName, insurance }) =>
+export const openAccount = (
+	bank,
+	books,
+	customer,
+	{ id = crypto.randomUUID(), type, productName, insurance },
+) =>
 	insertWithRandomNumber(books.db, 'accounts', () => {
 		const accountNumber = randomDigits(11)
 		return {
@@ -23,7 +28,11 @@ export const openAccount = (bank, books, customer, { id = crypto.randomUUID(), t
 
 /** Credits a locked account with money from outside the bank, and returns the movement's id. */
 export const deposit = (books, account, { amountCents, description, reference }) =>
-	books.post(BANK_ACCOUNTS.cash, account, amountCents, { kind: 'deposit', creditLabel: description, reference })
+	books.post(BANK_ACCOUNTS.cash, account, amountCents, {
+		kind: 'deposit',
+		creditLabel: description,
+		reference,
+	})
 
 /** Only an active savings account can pay or receive a transfer. */
 export const isActiveSavings = account => account.type === 'savings' && account.status === 'active'
@@ -31,5 +40,7 @@ export const isActiveSavings = account => account.type === 'savings' && account.
 /** The account, if it can pay. Otherwise throws a refusal of `field`. */
 export const payingAccount = (account, field) => {
 	if (isActiveSavings(account)) return account
-	throw new Refusal(422, 'account_cannot_pay', 'Only an active savings account can be used for this', { field })
+	throw new Refusal(422, 'account_cannot_pay', 'Only an active savings account can be used for this', {
+		field,
+	})
 }

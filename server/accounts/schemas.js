@@ -11,7 +11,9 @@ export const Account = z.object({
 	interbankKey: text.nullable(),
 	currency: z.literal('MXN'),
 	availableCents: cents,
-	balanceCents: cents.describe('Posted balance. On a credit account, the principal owed, as a negative number'),
+	balanceCents: cents.describe(
+		'Posted balance. On a credit account, the principal owed, as a negative number',
+	),
 	pocketedCents: cents,
 	heldCents: cents,
 	status: z.enum(['active', 'blocked', 'closed']),

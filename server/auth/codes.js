@@ -10,7 +10,8 @@ const CODE_TRIES = 5
 const WINDOW_MINUTES = 15
 const CODES_PER_WINDOW = 5
 
-export const wrongCode = () => new Refusal(401, 'wrong_code', 'That code is wrong or has expired', { field: 'code' })
+export const wrongCode = () =>
+	new Refusal(401, 'wrong_code', 'That code is wrong or has expired', { field: 'code' })
 
 const hashCode = (bank, challengeId, code) => peppered(bank.config, `code:${challengeId}:${code}`)
 
@@ -41,7 +42,15 @@ export const issueCode = async (bank, { purpose, identifier, phone, customerId }
 		const sentTo = phone && (await hasRoom(db, 'phone', phone, now)) ? phone : null
 		await db
 			.insertInto('oneTimeCodes')
-			.values({ id, purpose, identifier, phone: sentTo, customerId, codeHash: hashCode(bank, id, code), createdAt: now })
+			.values({
+				id,
+				purpose,
+				identifier,
+				phone: sentTo,
+				customerId,
+				codeHash: hashCode(bank, id, code),
+				createdAt: now,
+			})
 			.execute()
 		if (!sentTo) return undefined
 		const body = `Tu codigo de ${bank.config.bankName} es ${code}. Vence en ${CODE_MINUTES} minutos. No lo compartas: nunca te lo pediremos.`
@@ -82,4 +91,7 @@ export const spendCode = (db, challenge) =>
 
 /** Deletes the codes that no limit counts any more. */
 export const forgetOldCodes = bank =>
-	bank.db.deleteFrom('oneTimeCodes').where('createdAt', '<', addMinutes(bank.clock.now(), -WINDOW_MINUTES)).execute()
+	bank.db
+		.deleteFrom('oneTimeCodes')
+		.where('createdAt', '<', addMinutes(bank.clock.now(), -WINDOW_MINUTES))
+		.execute()

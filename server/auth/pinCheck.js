@@ -6,7 +6,11 @@ import { pinCheckFor, sameHash } from './secrets.js'
 /** The refusal for a customer who is locked out, or undefined. */
 export const lockRefusal = ({ failedPinCount, lockedUntil }, now) => {
 	if (failedPinCount >= PIN_TRIES_BEFORE_RESET) {
-		return new Refusal(423, 'pin_reset_required', 'Too many wrong PINs. Reset your PIN with an activation code')
+		return new Refusal(
+			423,
+			'pin_reset_required',
+			'Too many wrong PINs. Reset your PIN with an activation code',
+		)
 	}
 	if (lockedUntil > now) {
 		return new Refusal(423, 'locked', 'Too many wrong PINs. Try again later', { lockedUntil })
@@ -27,8 +31,14 @@ export const countPinTry = (books, customer, isRight) => {
 
 	const failedPinCount = customer.failedPinCount + 1
 	const attemptsLeft = (PIN_TRIES - (failedPinCount % PIN_TRIES)) % PIN_TRIES
-	books.amend(customer, { failedPinCount, lockedUntil: attemptsLeft ? null : addMinutes(books.now, LOCK_MINUTES) })
-	return lockRefusal(customer, books.now) ?? new Refusal(403, 'wrong_pin', 'Wrong PIN', { field: 'pin', attemptsLeft })
+	books.amend(customer, {
+		failedPinCount,
+		lockedUntil: attemptsLeft ? null : addMinutes(books.now, LOCK_MINUTES),
+	})
+	return (
+		lockRefusal(customer, books.now) ??
+		new Refusal(403, 'wrong_pin', 'Wrong PIN', { field: 'pin', attemptsLeft })
+	)
 }
 
 /** The refusal for a signed-in write: the lock-out, and the PIN where the write takes one. */

@@ -34,7 +34,7 @@ export const signInRoutes = async (app, { bank }) => {
 	)
 }
 
-export const signOutRoutes = async (app, { bank }) => {
+export const sessionRoutes = async (app, { bank }) => {
 	app.post(
 		'/auth/sign-out',
 		{ schema: { summary: 'End this token', response: { 200: z.object({}) } } },

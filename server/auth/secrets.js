@@ -11,7 +11,8 @@ export const randomDigits = length => String(randomInt(10 ** length)).padStart(l
 export const digest = secret => hash('sha256', secret, 'base64url')
 
 /** A hash that nobody can test guesses against without the pepper, which is not in the database. */
-export const peppered = (config, value) => createHmac('sha256', config.pinPepper).update(value).digest('base64url')
+export const peppered = (config, value) =>
+	createHmac('sha256', config.pinPepper).update(value).digest('base64url')
 
 /** Compares two hashes in constant time. */
 export const sameHash = (a, b) => a.length === b.length && timingSafeEqual(Buffer.from(a), Buffer.from(b))

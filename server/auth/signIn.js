@@ -25,7 +25,8 @@ export const signIn = async (bank, { challengeId, code, pin }) => {
 		.select('pinHash')
 		.where('id', '=', challenge.customerId)
 		.executeTakeFirstOrThrow()
-	if (!pinHash) throw new Refusal(409, 'activation_required', 'Choose your PIN with your activation code first')
+	if (!pinHash)
+		throw new Refusal(409, 'activation_required', 'Choose your PIN with your activation code first')
 
 	// The slow hash runs before the lock is taken; the verdict is reached under it.
 	const offered = await hashPin(bank.config, pin, pinHash)

@@ -24,7 +24,10 @@ test('a customer number and a phone as people write it both sign in', async () =
 test('known and unknown numbers get the same answers, up to the same limit', async () => {
 	for (const identifier of [(await sandbox.enrol()).phone, randomPhone()]) {
 		const answers = await times(7, () => sandbox.post('/auth/code', { identifier }))
-		assert.deepEqual(answers.map(verdict).sort(), [...Array(5).fill('200'), ...Array(2).fill('429 too_many_codes')])
+		assert.deepEqual(answers.map(verdict).sort(), [
+			...Array(5).fill('200'),
+			...Array(2).fill('429 too_many_codes'),
+		])
 	}
 })
 
@@ -33,7 +36,11 @@ test('a code is single use, and a wrong PIN does not spend it', async () => {
 	const wrong = await verify(challenge, WRONG_PIN)
 	assert.equal(verdict(wrong), '403 wrong_pin')
 	assert.equal(wrong.body.attemptsLeft, 4)
-	assert.deepEqual((await times(3, () => verify(challenge))).map(verdict).sort(), ['200', '401 wrong_code', '401 wrong_code'])
+	assert.deepEqual((await times(3, () => verify(challenge))).map(verdict).sort(), [
+		'200',
+		'401 wrong_code',
+		'401 wrong_code',
+	])
 })
 
 test('a code allows five tries, and wrong codes never count against the PIN', async () => {
@@ -70,7 +77,10 @@ test('one counter covers sign-in and payments, and the lock stops writes but not
 	await times(4, () => verify(challenge, WRONG_PIN))
 	assert.equal(verdict(await customer.pay({ pin: WRONG_PIN })), '423 locked')
 	assert.equal(verdict(await customer.pay()), '423 locked')
-	assert.equal(verdict(await customer.post('/pockets', { accountId: customer.savings.id, name: 'Viaje' })), '423 locked')
+	assert.equal(
+		verdict(await customer.post('/pockets', { accountId: customer.savings.id, name: 'Viaje' })),
+		'423 locked',
+	)
 	assert.equal(verdict(await customer.get(`/operations/by-key/${crypto.randomUUID()}`)), '404 not_found')
 	assert.equal(verdict(await customer.post(`/operations/by-key/${crypto.randomUUID()}/void`)), '200')
 })
@@ -110,9 +120,12 @@ test('no PIN, code or token is stored or logged as it is', async () => {
 	await customer.pay()
 	await sandbox.bank.background.idle()
 	const stored = await Promise.all(
-		['customers', 'oneTimeCodes', 'outgoingTexts', 'operations'].map(table => sandbox.bank.db.selectFrom(table).selectAll().execute()),
+		['customers', 'oneTimeCodes', 'outgoingTexts', 'operations'].map(table =>
+			sandbox.bank.db.selectFrom(table).selectAll().execute(),
+		),
 	)
 	const [code] = /\d{6}/.exec((await sandbox.texts(customer.phone))[0].text)
 	const everything = JSON.stringify(stored) + sandbox.logLines.join()
-	for (const secret of [PIN, code, customer.token]) assert.doesNotMatch(everything, new RegExp(`(?<!\\w)${secret}(?!\\w)`))
+	for (const secret of [PIN, code, customer.token])
+		assert.doesNotMatch(everything, new RegExp(`(?<!\\w)${secret}(?!\\w)`))
 })

@@ -36,7 +36,13 @@ export const createAsCustomer = (bank, request, table, describe) =>
 		if (columns instanceof Error) return columns
 		const record = await books.db
 			.insertInto(table)
-			.values({ id: crypto.randomUUID(), customerId: customer.id, idempotencyKey, createdAt: books.now, ...columns })
+			.values({
+				id: crypto.randomUUID(),
+				customerId: customer.id,
+				idempotencyKey,
+				createdAt: books.now,
+				...columns,
+			})
 			.returningAll()
 			.executeTakeFirstOrThrow()
 		return { record, created: true }

@@ -8,8 +8,12 @@ export const quoteBill = async (bank, biller, reference) => {
 	if (biller.amountMode === 'user_entered') return { amountCents: null }
 	try {
 		const bill = await bank.network.lookUpBill({ billerId: biller.id, reference })
-		if (!bill) return new Refusal(422, 'bill_not_found', 'The biller does not know this reference', { field: 'reference' })
-		if (!bill.amountCents) return new Refusal(422, 'bill_paid', 'Nothing is due on this bill', { field: 'reference' })
+		if (!bill)
+			return new Refusal(422, 'bill_not_found', 'The biller does not know this reference', {
+				field: 'reference',
+			})
+		if (!bill.amountCents)
+			return new Refusal(422, 'bill_paid', 'Nothing is due on this bill', { field: 'reference' })
 		return { amountCents: bill.amountCents }
 	} catch (err) {
 		bank.log.warn({ err }, 'bill look-up failed')

@@ -8,7 +8,9 @@ export const Biller = z.object({
 	id: slug,
 	name: text,
 	category: z.enum(BILLER_CATEGORIES),
-	referenceRegex: text.describe('Matches every accepted form. Its first captured group is the short reference'),
+	referenceRegex: text.describe(
+		'Matches every accepted form. Its first captured group is the short reference',
+	),
 	amountMode: z.enum(['fixed_from_biller', 'user_entered']),
 })
 

@@ -14,8 +14,10 @@ export const loadCatalog = (db, table, records) =>
 		)
 		.execute()
 
-export const unknownBiller = () => new Refusal(422, 'unknown_biller', 'Choose a biller from the list', { field: 'billerId' })
-export const unknownCarrier = () => new Refusal(422, 'unknown_carrier', 'Choose a carrier from the list', { field: 'carrier' })
+export const unknownBiller = () =>
+	new Refusal(422, 'unknown_biller', 'Choose a biller from the list', { field: 'billerId' })
+export const unknownCarrier = () =>
+	new Refusal(422, 'unknown_carrier', 'Choose a carrier from the list', { field: 'carrier' })
 
 /** The record of a catalogue table with this id, or undefined. */
 export const findInCatalog = (db, table, id = null) =>

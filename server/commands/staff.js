@@ -17,6 +17,8 @@ export const addStaffCommand = program =>
 			const secret = await withExistingDatabase(options, createLog('warn'), db =>
 				addStaff(db, { username, name, role, now: new Date() }),
 			)
-			console.error(`The ${role === 'core' ? 'bearer token' : 'password'} of ${username}, shown only this once:`)
+			console.error(
+				`The ${role === 'core' ? 'bearer token' : 'password'} of ${username}, shown only this once:`,
+			)
 			console.log(secret)
 		})

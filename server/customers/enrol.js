@@ -3,11 +3,20 @@ import { insertWithRandomNumber } from '../db/randomNumber.js'
 import { Refusal } from '../http/refusal.js'
 
 /** Registers a customer's identity. Without a `pin`, she chooses one with an activation code. */
-export const enrolCustomer = async (bank, books, { id = crypto.randomUUID(), name, phone, email, address, pin }) => {
+export const enrolCustomer = async (
+	bank,
+	books,
+	{ id = crypto.randomUUID(), name, phone, email, address, pin },
+) => {
 	const pinHash = pin && (await hashPin(bank.config, pin))
 	return insertWithRandomNumber(books.db, 'customers', async () => {
-		const holder = await books.db.selectFrom('customers').select('id').where('phone', '=', phone).executeTakeFirst()
-		if (holder) throw new Refusal(409, 'phone_taken', 'This number belongs to another customer', { field: 'phone' })
+		const holder = await books.db
+			.selectFrom('customers')
+			.select('id')
+			.where('phone', '=', phone)
+			.executeTakeFirst()
+		if (holder)
+			throw new Refusal(409, 'phone_taken', 'This number belongs to another customer', { field: 'phone' })
 		return { id, customerNumber: randomDigits(8), name, phone, email, address, pinHash, createdAt: books.now }
 	})
 }

@@ -33,4 +33,6 @@ export const bulkUpdate = (table, columns) => {
 
 /** Runs statements that touch different rows in one round trip. */
 export const runTogether = (db, statements) =>
-	sql`with ${sql.join(statements.map((statement, at) => sql`${sql.raw(`s${at}`)} as (${statement})`))} select 1`.execute(db)
+	sql`with ${sql.join(statements.map((statement, at) => sql`${sql.raw(`s${at}`)} as (${statement})`))} select 1`.execute(
+		db,
+	)

@@ -20,7 +20,11 @@ export const migrate = async (db, mode) => {
 	const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest()
 	if (error) throw error
 
-	await db.insertInto('bank').values({ mode }).onConflict(conflict => conflict.doNothing()).execute()
+	await db
+		.insertInto('bank')
+		.values({ mode })
+		.onConflict(conflict => conflict.doNothing())
+		.execute()
 	const marked = await db.selectFrom('bank').select('mode').executeTakeFirstOrThrow()
 	if (marked.mode !== mode) {
 		throw new SetupError(`This is a ${marked.mode} database. It cannot be opened in ${mode} mode.`)

@@ -30,7 +30,10 @@ export const amount = z
 	.refine(value => value <= MAX_CENTS, problemOf('amount_too_large'))
 	.meta({ minimum: 1, maximum: MAX_CENTS })
 
-export const date = z.string().refine(isCalendarDate, 'Expected a date as YYYY-MM-DD').meta({ format: 'date' })
+export const date = z
+	.string()
+	.refine(isCalendarDate, 'Expected a date as YYYY-MM-DD')
+	.meta({ format: 'date' })
 export const pin = typed(parsePin)
 export const code = typed(parseCode)
 

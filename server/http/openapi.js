@@ -5,7 +5,10 @@ import { RefusalBody } from './fields.js'
 const bearer = { type: 'http', scheme: 'bearer' }
 
 const withRefusals = ({ schema, ...route }) =>
-	jsonSchemaTransform({ ...route, schema: schema && { ...schema, response: { ...schema.response, '4xx': RefusalBody } } })
+	jsonSchemaTransform({
+		...route,
+		schema: schema && { ...schema, response: { ...schema.response, '4xx': RefusalBody } },
+	})
 
 /** Serves `/openapi.json`, generated from the schemas of the routes that are added after this. */
 export const serveOpenApi = async app => {

@@ -12,7 +12,10 @@ export const pageQuery = z.object({
 
 /** Narrows a query to one page, newest first, plus one row that shows whether more follow. */
 export const newestFirst = (query, column, { cursor, limit }) => {
-	const page = query.orderBy(column, 'desc').orderBy('id', 'desc').limit(limit + 1)
+	const page = query
+		.orderBy(column, 'desc')
+		.orderBy('id', 'desc')
+		.limit(limit + 1)
 	if (!cursor) return page
 	const [ms, id] = cursor.split('_')
 	return page.where(sql`(${sql.ref(column)}, id) < (${new Date(+ms)}, ${id})`)

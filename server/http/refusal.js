@@ -10,7 +10,8 @@ export class Refusal extends Error {
 }
 
 /** A problem that one of the shared rules found. */
-export const ruleRefusal = (problem, field, extra) => new Refusal(422, problem, PROBLEMS[problem], { field, ...extra })
+export const ruleRefusal = (problem, field, extra) =>
+	new Refusal(422, problem, PROBLEMS[problem], { field, ...extra })
 
 /** The answer for a missing record, and for another customer's. */
 export const notFound = field => new Refusal(404, 'not_found', 'We could not find that', { field })

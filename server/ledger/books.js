@@ -42,7 +42,10 @@ class Books {
 	}
 
 	async #lock(table, condition) {
-		const { rows } = await sql`select * from ${sql.table(table)} where ${condition} order by id for no key update`.execute(this.db)
+		const { rows } =
+			await sql`select * from ${sql.table(table)} where ${condition} order by id for no key update`.execute(
+				this.db,
+			)
 		// Read after any wait for the lock, so that changes to one row never go back in time.
 		this.#readClock()
 		return rows
@@ -118,7 +121,13 @@ class Books {
 
 	/** Ends a key in a refusal, which every later copy of the request gets too. */
 	closeKey(customer, idempotencyKey, { fingerprint, refusal }) {
-		this.#write('closedKeys', { customerId: customer.id, idempotencyKey, fingerprint, refusal, closedAt: this.now })
+		this.#write('closedKeys', {
+			customerId: customer.id,
+			idempotencyKey,
+			fingerprint,
+			refusal,
+			closedAt: this.now,
+		})
 	}
 
 	async flush() {

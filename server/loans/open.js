@@ -19,7 +19,10 @@ export const openLoan = async (bank, books, customer, loan) => {
 	}))
 
 	const group = kind === 'group' ? { groupId, groupName } : {}
-	await books.db.insertInto('loans').values({ accountId: account.id, kind, ...group }).execute()
+	await books.db
+		.insertInto('loans')
+		.values({ accountId: account.id, kind, ...group })
+		.execute()
 	await books.db.insertInto('installments').values(installments).execute()
 	const principalCents = outstandingCents(installments)
 	if (principalCents) books.post(account, BANK_ACCOUNTS.lending, principalCents, { kind: 'disbursement' })

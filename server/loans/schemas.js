@@ -32,7 +32,12 @@ export const Loan = LoanPosition.extend({
 })
 
 const NewInstallment = z
-	.object({ dueDate: date, amountCents: amount, interestCents: cents.min(0).default(0), paidCents: cents.min(0).default(0) })
+	.object({
+		dueDate: date,
+		amountCents: amount,
+		interestCents: cents.min(0).default(0),
+		paidCents: cents.min(0).default(0),
+	})
 	.refine(
 		({ amountCents, interestCents, paidCents }) => Math.max(interestCents, paidCents) <= amountCents,
 		'Neither interest nor the paid part can be more than the installment',
@@ -48,4 +53,7 @@ export const NewLoan = z
 		groupId: typed(textParser(60)).optional(),
 		installments: z.array(NewInstallment).min(1).max(520),
 	})
-	.refine(loan => loan.kind !== 'group' || loan.groupName, { message: 'A group loan needs its name', path: ['groupName'] })
+	.refine(loan => loan.kind !== 'group' || loan.groupName, {
+		message: 'A group loan needs its name',
+		path: ['groupName'],
+	})

@@ -30,7 +30,8 @@ export const createBatcher = runBatch => {
 
 	return item =>
 		new Promise((resolve, reject) => {
-			if (waiting.length >= MOST_WAITING) throw new Refusal(503, 'busy', 'The bank is busy. Try again in a moment')
+			if (waiting.length >= MOST_WAITING)
+				throw new Refusal(503, 'busy', 'The bank is busy. Try again in a moment')
 			waiting.push({ item, resolve, reject })
 			if (busyLanes === LANES) return
 			busyLanes++

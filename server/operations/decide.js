@@ -19,7 +19,10 @@ const COMPARED = [
 const fingerprintOf = payment => digest(JSON.stringify(COMPARED.map(field => payment[field])))
 
 /** Letters and digits, at most 30, and as unique as the id. */
-const trackingKeyOf = id => `MC${BigInt(`0x${id.replaceAll('-', '')}`).toString(36).toUpperCase()}`
+const trackingKeyOf = id =>
+	`MC${BigInt(`0x${id.replaceAll('-', '')}`)
+		.toString(36)
+		.toUpperCase()}`
 
 const record = (books, { payment, customer, source }, plan, fingerprint) => {
 	const id = timeOrderedId()
@@ -59,7 +62,10 @@ const record = (books, { payment, customer, source }, plan, fingerprint) => {
 /** Gives an unused key its ending: an operation, or a refusal that is final. */
 const endKey = (bank, books, request, fingerprint) => {
 	try {
-		return { fingerprint, operation: record(books, request, planOperation(bank, books.today, request), fingerprint) }
+		return {
+			fingerprint,
+			operation: record(books, request, planOperation(bank, books.today, request), fingerprint),
+		}
 	} catch (error) {
 		if (!(error instanceof Refusal)) throw error
 		const ending = { fingerprint, refusal: { status: error.status, body: error.body } }
@@ -69,7 +75,9 @@ const endKey = (bank, books, request, fingerprint) => {
 }
 
 const answerFrom = ({ operation, refusal }, created) =>
-	operation ? { operation, created } : new Refusal(refusal.status, refusal.body.code, refusal.body.message, refusal.body)
+	operation
+		? { operation, created }
+		: new Refusal(refusal.status, refusal.body.code, refusal.body.message, refusal.body)
 
 const decide = (bank, books, request, endedInBatch) => {
 	const { payment, customer, token } = request
@@ -82,7 +90,10 @@ const decide = (bank, books, request, endedInBatch) => {
 		return new Refusal(422, 'key_reused', 'This key belongs to another payment', { field: 'idempotencyKey' })
 	}
 
-	const denied = accessRefusal(bank.config, books, customer, { token, pin: needsPin(payment.type) ? payment.pin : undefined })
+	const denied = accessRefusal(bank.config, books, customer, {
+		token,
+		pin: needsPin(payment.type) ? payment.pin : undefined,
+	})
 	if (denied) return denied
 
 	const ending = endKey(bank, books, request, fingerprint)
@@ -97,7 +108,9 @@ const decide = (bank, books, request, endedInBatch) => {
 export const decideBatch = (bank, submissions) =>
 	withBooks(bank, async books => {
 		const tokenHashes = submissions.map(({ token }) => digest(token))
-		const customers = new Map((await books.lockSignedIn(tokenHashes)).map(customer => [customer.tokenHash, customer]))
+		const customers = new Map(
+			(await books.lockSignedIn(tokenHashes)).map(customer => [customer.tokenHash, customer]),
+		)
 		const signedIn = submissions
 			.map((submission, at) => ({ ...submission, at, customer: customers.get(tokenHashes[at]) }))
 			.filter(({ customer }) => customer)

@@ -67,7 +67,8 @@ test('a voided key never charges', async () => {
 test('when a void races its payment, exactly one wins and both say which', async () => {
 	for (let round = 0; round < 6; round++) {
 		const { customer, send, voidKey } = await withKey()
-		const [paid, outcome] = round % 2 ? await Promise.all([send(), voidKey()]) : [await send(), await voidKey()]
+		const [paid, outcome] =
+			round % 2 ? await Promise.all([send(), voidKey()]) : [await send(), await voidKey()]
 		assert.equal(verdict(paid), outcome.voided ? '409 key_voided' : '201')
 		assert.equal(outcome.operation?.id, paid.body.id)
 		assert.equal((await customer.account()).availableCents, outcome.voided ? 1000_00 : 900_00)
@@ -80,5 +81,8 @@ test('one bad item in a batch does not fail its neighbours', async () => {
 		return items.map(item => item * 2)
 	})
 	const results = await Promise.allSettled([1, 0, 3].map(double))
-	assert.deepEqual(results.map(({ value, reason }) => value ?? reason.message), [2, 'bad item', 6])
+	assert.deepEqual(
+		results.map(({ value, reason }) => value ?? reason.message),
+		[2, 'bad item', 6],
+	)
 })

@@ -27,7 +27,11 @@ export const loadKeysAndPayees = async (db, requests) => {
 		) with ordinality as r(customer_id, key, payee_id, position)
 		order by position`.execute(db)
 
-	const operations = await rowsById(db, 'operations', rows.map(row => row.operationId))
+	const operations = await rowsById(
+		db,
+		'operations',
+		rows.map(row => row.operationId),
+	)
 	return rows.map(({ operationId, closed, payee }) => {
 		const operation = operations[operationId]
 		return { payee, ending: operation ? { fingerprint: operation.fingerprint, operation } : closed }
@@ -42,14 +46,42 @@ export const loadKeysAndPayees = async (db, requests) => {
 export const loadRequests = async (books, requests) => {
 	const { db } = books
 	const known = await loadKeysAndPayees(db, requests)
-	const all = pick => requests.flatMap(({ payment }, at) => pick(payment, known[at].payee) ?? []).filter(Boolean)
+	const all = pick =>
+		requests.flatMap(({ payment }, at) => pick(payment, known[at].payee) ?? []).filter(Boolean)
 
-	const accountIds = all((payment, payee) => [payment.sourceAccountId, payment.loanAccountId, payee?.accountId])
+	const accountIds = all((payment, payee) => [
+		payment.sourceAccountId,
+		payment.loanAccountId,
+		payee?.accountId,
+	])
 	const accounts = keyBy(await books.lockAccounts(accountIds), 'id')
-	const schedules = await schedulesOf(db, all(payment => payment.loanAccountId))
-	const pockets = await rowsById(db, 'pockets', all(payment => payment.pocketId))
-	const billers = new Map(Object.entries(await rowsById(db, 'billers', all((payment, payee) => [payment.billerId, payee?.billerId]))))
-	const carriers = new Map(Object.entries(await rowsById(db, 'carriers', all((payment, payee) => [payment.carrier, payee?.carrier]))))
+	const schedules = await schedulesOf(
+		db,
+		all(payment => payment.loanAccountId),
+	)
+	const pockets = await rowsById(
+		db,
+		'pockets',
+		all(payment => payment.pocketId),
+	)
+	const billers = new Map(
+		Object.entries(
+			await rowsById(
+				db,
+				'billers',
+				all((payment, payee) => [payment.billerId, payee?.billerId]),
+			),
+		),
+	)
+	const carriers = new Map(
+		Object.entries(
+			await rowsById(
+				db,
+				'carriers',
+				all((payment, payee) => [payment.carrier, payee?.carrier]),
+			),
+		),
+	)
 
 	return requests.map((request, at) => {
 		const { payment, customer } = request

@@ -9,9 +9,13 @@ const WATER = { type: 'bill', billerId: 'agua', reference: '1234 5678 9012' }
 
 const internalPayee = async customer => {
 	const recipient = await sandbox.customer({ name: 'Ana Torres Vega' })
-	return { recipient, payeeId: (await customer.addPayee({ destination: recipient.savings.accountNumber })).id }
+	return {
+		recipient,
+		payeeId: (await customer.addPayee({ destination: recipient.savings.accountNumber })).id,
+	}
 }
-const newPocket = async customer => bodyOf(await customer.post('/pockets', { accountId: customer.savings.id, name: 'Viaje' }))
+const newPocket = async customer =>
+	bodyOf(await customer.post('/pockets', { accountId: customer.savings.id, name: 'Viaje' }))
 
 describe('no fee', () => {
 	const TARGETS = {
@@ -21,7 +25,11 @@ describe('no fee', () => {
 		bill: () => WATER,
 		airtime: () => ({ phone: '+52 55 1234 5678', carrier: 'azul' }),
 		donation: () => ({}),
-		pocket_move: async customer => ({ pocketId: (await newPocket(customer)).id, direction: 'in', pin: undefined }),
+		pocket_move: async customer => ({
+			pocketId: (await newPocket(customer)).id,
+			direction: 'in',
+			pin: undefined,
+		}),
 	}
 	for (const [type, target] of Object.entries(TARGETS)) {
 		test(`${type} takes exactly its amount`, async () => {
@@ -30,7 +38,10 @@ describe('no fee', () => {
 			assert.deepEqual([status, body.type, body.status, body.feeCents], [201, type, 'completed', 0])
 			assert.equal((await customer.account()).availableCents, 900_00)
 			const moved = (await customer.movements()).filter(movement => movement.operationId === body.id)
-			assert.deepEqual(moved.map(movement => movement.amountCents), type === 'pocket_move' ? [] : [-100_00])
+			assert.deepEqual(
+				moved.map(movement => movement.amountCents),
+				type === 'pocket_move' ? [] : [-100_00],
+			)
 		})
 	}
 
@@ -46,7 +57,10 @@ describe('no fee', () => {
 	test('the database refuses a fee, an overdraft and a change to the ledger', async () => {
 		const refuses = (statement, reason) => assert.rejects(statement.execute(sandbox.bank.db), reason)
 		await refuses(sql`update operations set fee_cents = 1`, /fee_is_zero/)
-		await refuses(sql`update accounts set held_cents = balance_cents + 1 where type = 'savings'`, /available_not_negative/)
+		await refuses(
+			sql`update accounts set held_cents = balance_cents + 1 where type = 'savings'`,
+			/available_not_negative/,
+		)
 		await refuses(sql`delete from entries`, /append-only/)
 	})
 })
@@ -82,7 +96,8 @@ describe('funds and limits', () => {
 
 	test('airtime is at most 500.00, in the amounts that the carrier sells', async () => {
 		const customer = await sandbox.customer()
-		const topUp = amountCents => customer.pay({ type: 'airtime', phone: customer.phone, carrier: 'azul', amountCents })
+		const topUp = amountCents =>
+			customer.pay({ type: 'airtime', phone: customer.phone, carrier: 'azul', amountCents })
 		assert.equal(verdict(await topUp(500_01)), '422 airtime_limit')
 		assert.equal(verdict(await topUp(77_00)), '422 amount_not_sold')
 		assert.equal(verdict(await topUp(500_00)), '201')
@@ -91,7 +106,10 @@ describe('funds and limits', () => {
 	test('only her own active savings account can pay', async () => {
 		const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
 		const other = await sandbox.enrol()
-		assert.equal(verdict(await customer.pay({ sourceAccountId: customer.credit.id })), '422 account_cannot_pay')
+		assert.equal(
+			verdict(await customer.pay({ sourceAccountId: customer.credit.id })),
+			'422 account_cannot_pay',
+		)
 		assert.equal(verdict(await customer.pay({ sourceAccountId: other.savings.id })), '404 not_found')
 	})
 })
@@ -122,12 +140,17 @@ describe('transfers', () => {
 
 describe('loans', () => {
 	const loanOf = async customer => bodyOf(await customer.get(`/loans/${customer.credit.id}`))
-	const repay = (customer, amountCents) => customer.pay({ type: 'credit_payment', loanAccountId: customer.credit.id, amountCents })
+	const repay = (customer, amountCents) =>
+		customer.pay({ type: 'credit_payment', loanAccountId: customer.credit.id, amountCents })
 
 	test('arrears are paid first', async () => {
 		const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
 		const { body } = await repay(customer, 250_00)
-		assert.deepEqual(body.split, { toArrearsCents: 100_00, toInstallmentCents: 150_00, remainingCents: 150_00 })
+		assert.deepEqual(body.split, {
+			toArrearsCents: 100_00,
+			toInstallmentCents: 150_00,
+			remainingCents: 150_00,
+		})
 		const loan = await loanOf(customer)
 		assert.deepEqual([loan.arrearsCents, loan.nextDueCents, loan.outstandingCents], [0, 150_00, 450_00])
 	})
@@ -143,7 +166,12 @@ describe('loans', () => {
 		const loan = await sandbox.groupLoan()
 		const [payer, other] = [await sandbox.customer({ loan }), await sandbox.customer({ loan })]
 		await repay(payer, 400_00)
-		assert.deepEqual((await loanOf(other)).group, { memberCount: 2, paidCount: 1, paidCents: 300_00, dueCents: 400_00 })
+		assert.deepEqual((await loanOf(other)).group, {
+			memberCount: 2,
+			paidCount: 1,
+			paidCents: 300_00,
+			dueCents: 400_00,
+		})
 	})
 })
 
@@ -155,7 +183,10 @@ describe('bills', () => {
 		assert.equal(reference, '123456789012')
 
 		const bill = { type: 'bill', billerId: 'luz', reference: scanned, amountCents }
-		assert.equal(verdict(await customer.pay({ ...bill, amountCents: amountCents + 1 })), '422 bill_amount_changed')
+		assert.equal(
+			verdict(await customer.pay({ ...bill, amountCents: amountCents + 1 })),
+			'422 bill_amount_changed',
+		)
 		const paid = bodyOf(await customer.pay(bill))
 		assert.equal(paid.reference, reference)
 		assert.equal((await customer.pay({ ...bill, idempotencyKey: paid.idempotencyKey })).body.id, paid.id)
@@ -173,7 +204,8 @@ describe('pockets', () => {
 	test('a move changes what is available, works out of an emptied account, and closing returns it', async () => {
 		const customer = await sandbox.customer()
 		const pocket = await newPocket(customer)
-		const move = (direction, amountCents) => customer.pay({ type: 'pocket_move', pocketId: pocket.id, direction, amountCents })
+		const move = (direction, amountCents) =>
+			customer.pay({ type: 'pocket_move', pocketId: pocket.id, direction, amountCents })
 		await move('in', 1000_00)
 		assert.equal(verdict(await move('out', 1000_01)), '422 insufficient_funds')
 		await move('out', 600_00)
@@ -181,7 +213,11 @@ describe('pockets', () => {
 		assert.deepEqual([account.availableCents, account.balanceCents], [600_00, 1000_00])
 
 		for (const close of [1, 2]) {
-			assert.equal((await customer.post(`/pockets/${pocket.id}/close`)).body.status, 'closed', `close ${close}`)
+			assert.equal(
+				(await customer.post(`/pockets/${pocket.id}/close`)).body.status,
+				'closed',
+				`close ${close}`,
+			)
 		}
 		assert.equal((await customer.account()).availableCents, 1000_00)
 		assert.equal(verdict(await move('in', 1_00)), '422 pocket_closed')
@@ -200,7 +236,13 @@ describe('pockets', () => {
 test('the preview stores nothing, and warns of the same payment for ten minutes', async () => {
 	const customer = await sandbox.customer()
 	const preview = async amountCents =>
-		bodyOf(await customer.post('/operations/preview', { ...WATER, sourceAccountId: customer.savings.id, amountCents }))
+		bodyOf(
+			await customer.post('/operations/preview', {
+				...WATER,
+				sourceAccountId: customer.savings.id,
+				amountCents,
+			}),
+		)
 	assert.deepEqual(await preview(100_00), {
 		amountCents: 100_00,
 		feeCents: 0,

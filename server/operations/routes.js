@@ -12,7 +12,8 @@ const keyParams = z.object({ key: id })
 
 export const operationRoutes = async (app, { bank }) => {
 	const submit = createSubmit(bank)
-	const operationsOf = customer => bank.db.selectFrom('operations').selectAll().where('customerId', '=', customer.id)
+	const operationsOf = customer =>
+		bank.db.selectFrom('operations').selectAll().where('customerId', '=', customer.id)
 
 	app.post(
 		'/operations',
@@ -32,15 +33,32 @@ export const operationRoutes = async (app, { bank }) => {
 
 	app.post(
 		'/operations/preview',
-		{ schema: { summary: 'What a payment would do, or why it would be refused', body: Payment, response: { 200: Preview } } },
+		{
+			schema: {
+				summary: 'What a payment would do, or why it would be refused',
+				body: Payment,
+				response: { 200: Preview },
+			},
+		},
 		({ token, customer, body }) => previewOperation(bank, { token, customer, payment: body }),
 	)
 
 	app.get(
 		'/operations',
-		{ schema: { summary: 'Her operations, newest first', querystring: pageQuery, response: { 200: pageOf(Operation) } } },
+		{
+			schema: {
+				summary: 'Her operations, newest first',
+				querystring: pageQuery,
+				response: { 200: pageOf(Operation) },
+			},
+		},
 		async ({ customer, query }) =>
-			toPage(await newestFirst(operationsOf(customer), 'createdAt', query).execute(), 'createdAt', query, operationView),
+			toPage(
+				await newestFirst(operationsOf(customer), 'createdAt', query).execute(),
+				'createdAt',
+				query,
+				operationView,
+			),
 	)
 
 	app.get(
@@ -59,7 +77,9 @@ export const operationRoutes = async (app, { bank }) => {
 			},
 		},
 		async ({ customer, params }) =>
-			operationView(found(await operationsOf(customer).where('idempotencyKey', '=', params.key).executeTakeFirst())),
+			operationView(
+				found(await operationsOf(customer).where('idempotencyKey', '=', params.key).executeTakeFirst()),
+			),
 	)
 
 	app.post(

@@ -11,7 +11,11 @@ const TARGETS = {
 	transfer_internal: { payeeId: id },
 	transfer_interbank: { payeeId: id },
 	credit_payment: { loanAccountId: id },
-	bill: { payeeId: id.nullish(), billerId: slug.nullish(), reference: typedText.transform(withoutSeparators).nullish() },
+	bill: {
+		payeeId: id.nullish(),
+		billerId: slug.nullish(),
+		reference: typedText.transform(withoutSeparators).nullish(),
+	},
 	airtime: { payeeId: id.nullish(), phone: typed(parsePhone).nullish(), carrier: slug.nullish() },
 	donation: {},
 	pocket_move: { pocketId: id, direction },
@@ -89,7 +93,9 @@ export const Preview = z.object({
 	availableAfterCents: cents,
 	dailyLeftCents: cents.describe('What is left of the daily limit, before this payment'),
 	split: Split.optional(),
-	repeatedAt: instant.nullable().describe('When the same amount last went to this recipient, if in the last 10 minutes'),
+	repeatedAt: instant
+		.nullable()
+		.describe('When the same amount last went to this recipient, if in the last 10 minutes'),
 })
 
 /** An operation as the API shows it. Its tracking key shows once the network has accepted it. */
@@ -97,5 +103,6 @@ export const operationView = operation => ({
 	...operation,
 	...operation.details,
 	userId: operation.customerId,
-	trackingKey: operation.status === 'completed' || operation.status === 'returned' ? operation.trackingKey : null,
+	trackingKey:
+		operation.status === 'completed' || operation.status === 'returned' ? operation.trackingKey : null,
 })

@@ -52,7 +52,11 @@ const STEPS = {
 }
 
 const readOperation = (db, id) =>
-	db.selectFrom('operations').selectAll().where('id', '=', id).executeTakeFirstOrThrow(() => notFound())
+	db
+		.selectFrom('operations')
+		.selectAll()
+		.where('id', '=', id)
+		.executeTakeFirstOrThrow(() => notFound())
 
 /** Applies what a network says of an operation, and returns the operation. Reports may repeat or come late. */
 export const applyReport = (bank, id, { status, reason = null }) =>
@@ -66,7 +70,10 @@ export const applyReport = (bank, id, { status, reason = null }) =>
 		const steps = stepsTo(operation, status)
 		if (!steps.length) {
 			if (status !== 'pending' && (operation.status === 'rejected') !== (status === 'rejected')) {
-				bank.log.error({ operationId: id, stored: operation.status, reported: status }, 'network contradicts itself')
+				bank.log.error(
+					{ operationId: id, stored: operation.status, reported: status },
+					'network contradicts itself',
+				)
 			}
 			return operation
 		}
@@ -79,16 +86,20 @@ export const applyReport = (bank, id, { status, reason = null }) =>
 const follow = (bank, operation, report) =>
 	bank.background.run(
 		'asking the network',
-		report.then(answer => (answer.status === 'pending' ? operation : applyReport(bank, operation.id, answer))),
+		report.then(answer =>
+			answer.status === 'pending' ? operation : applyReport(bank, operation.id, answer),
+		),
 	)
 
 /** Sends a new operation to its network. Resolves to the operation as it then stands, if the network answers. */
-export const sendToNetwork = (bank, operation) => follow(bank, operation, bank.network.submit(orderFor(operation)))
+export const sendToNetwork = (bank, operation) =>
+	follow(bank, operation, bank.network.submit(orderFor(operation)))
 
 /** Asks about the pending operations that are due, and sends any that the network never received. */
 export const sweepPending = async bank => {
 	const now = bank.clock.now()
-	const ask = async operation => (await bank.network.status(operation.id)) ?? bank.network.submit(orderFor(operation))
+	const ask = async operation =>
+		(await bank.network.status(operation.id)) ?? bank.network.submit(orderFor(operation))
 	const due = await claimDue(bank.db, 'operations', now, nextAttempt(now))
 	await Promise.all(due.map(operation => follow(bank, operation, ask(operation))))
 }

@@ -9,7 +9,9 @@ const transfer = async (answer, amountCents = 100_00) => {
 	await sandbox.post('/sandbox/network', { answer })
 	const customer = await sandbox.customer({ savingsCents: 100_000_00 })
 	const payeeId = (await customer.addPayee()).id
-	const operation = bodyOf(await customer.pay({ type: 'transfer_interbank', payeeId, amountCents, concept: '¡Piñata!' }))
+	const operation = bodyOf(
+		await customer.pay({ type: 'transfer_interbank', payeeId, amountCents, concept: '¡Piñata!' }),
+	)
 	return {
 		customer,
 		operation,
@@ -66,6 +68,8 @@ test('an order that never reached the network stays pending, and is sent again a
 	assert.equal(operation.status, 'pending')
 
 	await sandbox.advanceClock(11)
-	await eventually(async () => (await customer.get(`/operations/${operation.id}`)).body.status === 'completed')
+	await eventually(
+		async () => (await customer.get(`/operations/${operation.id}`)).body.status === 'completed',
+	)
 	assert.equal(submit.mock.calls.at(-1).arguments[0].concept, 'Pinata!')
 })

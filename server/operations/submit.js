@@ -14,7 +14,9 @@ const NETWORK_WAIT_MS = 2000
 /** Asks the biller ahead of the transaction. What is wrong with the request is for the decision to say. */
 export const quoteFor = async (bank, token, payment) => {
 	if (payment.type !== 'bill') return undefined
-	const [{ payee, ending }] = await loadKeysAndPayees(bank.db, [{ customer: await authenticate(bank, token), payment }])
+	const [{ payee, ending }] = await loadKeysAndPayees(bank.db, [
+		{ customer: await authenticate(bank, token), payment },
+	])
 	const biller = await findInCatalog(bank.db, 'billers', payee?.billerId ?? payment.billerId)
 	if (ending || !biller) return undefined
 	const { value: reference } = parseReference(biller, payee?.destination ?? payment.reference ?? '')
@@ -30,7 +32,10 @@ export const createSubmit = bank => {
 		const { operation, created } = unlessRefused(await decide({ token, payment, quote }))
 		if (!created || operation.status !== 'pending') return { operation, created }
 
-		const answered = await Promise.race([sendToNetwork(bank, operation), sleep(NETWORK_WAIT_MS, null, { ref: false })])
+		const answered = await Promise.race([
+			sendToNetwork(bank, operation),
+			sleep(NETWORK_WAIT_MS, null, { ref: false }),
+		])
 		return { operation: answered ?? operation, created }
 	}
 }

@@ -31,15 +31,20 @@ const transfer = ({ payment, customer, source, payee, payeeAccount }) => {
 		throw refuse('wrong_payee', 'This payee is at another bank', 'payeeId')
 	}
 
-	if (payeeAccount === source) throw refuse('same_account', 'Choose an account other than the one that pays', 'payeeId')
-	if (!isActiveSavings(payeeAccount)) throw refuse('account_cannot_receive', 'This account cannot receive transfers', 'payeeId')
+	if (payeeAccount === source)
+		throw refuse('same_account', 'Choose an account other than the one that pays', 'payeeId')
+	if (!isActiveSavings(payeeAccount))
+		throw refuse('account_cannot_receive', 'This account cannot receive transfers', 'payeeId')
 	return {
 		type: 'transfer_internal',
 		recipient,
 		destination: payeeAccount.id,
 		outsideLimit: payeeAccount.customerId === customer.id,
 		complete: (books, operation) =>
-			books.post(source, payeeAccount, operation.amountCents, { ...entryFor(operation), creditLabel: shortName(customer.name) }),
+			books.post(source, payeeAccount, operation.amountCents, {
+				...entryFor(operation),
+				creditLabel: shortName(customer.name),
+			}),
 	}
 }
 
@@ -53,10 +58,14 @@ const creditPayment = ({ payment, source, loanAccount, installments }, { today }
 		destination: loanAccount.id,
 		details: { loanAccountId: loanAccount.id, split },
 		complete: (books, operation) => {
-			books.post(source, loanAccount, amountCents, { ...entryFor(operation), creditLabel: source.productName })
+			books.post(source, loanAccount, amountCents, {
+				...entryFor(operation),
+				creditLabel: source.productName,
+			})
 			for (const { installment, cents, interestCents } of allocatePayment(installments, amountCents)) {
 				books.payInstallment(installment, cents)
-				if (interestCents) books.post(loanAccount, BANK_ACCOUNTS.interest, interestCents, { kind: 'interest' })
+				if (interestCents)
+					books.post(loanAccount, BANK_ACCOUNTS.interest, interestCents, { kind: 'interest' })
 			}
 		},
 	}
@@ -94,7 +103,8 @@ const airtime = ({ payment, payee, carrier }) => {
 const donation = ({ source }, { config }) => ({
 	recipient: { name: config.foundationName },
 	destination: BANK_ACCOUNTS.foundation.name,
-	complete: (books, operation) => books.post(source, BANK_ACCOUNTS.foundation, operation.amountCents, entryFor(operation)),
+	complete: (books, operation) =>
+		books.post(source, BANK_ACCOUNTS.foundation, operation.amountCents, entryFor(operation)),
 })
 
 const pocketMove = ({ payment, source, pocket }) => {

@@ -20,9 +20,14 @@ const countLookup = async ({ db, today }, customer, accountNumber) => {
 		.execute()
 	if (tried.some(row => row.accountNumber === accountNumber)) return
 	if (tried.length >= NEW_NUMBERS_A_DAY) {
-		throw new Refusal(429, 'too_many_lookups', 'Too many new account numbers today. Try again tomorrow', { field })
+		throw new Refusal(429, 'too_many_lookups', 'Too many new account numbers today. Try again tomorrow', {
+			field,
+		})
 	}
-	await db.insertInto('holderLookups').values({ customerId: customer.id, date: today, accountNumber }).execute()
+	await db
+		.insertInto('holderLookups')
+		.values({ customerId: customer.id, date: today, accountNumber })
+		.execute()
 }
 
 const atThisBank = async (bank, books, customer, destination, accountNumber) => {
@@ -38,7 +43,13 @@ const atThisBank = async (bank, books, customer, destination, accountNumber) => 
 		return new Refusal(422, 'account_not_found', 'No savings account at this bank has that number', { field })
 	}
 	const { bankName } = bank.config
-	return { destination, identity: accountNumber, bankName, accountId: account.id, holderName: shortName(account.name) }
+	return {
+		destination,
+		identity: accountNumber,
+		bankName,
+		accountId: account.id,
+		holderName: shortName(account.name),
+	}
 }
 
 const KINDS = {
@@ -80,7 +91,10 @@ export const describePayee = async (bank, books, customer, payee) => {
 		.where(row => row.and({ customerId: customer.id, kind: payee.kind, identity: columns.identity }))
 		.executeTakeFirst()
 	if (twin && twin.id !== payee.id) {
-		return new Refusal(409, 'duplicate_payee', `You already saved this as ${twin.alias}`, { field, alias: twin.alias })
+		return new Refusal(409, 'duplicate_payee', `You already saved this as ${twin.alias}`, {
+			field,
+			alias: twin.alias,
+		})
 	}
 	return { kind: payee.kind, alias: payee.alias, ...columns }
 }

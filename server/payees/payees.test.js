@@ -31,14 +31,23 @@ test('payees are listed A to Z, by kind', async () => {
 	for (const [at, alias] of ['Zoe', 'ana', 'Ángel'].entries()) {
 		await customer.addPayee({ kind: 'airtime', alias, destination: `551234567${at}` })
 	}
-	assert.deepEqual((await customer.list('/payees?kind=airtime')).map(payee => payee.alias), ['ana', 'Ángel', 'Zoe'])
+	assert.deepEqual(
+		(await customer.list('/payees?kind=airtime')).map(payee => payee.alias),
+		['ana', 'Ángel', 'Zoe'],
+	)
 })
 
 test('a repeat of the key returns the payee, and a duplicate is refused however it is written', async () => {
 	const customer = await sandbox.customer()
 	const payee = { destination: OUTSIDE_KEY, idempotencyKey: crypto.randomUUID() }
-	assert.deepEqual((await Promise.all([add(customer, payee), add(customer, payee)])).map(verdict).sort(), ['200', '201'])
-	assert.equal(verdict(await add(customer, { destination: '012-180-00123456789-9\n' })), '409 duplicate_payee')
+	assert.deepEqual((await Promise.all([add(customer, payee), add(customer, payee)])).map(verdict).sort(), [
+		'200',
+		'201',
+	])
+	assert.equal(
+		verdict(await add(customer, { destination: '012-180-00123456789-9\n' })),
+		'409 duplicate_payee',
+	)
 })
 
 test('our own interbank key is that same account, shown by first name and initial', async () => {
@@ -46,7 +55,10 @@ test('our own interbank key is that same account, shown by first name and initia
 	const payee = await customer.addPayee({ destination: savings.interbankKey })
 	assert.equal(payee.holderName, 'Ana T.')
 	assert.equal(verdict(await add(customer, { destination: savings.accountNumber })), '409 duplicate_payee')
-	assert.equal((await customer.pay({ type: 'transfer_interbank', payeeId: payee.id })).body.type, 'transfer_internal')
+	assert.equal(
+		(await customer.pay({ type: 'transfer_interbank', payeeId: payee.id })).body.type,
+		'transfer_internal',
+	)
 })
 
 test('she may try 30 new account numbers a day, misses included', async () => {
@@ -63,6 +75,9 @@ test('an edit follows the same rules as a new payee', async () => {
 	const customer = await sandbox.customer()
 	await customer.addPayee()
 	const { id } = await customer.addPayee({ destination: '738180000000000014' })
-	assert.equal(verdict(await customer.patch(`/payees/${id}`, { destination: OUTSIDE_KEY })), '409 duplicate_payee')
+	assert.equal(
+		verdict(await customer.patch(`/payees/${id}`, { destination: OUTSIDE_KEY })),
+		'409 duplicate_payee',
+	)
 	assert.equal((await customer.patch(`/payees/${id}`, { alias: ' Lupe ' })).body.alias, 'Lupe')
 })

@@ -3,7 +3,18 @@ import { sortByName } from '../../rules/order.js'
 import { parseAlias, textParser } from '../../rules/text.js'
 import { createAsCustomer, writeAsCustomer } from '../auth/writeAsCustomer.js'
 import { findOwn } from '../customers/findOwn.js'
-import { createdOrRepeated, id, idParams, instant, listOf, sendCreated, slug, text, typed, typedText } from '../http/fields.js'
+import {
+	createdOrRepeated,
+	id,
+	idParams,
+	instant,
+	listOf,
+	sendCreated,
+	slug,
+	text,
+	typed,
+	typedText,
+} from '../http/fields.js'
 import { Refusal } from '../http/refusal.js'
 import { describePayee, PAYEE_KINDS } from './describe.js'
 
@@ -68,8 +79,11 @@ export const payeeRoutes = async (app, { bank }) => {
 		},
 		async (request, reply) => {
 			const { record, created } = await createAsCustomer(bank, request, 'payees', async (books, customer) => {
-				const { count } = await payeesOf(books.db, customer).select(books.db.fn.countAll().as('count')).executeTakeFirst()
-				if (count >= MOST_PAYEES) throw new Refusal(422, 'too_many_payees', 'Delete a payee before you add another')
+				const { count } = await payeesOf(books.db, customer)
+					.select(books.db.fn.countAll().as('count'))
+					.executeTakeFirst()
+				if (count >= MOST_PAYEES)
+					throw new Refusal(422, 'too_many_payees', 'Delete a payee before you add another')
 				return describePayee(bank, books, customer, request.body)
 			})
 			return sendCreated(reply, { record: payeeView(record), created })
@@ -78,7 +92,14 @@ export const payeeRoutes = async (app, { bank }) => {
 
 	app.patch(
 		'/payees/:id',
-		{ schema: { summary: 'Edit a payee', params: idParams, body: PayeeFields.partial(), response: { 200: Payee } } },
+		{
+			schema: {
+				summary: 'Edit a payee',
+				params: idParams,
+				body: PayeeFields.partial(),
+				response: { 200: Payee },
+			},
+		},
 		request =>
 			writeAsCustomer(bank, request, async (books, customer) => {
 				const payee = await findOwn(books.db, 'payees', customer, request.params.id)
@@ -91,7 +112,13 @@ export const payeeRoutes = async (app, { bank }) => {
 
 	app.delete(
 		'/payees/:id',
-		{ schema: { summary: 'Delete a payee. Its receipts stay as they are', params: idParams, response: { 200: Payee } } },
+		{
+			schema: {
+				summary: 'Delete a payee. Its receipts stay as they are',
+				params: idParams,
+				response: { 200: Payee },
+			},
+		},
 		request =>
 			writeAsCustomer(bank, request, async (books, customer) => {
 				const payee = await findOwn(books.db, 'payees', customer, request.params.id)

@@ -4,7 +4,18 @@ import { parsePocketName } from '../../rules/text.js'
 import { payingAccount } from '../accounts/open.js'
 import { createAsCustomer, writeAsCustomer } from '../auth/writeAsCustomer.js'
 import { findOwn } from '../customers/findOwn.js'
-import { amount, cents, createdOrRepeated, date, id, idParams, listOf, sendCreated, text, typed } from '../http/fields.js'
+import {
+	amount,
+	cents,
+	createdOrRepeated,
+	date,
+	id,
+	idParams,
+	listOf,
+	sendCreated,
+	text,
+	typed,
+} from '../http/fields.js'
 import { Refusal, ruleRefusal } from '../http/refusal.js'
 
 const MOST_OPEN_POCKETS = 50
@@ -44,7 +55,8 @@ const describePocket = async (books, customer, { accountId, name, goalCents, tar
 	if (open.some(pocket => pocket.accountId === accountId && pocket.nameKey === nameKey(name))) {
 		throw new Refusal(409, 'duplicate_pocket', 'You already have a pocket with this name', { field: 'name' })
 	}
-	if (open.length >= MOST_OPEN_POCKETS) throw new Refusal(422, 'too_many_pockets', 'Close a pocket before you add another')
+	if (open.length >= MOST_OPEN_POCKETS)
+		throw new Refusal(422, 'too_many_pockets', 'Close a pocket before you add another')
 	return { accountId, name, nameKey: nameKey(name), goalCents, targetDate, status: 'open' }
 }
 
@@ -61,13 +73,21 @@ export const pocketRoutes = async (app, { bank }) => {
 		async (request, reply) =>
 			sendCreated(
 				reply,
-				await createAsCustomer(bank, request, 'pockets', (books, customer) => describePocket(books, customer, request.body)),
+				await createAsCustomer(bank, request, 'pockets', (books, customer) =>
+					describePocket(books, customer, request.body),
+				),
 			),
 	)
 
 	app.post(
 		'/pockets/:id/close',
-		{ schema: { summary: 'Close a pocket, returning its balance to the account', params: idParams, response: { 200: Pocket } } },
+		{
+			schema: {
+				summary: 'Close a pocket, returning its balance to the account',
+				params: idParams,
+				response: { 200: Pocket },
+			},
+		},
 		request =>
 			writeAsCustomer(bank, request, async (books, customer) => {
 				const pocket = await findOwn(books.db, 'pockets', customer, request.params.id)

@@ -1,0 +1,11 @@
+import { existsSync } from 'node:fs'
+import { delimiter, join } from 'node:path'
+import { chromium } from '@playwright/test'
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+/** Chromium from `CHROMIUM_PATH`, else from PATH, else Playwright's own. Undefined if there is none. */
+export const findChromium = () => {
+	const onPath = process.env.PATH.split(delimiter).flatMap(folder => NAMES.map(name => join(folder, name)))
+	return process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find(existsSync)
+}
