@@ -1,0 +1,45 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { StatusBar, StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Toaster } from 'sonner-native'
+import { queryClient } from './api/cache'
+import { Root } from './navigation/Root'
+import { watchConnectivity } from './session/connectivity'
+import { restoreLanguage } from './session/language'
+import { restoreSession } from './session/session'
+import { QuestionDialog } from './shell/ask'
+import { ErrorBoundary } from './shell/ErrorBoundary'
+import { TYPE, useColors, useIsDark } from './theme'
+
+export const App = () => {
+	const isDark = useIsDark()
+	const colors = useColors()
+
+	useEffect(() => {
+		restoreLanguage().then(restoreSession)
+		return watchConnectivity()
+	}, [])
+
+	return (
+		<GestureHandlerRootView style={[styles.app, { backgroundColor: colors.ground }]}>
+			<SafeAreaProvider>
+				<StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+				<ErrorBoundary>
+					<QueryClientProvider client={queryClient}>
+						<Root />
+						<QuestionDialog />
+					</QueryClientProvider>
+				</ErrorBoundary>
+				<Toaster
+					position="top-center"
+					theme={isDark ? 'dark' : 'light'}
+					toastOptions={{ titleStyle: TYPE.smallLabel }}
+				/>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	)
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } })

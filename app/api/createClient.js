@@ -1,0 +1,62 @@
+import axios from 'axios'
+
+const TIMEOUT_MS = 20_000
+
+/** The one error that a call can fail with. */
+export class ApiError extends Error {
+	/** `body` is the API's `{code, message, field?, ...}`. */
+	constructor(status, { code, message, field, ...details }) {
+		super(message)
+		Object.assign(this, { status, code, field, details })
+	}
+
+	/** True unless the bank said no. What was asked for may or may not have happened. */
+	get unanswered() {
+		return !(this.status >= 400 && this.status < 500)
+	}
+}
+
+const noAnswer = () => new ApiError(undefined, { code: 'unreachable', message: 'No answer from the bank' })
+
+// A carrier's error page or a Wi-Fi sign-in page can arrive with any status.
+const isFromApi = ({ status, data }) =>
+	typeof data === 'object' && data !== null && (status < 300 || typeof data.code === 'string')
+
+/**
+ * Makes the API client. Each call resolves to the answer's JSON or rejects with an `ApiError`, and
+ * takes axios options last. `observe(listener)` hears `{error?, bankTime?, signedIn}` after every call.
+ */
+export const createClient = options => {
+	const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, ...options })
+	const listeners = new Set()
+	let token = null
+
+	const send = async request => {
+		const sentWith = token
+		const headers = sentWith ? { authorization: `Bearer ${sentWith}` } : {}
+		const response = await http.request({ ...request, headers }).catch(() => undefined)
+		// A late reply to a sign-in that has ended must not reach the next customer's screens.
+		if (sentWith && sentWith !== token) throw noAnswer()
+
+		const answered = response && isFromApi(response)
+		const error = answered
+			? response.status >= 300 && new ApiError(response.status, response.data)
+			: noAnswer()
+		const bankTime = answered && Number(response.headers['bank-time'])
+		for (const listener of listeners) listener({ error, bankTime, signedIn: Boolean(sentWith) })
+		if (error) throw error
+		return response.data
+	}
+
+	return {
+		get: (url, params, more) => send({ method: 'get', url, params, ...more }),
+		post: (url, data = {}, more) => send({ method: 'post', url, data, ...more }),
+		patch: (url, data, more) => send({ method: 'patch', url, data, ...more }),
+		delete: (url, more) => send({ method: 'delete', url, ...more }),
+		setToken: value => (token = value),
+		observe: listener => {
+			listeners.add(listener)
+			return () => listeners.delete(listener)
+		},
+	}
+}

@@ -1,0 +1,35 @@
+import { KEPT, pagedQuery, queryClient, refresh } from './cache'
+import { client } from './client'
+
+const FOLLOW_MS = 3000
+
+/** Refetches all that a payment changes. */
+const refreshMoney = () => refresh('accounts', 'movements', 'loan', 'pockets', 'operations')
+
+export const operationsQuery = { ...pagedQuery(['operations'], '/operations'), ...KEPT }
+
+/** One operation, followed for as long as it is pending. */
+export const operationQuery = id => ({
+	queryKey: ['operation', id],
+	queryFn: async ({ queryKey }) => {
+		const before = queryClient.getQueryData(queryKey)
+		const operation = await client.get(`/operations/${id}`)
+		if (before && before.status !== operation.status) refreshMoney()
+		return operation
+	},
+	refetchInterval: ({ state }) => state.data?.status === 'pending' && FOLLOW_MS,
+})
+
+/** Takes in an operation that the bank has just reported. */
+export const rememberOperation = operation => {
+	queryClient.setQueryData(['operation', operation.id], operation)
+	refreshMoney()
+}
+
+/** What a payment would do, by the bank's own figures. It is asked anew for each review. */
+export const previewQuery = payment => ({
+	queryKey: ['preview', payment],
+	queryFn: () => client.post('/operations/preview', payment),
+	gcTime: 0,
+	staleTime: Infinity,
+})

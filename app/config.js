@@ -1,0 +1,13 @@
+import { Platform } from 'react-native'
+
+// A debug build talks to the sandbox on the developer's computer, which Android's emulator calls 10.0.2.2.
+const SANDBOX_URL = Platform.select({ android: 'http://10.0.2.2:3000', ios: 'http://127.0.0.1:3000' })
+const RELEASE_URL = 'https://api.microcredit.example'
+
+/** What a bank sets before it ships. The help numbers are here so that they work with no data. */
+export const config = {
+	apiUrl: Platform.select({ web: '', default: __DEV__ ? SANDBOX_URL : RELEASE_URL }),
+	advisorLine: '8005550100',
+	smsShortCode: '55010',
+	helpKeyword: 'AYUDA',
+}

@@ -1,0 +1,51 @@
+export default {
+	payees: {
+		empty: ['Agrega tu primer destinatario', 'Add your first recipient'],
+		add: ['Agregar destinatario', 'Add recipient'],
+		saved: ['Guardados', 'Saved'],
+		alias: ['Nombre', 'Name'],
+		edit: ['Editar destinatario', 'Edit payee'],
+		saveAndContinue: ['Guardar y continuar', 'Save and continue'],
+		savedOne: ['Destinatario guardado', 'Payee saved'],
+		delete: ['Eliminar destinatario', 'Delete payee'],
+		deleteTitle: ['¿Eliminar a {{alias}}?', 'Delete {{alias}}?'],
+		deleteMessage: ['Tus comprobantes no cambian.', 'Your receipts stay as they are.'],
+		kind: ['Tipo de destinatario', 'Kind of payee'],
+		kinds: {
+			transfer: ['Transferencias', 'Transfers'],
+			biller: ['Servicios', 'Services'],
+			airtime: ['Tiempo aire', 'Airtime'],
+		},
+		destination: {
+			transfer: ['CLABE, tarjeta o cuenta', 'Interbank key, card or account'],
+			biller: ['Referencia', 'Reference'],
+			airtime: ['Número de celular', 'Mobile number'],
+		},
+		destinationHint: [
+			'CLABE de 18 dígitos, tarjeta de débito de 16 o cuenta de este banco de 11',
+			'18-digit key, 16-digit debit card or 11-digit account at this bank',
+		],
+		choice: {
+			transfer: ['Banco de la tarjeta', "The card's bank"],
+			biller: ['Servicio', 'Biller'],
+			airtime: ['Compañía', 'Carrier'],
+		},
+	},
+	errors: {
+		duplicate_payee: ['Ya lo guardaste como {{alias}}', 'You already saved this as {{alias}}'],
+		account_not_found: [
+			'Ninguna cuenta de ahorro de este banco tiene ese número',
+			'No savings account at this bank has that number',
+		],
+		too_many_lookups: [
+			'Demasiadas cuentas nuevas por hoy. Inténtalo mañana',
+			'Too many new account numbers today. Try again tomorrow',
+		],
+		too_many_payees: [
+			'Elimina un destinatario antes de agregar otro',
+			'Delete a payee before you add another',
+		],
+		unknown_biller: ['Elige un servicio de la lista', 'Choose a biller from the list'],
+		unknown_carrier: ['Elige una compañía de la lista', 'Choose a carrier from the list'],
+	},
+}

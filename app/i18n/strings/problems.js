@@ -1,0 +1,45 @@
+import mapValues from 'lodash/mapValues'
+import { PROBLEMS } from '../../../rules/problems'
+
+const SPANISH = {
+	required: 'Este dato es obligatorio',
+	too_long: 'Es demasiado largo',
+	amount_required: 'Escribe un monto',
+	amount_invalid: 'Escribe el monto con números, como 1,200.50',
+	amount_ambiguous: 'Usa dos decimales como máximo: 1,200 para miles o 1.20 para centavos',
+	amount_not_positive: 'El monto debe ser mayor que cero',
+	amount_too_large: 'Ese monto es demasiado grande',
+	not_digits: 'Usa solo números. Revisa que no haya una letra',
+	phone_length: 'Un número de teléfono tiene 10 dígitos',
+	phone_start: 'Un teléfono no empieza con 0 ni con 1. Comienza con la lada',
+	phone_foreign: 'Aquí solo funcionan números de México (+52)',
+	identifier_invalid: 'Escribe tu celular de 10 dígitos o tu número de cliente de 8',
+	key_length: 'Una CLABE tiene 18 dígitos',
+	key_check_digit: 'Esta CLABE tiene un dígito equivocado. Revísala',
+	card_length: 'Una tarjeta de débito tiene 16 dígitos',
+	card_check_digit: 'Esta tarjeta tiene un dígito equivocado. Revísala',
+	destination_length: 'Una CLABE tiene 18 dígitos, una tarjeta 16 y una cuenta de este banco 11',
+	bank_required: 'Elige el banco de esta tarjeta',
+	reference_invalid: 'Esta referencia no es de este servicio. Revisa tu recibo',
+	code_length: 'El código tiene 6 dígitos',
+	pin_length: 'El NIP tiene 6 dígitos',
+	pin_weak: 'Elige un NIP sin dígitos repetidos ni consecutivos',
+	date_invalid: 'Escribe una fecha real como día/mes/año',
+	date_past: 'Elige hoy o una fecha posterior',
+	insufficient_funds: 'Saldo insuficiente',
+	daily_limit: 'Esto supera tu límite diario',
+	airtime_limit: 'Una recarga puede ser de hasta $500.00',
+	nothing_due: 'No tienes nada por pagar en este crédito',
+}
+
+const errors = mapValues(PROBLEMS, (english, problem) => [SPANISH[problem], english])
+
+export default {
+	errors: {
+		...errors,
+		daily_limit: [
+			`${SPANISH.daily_limit}. Hoy aún puedes enviar {{left}}`,
+			`${PROBLEMS.daily_limit}. You can still send {{left}} today`,
+		],
+	},
+}

@@ -1,0 +1,23 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { ROUTES } from '../routes'
+import { HelpScreen } from '../screens/help'
+import { useColors, useIsDark } from '../theme'
+
+const Stack = createNativeStackNavigator()
+
+/** A stack of `screens`, by route name. Every stack has Help, so that she can always reach a person. */
+export const Navigator = ({ screens, ...container }) => {
+	const base = useIsDark() ? DarkTheme : DefaultTheme
+	const theme = { ...base, colors: { ...base.colors, background: useColors().ground } }
+
+	return (
+		<NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...container}>
+			<Stack.Navigator screenOptions={{ headerShown: false }}>
+				{Object.entries({ ...screens, [ROUTES.HELP]: HelpScreen }).map(([name, screen]) => (
+					<Stack.Screen key={name} name={name} component={screen} />
+				))}
+			</Stack.Navigator>
+		</NavigationContainer>
+	)
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { formatMoney } from '../../rules/money'
+import { formatDateTime } from '../i18n/dates'
+import { SPACE, useColors } from '../theme'
+import { Badge, Card, Divider, Fact, HeroAmount, Notice, Stack, Text } from '../ui'
+import { PartyFacts, SplitFacts } from './PaymentFacts'
+
+export const STATUS_LOOKS = {
+	pending: { tone: 'warning', icon: 'clock' },
+	completed: { tone: 'success', icon: 'check' },
+	rejected: { tone: 'danger', icon: 'xmark' },
+	returned: { tone: 'warning', icon: 'rotate-left' },
+}
+
+const Outcome = ({ status, reason }) => {
+	const { t } = useTranslation()
+	const cause = status !== 'pending' && t([`receipt.reasons.${reason}`, 'receipt.reasons.other'])
+	return <Notice {...STATUS_LOOKS[status]} title={cause} message={t(`receipt.outcome.${status}`)} />
+}
+
+/**
+ * A receipt, as it is shown and as it is shared. It holds no balance, since she sends it to others.
+ * It has its own ground and margin, so that its image is opaque and whole.
+ */
+export const Receipt = ({ ref, receipt }) => {
+	const { t } = useTranslation()
+	const { type, status, amountCents, feeCents, createdAt, reference, trackingKey, split } = receipt
+
+	return (
+		<Stack ref={ref} collapsable={false} style={[styles.sheet, { backgroundColor: useColors().ground }]}>
+			<HeroAmount label={t(`types.${type}`)} cents={amountCents}>
+				<Badge {...STATUS_LOOKS[status]} label={t(`receipt.status.${status}`)} />
+			</HeroAmount>
+			{status !== 'completed' && <Outcome status={status} reason={receipt.reason} />}
+			<Card>
+				<PartyFacts {...receipt} />
+				{split && status === 'completed' && <SplitFacts split={split} />}
+				<Fact label={t('payment.fee')} value={formatMoney(feeCents)} tone="success" />
+				<Divider />
+				<Fact label={t('receipt.when')} value={formatDateTime(createdAt)} />
+				<Fact label={t('receipt.reference')} value={reference} />
+				<Fact label={t('receipt.trackingKey')} value={trackingKey} />
+			</Card>
+			<Text variant="smallLabel" tone="muted" align="center">
+				{t('common.appName')}
+			</Text>
+		</Stack>
+	)
+}
+
+const styles = StyleSheet.create({ sheet: { margin: -SPACE.md, marginTop: -SPACE.sm, padding: SPACE.md } })

@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { refresh } from '../api/cache'
+import { previewQuery } from '../api/operations'
+import { newKey } from '../device/random'
+import { formatTime } from '../i18n/dates'
+import { ROUTES } from '../routes'
+import { Page } from '../shell'
+import { Button, Notice } from '../ui'
+import { ConfirmPayment } from './ConfirmPayment'
+import { leavePaymentFor } from './leavePaymentFor'
+import { usePayer, useUnconfirmed } from './PayerProvider'
+import { PaymentRefusal } from './PaymentRefusal'
+import { PaymentSummary } from './PaymentSummary'
+
+/** The one review for all seven types. Reach it through `useStartReview`. */
+export const ReviewScreen = ({ navigation, route }) => {
+	const { t } = useTranslation()
+	const payer = usePayer()
+	const unconfirmed = useUnconfirmed()
+	const [intent] = useState(() => ({ ...route.params.draft, key: newKey() }))
+	const [refused, setRefused] = useState()
+	const preview = useQuery(previewQuery(intent.payment))
+	const refusal = refused ?? ([404, 422].includes(preview.error?.status) ? preview.error : undefined)
+	const repeatedAt = preview.data?.repeatedAt
+
+	useEffect(() => () => void payer.leave(intent.key).catch(() => {}), [payer, intent])
+	useEffect(() => void (unconfirmed && leavePaymentFor(ROUTES.UNCONFIRMED)), [unconfirmed])
+	// A refusal means that what the phone knew was out of date.
+	useEffect(() => void (refusal && refresh('accounts', 'bill', 'pockets')), [refusal])
+
+	const footer = refusal ? (
+		<Button kind="secondary" label={t('review.change')} onPress={navigation.goBack} />
+	) : (
+		<ConfirmPayment
+			intent={intent}
+			label={t('common.confirm')}
+			onOutcome={outcome => setRefused(outcome.refusal)}
+		/>
+	)
+
+	return (
+		<Page
+			title={t('review.title')}
+			subtitle={intent.step && t('payment.step', { step: intent.step })}
+			footer={footer}
+		>
+			{refusal && <PaymentRefusal error={refusal} />}
+			{repeatedAt && !refusal && (
+				<Notice
+					tone="warning"
+					title={t('review.repeatTitle')}
+					message={t('review.repeatMessage', { time: formatTime(repeatedAt) })}
+				/>
+			)}
+			<PaymentSummary intent={intent} figures={preview.data} />
+		</Page>
+	)
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { spendingProblem } from '../../rules/limits'
+import { formatMoney, parseAmount } from '../../rules/money'
+import { accountsQuery, payingAccounts } from '../api/accounts'
+import { ROUTES } from '../routes'
+import { Loaded } from '../shell'
+import { Button, Choices, EmptyState } from '../ui'
+import { accountParty } from './labels'
+
+/** The account that will pay: `{account, ...}`, for `SourceField`. It is her first until she chooses. */
+export const useSource = () => {
+	const query = useQuery(accountsQuery)
+	const [chosenId, choose] = useState()
+	const accounts = payingAccounts(query.data ?? [])
+	return { query, accounts, account: accounts.find(({ id }) => id === chosenId) ?? accounts[0], choose }
+}
+
+/** Shows the paying account with what it has available, and lets her choose another. */
+export const SourceField = ({ source, label }) => {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const option = account => ({
+		value: account.id,
+		label: Object.values(accountParty(account)).join(' '),
+		detail: t('payment.available', { amount: formatMoney(account.availableCents) }),
+	})
+
+	return (
+		<Loaded query={source.query}>
+			{() =>
+				source.account ? (
+					<Choices
+						label={label ?? t('payment.from')}
+						options={source.accounts.map(option)}
+						value={source.account.id}
+						onChange={source.choose}
+					/>
+				) : (
+					<EmptyState icon="wallet" title={t('payment.noSourceTitle')} message={t('payment.noSourceMessage')}>
+						<Button
+							kind="secondary"
+							label={t('home.openAccount')}
+							onPress={() => navigation.navigate(ROUTES.OPEN_ACCOUNT)}
+						/>
+					</EmptyState>
+				)
+			}
+		</Loaded>
+	)
+}
+
+/** A parser's answer, unless its amount is more than there is to pay with. */
+export const affordable = ({ value, problem }, fundsCents = 0) => {
+	const fault = problem ?? spendingProblem({ amountCents: value, fundsCents })
+	return fault ? { problem: fault } : { value }
+}
+
+/** A parser for an amount that `fundsCents` must cover. */
+export const amountWithin = fundsCents => text => affordable(parseAmount(text), fundsCents)
+
+/**
+ * Returns `review(account, draft)`, the way from any payment's last step to the review. A draft has:
+ *
+ * - `payment`: the body of `POST /operations`, without source, key or PIN
+ * - `to`: the other party
+ * - optionally `split`, `step`, `payeeToSave`, and `returnTo`, a screen to keep beneath the receipt
+ */
+export const useStartReview = () => {
+	const navigation = useNavigation()
+	return (account, { payment, to, split, ...rest }) => {
+		const isOut = payment.direction === 'out'
+		const parties = isOut ? { from: to, to: accountParty(account) } : { from: accountParty(account), to }
+		const availableAfterCents = account.availableCents + (isOut ? payment.amountCents : -payment.amountCents)
+		navigation.navigate(ROUTES.REVIEW, {
+			draft: {
+				...rest,
+				...parties,
+				payment: { ...payment, sourceAccountId: account.id },
+				figures: { split, availableAfterCents },
+			},
+		})
+	}
+}

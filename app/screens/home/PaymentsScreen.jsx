@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next'
+import { TYPE_ICONS, UnconfirmedReminder, useMoneyActions } from '../../payments'
+import { ROUTES } from '../../routes'
+import { Page } from '../../shell'
+import { Row, RowGroup } from '../../ui'
+import { QUICK_ACTIONS } from './actions'
+
+const OPERATIONS = [...QUICK_ACTIONS, { name: 'donate', icon: TYPE_ICONS.donation, route: ROUTES.DONATE }]
+
+const RECORDS = [
+	{ name: 'history', icon: 'receipt', route: ROUTES.HISTORY },
+	{ name: 'payees', icon: 'address-book', route: ROUTES.PAYEES },
+	{ name: 'directDebit', icon: TYPE_ICONS.direct_debit, route: ROUTES.DIRECT_DEBITS },
+	{ name: 'payroll', icon: 'briefcase', route: ROUTES.PAYROLL },
+]
+
+export const PaymentsScreen = ({ navigation }) => {
+	const { t } = useTranslation()
+	const { disabled, start } = useMoneyActions()
+
+	return (
+		<Page title={t('tabs.payments')}>
+			<UnconfirmedReminder />
+			<RowGroup title={t('home.alwaysFree')}>
+				{OPERATIONS.map(({ name, icon, route }) => (
+					// Pockets can be read offline.
+					<Row
+						key={name}
+						icon={icon}
+						title={t(`actions.${name}`)}
+						disabled={disabled && name !== 'pockets'}
+						onPress={() => start(route)}
+					/>
+				))}
+			</RowGroup>
+			<RowGroup title={t('home.manage')}>
+				{RECORDS.map(({ name, icon, route }) => (
+					<Row
+						key={name}
+						icon={icon}
+						title={t(`actions.${name}`)}
+						onPress={() => navigation.navigate(route)}
+					/>
+				))}
+			</RowGroup>
+		</Page>
+	)
+}

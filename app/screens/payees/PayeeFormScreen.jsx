@@ -1,0 +1,125 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { toast } from 'sonner-native'
+import { parseReference } from '../../../rules/bills'
+import { destinationKind, parseDestination } from '../../../rules/destinations'
+import { parsePhone } from '../../../rules/phone'
+import { parseAlias, withoutSeparators } from '../../../rules/text'
+import { banksQuery, billersQuery, carriersQuery } from '../../api/catalog'
+import { addPayee, deletePayee, editPayee } from '../../api/payees'
+import {
+	ask,
+	chosen,
+	ErrorNotice,
+	FormFooter,
+	Loaded,
+	Page,
+	useForm,
+	useLeaveGuard,
+	WriteButton,
+} from '../../shell'
+import { Chips, TextField } from '../../ui'
+
+const isCard = destination => destinationKind(withoutSeparators(destination)) === 'card'
+
+/** Each kind has a destination, and one choice from a catalogue that goes with it. */
+const KINDS = {
+	transfer: {
+		choice: { name: 'bankName', query: banksQuery, by: 'name', problem: 'bank_required', needed: isCard },
+		parse: parseDestination,
+	},
+	biller: {
+		choice: { name: 'billerId', query: billersQuery, by: 'id', problem: 'unknown_biller' },
+		parse: (text, biller) => (biller ? parseReference(biller, text) : { value: text }),
+	},
+	airtime: {
+		choice: { name: 'carrier', query: carriersQuery, by: 'id', problem: 'unknown_carrier' },
+		parse: parsePhone,
+	},
+}
+
+/** Adds a payee of a `kind`, or edits a `payee`. With `then`, it goes on to that screen with the new payee. */
+export const PayeeFormScreen = ({ navigation, route }) => {
+	const { t } = useTranslation()
+	const { payee, kind = payee.kind, then } = route.params
+	const { choice, parse } = KINDS[kind]
+	const catalog = useQuery(choice.query)
+	const needsChoice = values => choice.needed?.(values.destination) ?? true
+
+	const form = useForm({
+		fields: {
+			destination: (text, values) =>
+				parse(
+					text,
+					catalog.data?.find(item => item[choice.by] === values[choice.name]),
+				),
+			[choice.name]: (value, values) =>
+				needsChoice(values) ? chosen(choice.problem)(value) : { value: undefined },
+			alias: parseAlias,
+		},
+		initial: payee && {
+			destination: payee.destination ?? '',
+			alias: payee.alias,
+			[choice.name]: payee[choice.name] ?? '',
+		},
+		onSubmit: async (fields, idempotencyKey) => {
+			const saved = await (payee
+				? editPayee(payee.id, fields)
+				: addPayee({ ...fields, kind, idempotencyKey }))
+			if (then) return navigation.replace(then, { payee: saved })
+			toast.success(t('payees.savedOne'))
+			navigation.goBack()
+		},
+	})
+
+	const remove = useMutation({
+		mutationFn: () => deletePayee(payee.id),
+		onSuccess: () => navigation.goBack(),
+	})
+	useLeaveGuard({ ...form, busy: form.busy || remove.isPending })
+
+	const confirmRemove = async () => {
+		const question = {
+			title: t('payees.deleteTitle', { alias: payee.alias }),
+			message: t('payees.deleteMessage'),
+		}
+		if (await ask({ ...question, yes: t('common.delete'), danger: true })) remove.mutate()
+	}
+
+	return (
+		<Page
+			title={t(payee ? 'payees.edit' : 'payees.add')}
+			subtitle={then && t('payment.step', { step: 1 })}
+			footer={<FormFooter form={form} label={t(then ? 'payees.saveAndContinue' : 'common.save')} />}
+		>
+			<TextField label={t('payees.alias')} autoCapitalize="words" {...form.text('alias')} />
+			<TextField
+				label={t(`payees.destination.${kind}`)}
+				hint={kind === 'transfer' && t('payees.destinationHint')}
+				inputMode="numeric"
+				{...form.text('destination')}
+			/>
+			{needsChoice(form.values) && (
+				<Loaded query={catalog}>
+					{items => (
+						<Chips
+							label={t(`payees.choice.${kind}`)}
+							options={items.map(item => ({ value: item[choice.by], label: item.name }))}
+							{...form.choice(choice.name)}
+						/>
+					)}
+				</Loaded>
+			)}
+			<ErrorNotice error={remove.error} />
+			{payee && (
+				<WriteButton
+					kind="danger"
+					icon="trash"
+					label={t('payees.delete')}
+					busy={remove.isPending}
+					onPress={confirmRemove}
+				/>
+			)}
+		</Page>
+	)
+}

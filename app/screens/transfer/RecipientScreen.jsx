@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next'
+import { ROUTES } from '../../routes'
+import { Page, WriteButton } from '../../shell'
+import { PayeeList } from '../payees/PayeeList'
+import { usePayees } from '../payees/usePayees'
+
+/** Step 1 of a transfer. */
+export const RecipientScreen = ({ navigation }) => {
+	const { t } = useTranslation()
+	const payees = usePayees('transfer')
+	const add = () => navigation.navigate(ROUTES.PAYEE_FORM, { kind: 'transfer', then: ROUTES.TRANSFER_AMOUNT })
+
+	return (
+		<Page
+			list
+			title={t('transfer.recipient')}
+			subtitle={t('payment.step', { step: 1 })}
+			query={payees.query}
+			footer={
+				<WriteButton
+					kind={payees.all.length ? 'secondary' : 'primary'}
+					icon="plus"
+					label={t('payees.add')}
+					onPress={add}
+				/>
+			}
+		>
+			<PayeeList
+				kind="transfer"
+				payees={payees}
+				emptyMessage={t('transfer.emptyMessage')}
+				onPick={payee => navigation.navigate(ROUTES.TRANSFER_AMOUNT, { payee })}
+			/>
+		</Page>
+	)
+}

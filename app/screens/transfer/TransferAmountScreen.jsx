@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next'
+import { parseConcept } from '../../../rules/text'
+import { amountWithin, bankDetail, SourceField, useSource, useStartReview } from '../../payments'
+import { FormFooter, Page, useForm } from '../../shell'
+import { AmountField, RowGroup, TextField } from '../../ui'
+import { PayeeRow } from '../payees/PayeeRow'
+
+/** Step 2 of a transfer. */
+export const TransferAmountScreen = ({ route }) => {
+	const { t } = useTranslation()
+	const { payee } = route.params
+	const source = useSource()
+	const review = useStartReview()
+
+	const form = useForm({
+		fields: { amountCents: amountWithin(source.account?.availableCents), concept: parseConcept },
+		onSubmit: fields =>
+			review(source.account, {
+				payment: {
+					type: payee.holderName ? 'transfer_internal' : 'transfer_interbank',
+					payeeId: payee.id,
+					...fields,
+				},
+				to: { name: payee.alias, detail: bankDetail(payee) },
+				step: 3,
+			}),
+	})
+
+	return (
+		<Page
+			title={t('transfer.amount')}
+			subtitle={t('payment.step', { step: 2 })}
+			footer={<FormFooter form={form} label={t('common.continue')} />}
+		>
+			<RowGroup>
+				<PayeeRow payee={payee} />
+			</RowGroup>
+			<AmountField autoFocus label={t('payment.amount')} {...form.text('amountCents')} />
+			<TextField label={t('payment.conceptOptional')} {...form.text('concept')} />
+			<SourceField source={source} />
+		</Page>
+	)
+}

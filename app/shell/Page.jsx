@@ -1,0 +1,73 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useNavigation } from '@react-navigation/native'
+import { use, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { formatDateTime } from '../i18n/dates'
+import { useOnline } from '../session/connectivity'
+import { SPACE, useColors } from '../theme'
+import { Icon, Inline, Screen, Stack, Text } from '../ui'
+
+const Banner = ({ offline, updatedAt }) => {
+	const { t } = useTranslation()
+	return (
+		<Inline
+			accessible
+			role="status"
+			aria-live="polite"
+			style={[styles.banner, { backgroundColor: useColors().warningTint }]}
+		>
+			<Icon name={offline ? 'wifi' : 'clock'} tone="warning" size={14} />
+			<Stack gap="none" grow>
+				{offline && (
+					<Text variant="smallLabel" maxFontSizeMultiplier={1.3}>
+						{t('common.offline')}
+					</Text>
+				)}
+				{updatedAt > 0 && (
+					<Text variant="small" maxFontSizeMultiplier={1.3}>
+						{t('common.lastUpdated', { time: formatDateTime(updatedAt) })}
+					</Text>
+				)}
+			</Stack>
+		</Inline>
+	)
+}
+
+/** The `refresh` of a `Page` or `List`: pulling down refetches the query. */
+export const usePullToRefresh = query => {
+	const [refreshing, setRefreshing] = useState(false)
+	const online = useOnline()
+	const onRefresh = async () => {
+		setRefreshing(true)
+		await query.refetch()
+		setRefreshing(false)
+	}
+	// Offline, a refetch waits for the connection, and the spinner must not wait with it.
+	return { refreshing: refreshing && online, onRefresh }
+}
+
+/**
+ * A `Screen` that knows the app: it has a back button where there is a way back, and the offline
+ * banner. Given the `query` that it shows, it says how old that is whenever it cannot be refreshed.
+ */
+export const Page = ({ query, ...screen }) => {
+	const navigation = useNavigation()
+	const offline = !useOnline()
+	const inTabs = use(BottomTabBarHeightContext) !== undefined
+	const [canGoBack] = useState(() => !inTabs && navigation.canGoBack())
+	const outdated = offline || query?.isRefetchError
+
+	return (
+		<Screen
+			inTabs={inTabs}
+			onBack={canGoBack ? navigation.goBack : undefined}
+			banner={outdated && <Banner offline={offline} updatedAt={query?.dataUpdatedAt} />}
+			{...screen}
+		/>
+	)
+}
+
+const styles = StyleSheet.create({
+	banner: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, marginBottom: SPACE.sm },
+})

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next'
+import { create } from 'zustand'
+import { Button, Dialog, Stack } from '../ui'
+
+const useQuestion = create(() => null)
+
+/** Asks `{title, message?, yes, no?, danger?}` in a dialog, and resolves to whether she said yes. */
+export const ask = question =>
+	new Promise(resolve => {
+		dismissQuestion()
+		useQuestion.setState({ ...question, resolve }, true)
+	})
+
+const answer = yes => {
+	useQuestion.getState()?.resolve(yes)
+	useQuestion.setState(null, true)
+}
+
+/** Answers no to the open question, if there is one. */
+export const dismissQuestion = () => answer(false)
+
+/** Shows the open question. The app mounts it once. */
+export const QuestionDialog = () => {
+	const { t } = useTranslation()
+	const question = useQuestion()
+	if (!question) return null
+	return (
+		<Dialog title={question.title} message={question.message} onClose={dismissQuestion}>
+			<Stack gap="xs">
+				<Button
+					kind={question.danger ? 'danger' : 'primary'}
+					label={question.yes}
+					onPress={() => answer(true)}
+				/>
+				<Button kind="plain" label={question.no ?? t('common.cancel')} onPress={dismissQuestion} />
+			</Stack>
+		</Dialog>
+	)
+}

@@ -1,0 +1,79 @@
+import { useFormik } from 'formik'
+import mapValues from 'lodash/mapValues'
+import { useState } from 'react'
+import { newKey } from '../device/random'
+import { errorMessage } from '../i18n/errors'
+import { connectivity } from '../session/connectivity'
+
+/** A parser for a field that may be left empty. */
+export const optional = parse => (text, values) => (text.trim() ? parse(text, values) : { value: null })
+
+/** A parser for a choice that must be made. */
+export const chosen =
+	(problem = 'required') =>
+	value =>
+		value ? { value } : { problem }
+
+/** A parser for a field that cannot be wrong. */
+export const asIs = value => ({ value })
+
+/**
+ * A formik form whose `fields` are the parsers in `rules/`, by API field name: each is called with
+ * its text and all the values. `onSubmit(parsed, idempotencyKey)` may throw. A refusal lands on its
+ * field, or else in `error`, and all that she typed stays.
+ *
+ * Spread `text(name)` on a text field and `choice(name)` on a choice.
+ */
+export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
+	// One key for as long as the values stay the same, so that a retry creates nothing twice.
+	const [attempt, setAttempt] = useState()
+	const read = values => mapValues(fields, (parse, name) => parse(values[name], values))
+
+	const formik = useFormik({
+		initialValues: { ...mapValues(fields, () => ''), ...initial },
+		validateOnBlur: false,
+		validate: values =>
+			Object.fromEntries(
+				Object.entries(read(values)).flatMap(([name, { problem }]) => (problem ? [[name, problem]] : [])),
+			),
+		onSubmit: async values => {
+			const key = attempt?.values === values ? attempt.key : newKey()
+			setAttempt({ values, key })
+			try {
+				await onSubmit(mapValues(read(values), 'value'), key)
+			} catch (error) {
+				setAttempt({ values, key, error })
+			}
+		},
+	})
+
+	const refusal = attempt?.values === formik.values ? attempt.error : undefined
+	const errorOf = name => {
+		const error = (formik.submitCount > 0 && formik.errors[name]) || (refusal?.field === name && refusal)
+		return error ? errorMessage(error) : undefined
+	}
+	const set = (name, value) => formik.setFieldValue(name, value)
+	const submit = () => {
+		if (!formik.isSubmitting && (offline || connectivity.getState().online)) formik.submitForm()
+	}
+
+	return {
+		values: formik.values,
+		busy: formik.isSubmitting,
+		dirty: formik.dirty,
+		error: refusal && !(refusal.field in fields) ? refusal : undefined,
+		set,
+		submit,
+		text: name => ({
+			value: formik.values[name],
+			error: errorOf(name),
+			onChangeText: text => set(name, text),
+			onSubmitEditing: submit,
+		}),
+		choice: name => ({
+			value: formik.values[name],
+			error: errorOf(name),
+			onChange: value => set(name, value),
+		}),
+	}
+}

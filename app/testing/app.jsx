@@ -1,0 +1,46 @@
+import { act, cleanup, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
+import { toast } from 'sonner-native'
+import { queryClient, wipeCache } from '../api/cache'
+import { App } from '../App'
+import { storage } from '../device/storage'
+import { connectivity } from '../session/connectivity'
+import { useSession } from '../session/session'
+import { FIXTURES, standIn } from './standIn'
+
+export const PIN = '482915'
+
+/** Ends the app as a kill would: storage stays, and memory goes. */
+export const killApp = async () => {
+	await act(async () => toast.dismiss())
+	cleanup()
+	queryClient.clear()
+	useSession.setState(useSession.getInitialState(), true)
+	connectivity.setState({ online: true })
+}
+
+beforeAll(standIn.start)
+beforeEach(standIn.reset)
+afterEach(async () => {
+	await killApp()
+	await wipeCache(FIXTURES['POST /auth/verify'].user.id)
+})
+afterAll(standIn.stop)
+
+export const tap = async name => userEvent.press(await screen.findByRole('button', { name }))
+export const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+
+/** Starts the whole app, in English, against the stand-in. */
+export const startApp = async () => {
+	await storage.write('language', 'en')
+	render(<App />)
+}
+
+/** Starts the app and signs in as far as Home. */
+export const signIn = async () => {
+	await startApp()
+	await fill('Phone or customer number', '55 5010 0001')
+	await tap('Continue')
+	await fill('Code', '135790')
+	await fill('PIN', PIN)
+	await screen.findByText('Available balance')
+}

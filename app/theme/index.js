@@ -1,0 +1,35 @@
+import { useColorScheme } from 'react-native'
+import { PALETTES } from './palettes'
+import { textSize } from './textScale'
+
+export { useTextScale } from './textScale'
+
+export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
+export const CORNERS = { borderRadius: 16, borderCurve: 'continuous' }
+
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 48
+
+const face = (weight, size, lineHeight) => ({
+	fontFamily: `Rubik-${weight}`,
+	fontSize: textSize(size),
+	lineHeight: textSize(lineHeight),
+})
+
+export const TYPE = {
+	hero: face('Black', 40, 48),
+	title: face('SemiBold', 24, 30),
+	heading: face('SemiBold', 18, 24),
+	strong: face('SemiBold', 16, 22),
+	label: face('Medium', 16, 22),
+	body: face('Regular', 16, 22),
+	smallLabel: face('Medium', 14, 19),
+	small: face('Regular', 14, 19),
+	tiny: face('Medium', 12, 15),
+}
+
+/** Whether the phone is set to dark. */
+export const useIsDark = () => useColorScheme() === 'dark'
+
+/** The colours of the theme that the phone is set to. */
+export const useColors = () => PALETTES[useIsDark() ? 'dark' : 'light']

@@ -1,0 +1,6 @@
+// A browser does not scale sizes given in pixels, so its font size setting is applied here.
+const scale = Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+
+export const useTextScale = () => scale
+
+export const textSize = size => size * scale

@@ -1,0 +1,34 @@
+import { useWindowDimensions } from 'react-native'
+import { formatMoney } from '../../rules/money'
+import { SPACE, TYPE } from '../theme'
+import { Stack, Text } from './primitives'
+
+const DIGIT_WIDTH = 0.68
+
+/** The one large amount of a screen. It shrinks to fit rather than break across lines. */
+export const HeroAmount = ({ label, cents, tone, children }) => {
+	const amount = formatMoney(cents)
+	const room = Math.min(useWindowDimensions().width, 390) - 2 * SPACE.xl
+	const fontSize = Math.min(TYPE.hero.fontSize, room / (amount.length * DIGIT_WIDTH))
+
+	return (
+		<Stack gap="sm" center>
+			<Stack gap="xs" center accessible role="group" aria-label={label ? `${label}, ${amount}` : amount}>
+				{label && (
+					<Text variant="smallLabel" tone="muted" align="center">
+						{label}
+					</Text>
+				)}
+				<Text
+					variant="hero"
+					tone={tone}
+					allowFontScaling={false}
+					style={{ fontSize, lineHeight: fontSize * 1.2 }}
+				>
+					{amount}
+				</Text>
+			</Stack>
+			{children}
+		</Stack>
+	)
+}

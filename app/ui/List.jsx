@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { CORNERS, SPACE, useColors } from '../theme'
+import { Stack } from './primitives'
+import { Divider, SectionTitle } from './Section'
+
+const flatten = sections =>
+	sections
+		.filter(({ items }) => items.length)
+		.flatMap(({ title, items, row }, section) => [
+			{ key: `title:${section}`, title },
+			...items.map((item, at) => ({
+				key: `${section}:${item.id}`,
+				item,
+				row,
+				first: at === 0,
+				last: at === items.length - 1,
+			})),
+		])
+
+const Line = ({ title, item, row, first, last }) => {
+	const backgroundColor = useColors().card
+	if (!row)
+		return (
+			<View style={title ? styles.title : styles.gap}>{title && <SectionTitle>{title}</SectionTitle>}</View>
+		)
+	return (
+		<View style={[{ backgroundColor }, first && styles.first, last && styles.last]}>
+			{!first && <Divider />}
+			{row(item)}
+		</View>
+	)
+}
+
+const renderLine = ({ item: { key: _, ...line } }) => <Line {...line} />
+
+/**
+ * Grouped rows that stay fast at any length, for a `list` screen. Each of `sections` is
+ * `{title?, items, row(item)}`, and its items have ids. `empty` shows when there is no item at all.
+ */
+export const List = ({ sections, header, footer, empty, refresh, ...props }) => {
+	const lines = useMemo(() => flatten(sections), [sections])
+	return (
+		<FlashList
+			data={lines}
+			renderItem={renderLine}
+			keyExtractor={line => line.key}
+			getItemType={line => (line.row ? 'row' : 'title')}
+			ListHeaderComponent={header && <Stack>{header}</Stack>}
+			ListFooterComponent={footer && <Stack style={styles.title}>{footer}</Stack>}
+			ListEmptyComponent={empty && <View style={styles.title}>{empty}</View>}
+			maintainVisibleContentPosition={{ disabled: true }}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={styles.content}
+			tabIndex={0}
+			{...refresh}
+			{...props}
+		/>
+	)
+}
+
+const { borderRadius } = CORNERS
+const styles = StyleSheet.create({
+	content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+	title: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+	gap: { height: SPACE.md },
+	first: { borderTopLeftRadius: borderRadius, borderTopRightRadius: borderRadius },
+	last: { borderBottomLeftRadius: borderRadius, borderBottomRightRadius: borderRadius },
+})

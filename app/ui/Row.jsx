@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native'
+import { SPACE, useTextScale } from '../theme'
+import { Icon, IconDisc, Text, Touchable } from './primitives'
+
+/**
+ * One line of a list: icon, title and detail, then a `value` or any `end` element. With `onPress` it
+ * is a button. At large text sizes the value moves under the title and the icon gives up its room.
+ */
+export const Row = ({ icon, tone, title, detail, value, valueTone, end, onPress, style, ...props }) => {
+	const stacked = useTextScale() > 1.3
+	const Container = onPress ? Touchable : View
+	const amount = value && (
+		<Text variant="strong" tone={valueTone}>
+			{value}
+		</Text>
+	)
+
+	return (
+		<Container accessible onPress={onPress && (() => onPress())} style={[styles.row, style]} {...props}>
+			{icon && !stacked && <IconDisc name={icon} tone={tone} />}
+			<View style={styles.words}>
+				<Text variant="label">{title}</Text>
+				{Boolean(detail) && (
+					<Text variant="small" tone="muted">
+						{detail}
+					</Text>
+				)}
+				{stacked && amount}
+			</View>
+			{!stacked && amount}
+			{end ?? (onPress && !value && <Icon name="chevron-right" tone="muted" size={13} />)}
+		</Container>
+	)
+}
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 12,
+		minHeight: 56,
+		paddingHorizontal: SPACE.md,
+		paddingVertical: 12,
+	},
+	words: { flex: 1, gap: 2 },
+})

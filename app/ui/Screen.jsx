@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SPACE, TARGET, useColors } from '../theme'
+import { IconButton, Inline, Stack, Text } from './primitives'
+
+const Header = ({ title, subtitle, onBack, action }) => {
+	const { t } = useTranslation()
+	return (
+		<Inline gap="xs" style={[styles.header, !onBack && styles.headerAlone]}>
+			{onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+			<View style={styles.fill}>
+				<Text role="heading" variant={onBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
+					{title}
+				</Text>
+				{subtitle && (
+					<Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
+						{subtitle}
+					</Text>
+				)}
+			</View>
+			{action}
+		</Inline>
+	)
+}
+
+/**
+ * The frame of every screen: a header, content that scrolls, and a `footer` pinned above the keyboard.
+ * With `list` the content does its own scrolling. `inTabs` leaves the bottom edge to the tab bar.
+ */
+export const Screen = ({ banner, footer, refresh, list, inTabs, children, ...header }) => {
+	const insets = useSafeAreaInsets()
+	const colors = useColors()
+	const frame = {
+		backgroundColor: colors.ground,
+		paddingTop: insets.top,
+		paddingBottom: inTabs ? 0 : insets.bottom,
+	}
+
+	return (
+		<View style={[styles.fill, frame]}>
+			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+				{header.title && <Header {...header} />}
+				{banner}
+				{list ? (
+					<View style={styles.fill}>{children}</View>
+				) : (
+					<ScrollView
+						tabIndex={0}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.content}
+						refreshControl={refresh && <RefreshControl tintColor={colors.accent} {...refresh} />}
+					>
+						{children}
+					</ScrollView>
+				)}
+				{footer && (
+					<Stack gap="sm" style={styles.footer}>
+						{footer}
+					</Stack>
+				)}
+			</KeyboardAvoidingView>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	header: { minHeight: TARGET + SPACE.md, padding: SPACE.xs },
+	headerAlone: { paddingLeft: SPACE.md },
+	content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm },
+	footer: { padding: SPACE.md, paddingTop: SPACE.sm },
+})

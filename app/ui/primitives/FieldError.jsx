@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native'
+import { Icon } from './Icon'
+import { Inline } from './Stack'
+import { Text } from './Text'
+
+/** What is wrong with the field above it, if anything. */
+export const FieldError = ({ message }) =>
+	message ? (
+		<Inline accessible role="alert" aria-live="polite">
+			<Icon name="circle-exclamation" tone="danger" size={14} />
+			<Text variant="small" tone="danger" style={styles.message}>
+				{message}
+			</Text>
+		</Inline>
+	) : null
+
+const styles = StyleSheet.create({ message: { flexShrink: 1 } })

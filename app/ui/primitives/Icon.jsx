@@ -1,0 +1,19 @@
+import { FontAwesome6 } from '@react-native-vector-icons/fontawesome6/static'
+import { StyleSheet, View } from 'react-native'
+import { useColors } from '../../theme'
+
+/** A solid FontAwesome icon. It is decoration: the words beside it carry the meaning. */
+export const Icon = ({ name, tone = 'text', size = 18 }) => (
+	<FontAwesome6 aria-hidden iconStyle="solid" name={name} size={size} color={useColors()[tone]} />
+)
+
+/** An icon on a tinted disc. */
+export const IconDisc = ({ name, tone = 'accent', size = 40 }) => (
+	<View style={[styles.disc, { width: size, height: size, backgroundColor: useColors()[`${tone}Tint`] }]}>
+		<Icon name={name} tone={tone} size={size * 0.42} />
+	</View>
+)
+
+const styles = StyleSheet.create({
+	disc: { alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
+})

@@ -1,0 +1,12 @@
+module.exports = {
+	preset: '@react-native/jest-preset',
+	roots: ['<rootDir>/app'],
+	resolver: 'react-native-reanimated/jest/resolver',
+	setupFiles: ['react-native-gesture-handler/jestSetup'],
+	setupFilesAfterEnv: ['<rootDir>/app/testing/setup.js'],
+	transform: { '\\.[jt]sx?$': 'babel-jest' },
+	transformIgnorePatterns: [
+		'node_modules/(?!(@?react-native|@react-navigation|@shopify|@noble|sonner-native|standard-navigation|uuid))',
+	],
+	testTimeout: 60_000,
+}
