@@ -1,0 +1,27 @@
+// Runs the server's tests on real PostgreSQL, then the tests in this folder, one file at a time.
+// Given files, it runs only those.
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { readdirSync } from 'node:fs'
+import { startPostgres } from './postgres.js'
+
+const liveTests = readdirSync('live')
+	.filter(file => file.endsWith('.test.js'))
+	.map(file => `live/${file}`)
+const oneAtATime = files => ['--test-concurrency=1', ...files]
+const chosen = process.argv.slice(2)
+const runs = chosen.length ? [oneAtATime(chosen)] : [['server'], oneAtATime(liveTests)]
+
+const postgres = await startPostgres({ max_connections: 300 })
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1))
+
+for (const run of runs) {
+	const tests = spawn(process.execPath, ['--test', '--test-reporter=spec', ...run], {
+		stdio: 'inherit',
+		env: { ...process.env, TEST_DATABASE_URL: postgres.url },
+	})
+	process.once('exit', () => tests.kill())
+	const [code] = await once(tests, 'close')
+	if (code !== 0) process.exitCode = 1
+}
+await postgres.stop()
