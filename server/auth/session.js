@@ -1,13 +1,12 @@
+import { TOKEN_DAYS } from '../../rules/access.js'
 import { DAY_MS } from '../../rules/calendar.js'
 import { unauthorized } from '../http/refusal.js'
 import { digest, pinCheckFor, randomSecret } from './secrets.js'
 
-const TOKEN_MS = 30 * DAY_MS
-
 /** The columns that leave a customer with no token. */
 export const SIGNED_OUT = { tokenHash: null, tokenPinCheck: null, tokenExpiresAt: null }
 
-/** Issues a token, which ends her earlier one. */
+/** Issues a token, which ends her earlier one. Biometrics go off, since this may be another phone. */
 export const startSession = async (bank, db, customerId, pin) => {
 	const token = randomSecret()
 	await db
@@ -15,7 +14,8 @@ export const startSession = async (bank, db, customerId, pin) => {
 		.set({
 			tokenHash: digest(token),
 			tokenPinCheck: pinCheckFor(bank.config, token, pin),
-			tokenExpiresAt: new Date(+bank.clock.now() + TOKEN_MS),
+			tokenExpiresAt: new Date(+bank.clock.now() + TOKEN_DAYS * DAY_MS),
+			biometricEnabled: false,
 		})
 		.where('id', '=', customerId)
 		.execute()

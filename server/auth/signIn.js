@@ -17,9 +17,30 @@ export const requestSignInCode = async (bank, identifier) => {
 	return issueCode(bank, { purpose: PURPOSE, identifier, phone: customer?.phone, customerId: customer?.id })
 }
 
+/** The challenge from `requestSignInCode`, if `code` is its code. */
+export const checkSignInCode = (bank, { challengeId, code }) =>
+	checkCode(bank, { purpose: PURPOSE, challengeId, code })
+
+/**
+ * Spends a checked challenge for `{token, user}`, unless `secondFactor(books, customer)` returns a
+ * refusal. That runs under her row lock, and what it counted stays counted.
+ */
+export const signInIf = (bank, challenge, pin, secondFactor) =>
+	withBooks(bank, async books => {
+		const [customer] = await books.lockCustomers([challenge.customerId])
+		if (customer.phone !== challenge.phone) throw wrongCode()
+		if (customer.frozen) throw new Refusal(403, 'access_frozen', 'Your access is paused. Call an advisor')
+		const refusal = await secondFactor(books, customer)
+		if (refusal) return refusal
+
+		await spendCode(books.db, challenge)
+		const token = await startSession(bank, books.db, customer.id, pin)
+		return { token, user: { ...customer, biometricEnabled: false } }
+	})
+
 /** Exchanges a code and a PIN for a token. A wrong PIN does not spend the code. */
 export const signIn = async (bank, { challengeId, code, pin }) => {
-	const challenge = await checkCode(bank, { purpose: PURPOSE, challengeId, code })
+	const challenge = await checkSignInCode(bank, { challengeId, code })
 	const { pinHash } = await bank.db
 		.selectFrom('customers')
 		.select('pinHash')
@@ -30,14 +51,7 @@ export const signIn = async (bank, { challengeId, code, pin }) => {
 
 	// The slow hash runs before the lock is taken; the verdict is reached under it.
 	const offered = await hashPin(bank.config, pin, pinHash)
-	return withBooks(bank, async books => {
-		const [customer] = await books.lockCustomers([challenge.customerId])
-		if (customer.phone !== challenge.phone) throw wrongCode()
-		if (customer.frozen) throw new Refusal(403, 'access_frozen', 'Your access is paused. Call an advisor')
-		const refusal = countPinTry(books, customer, sameHash(customer.pinHash, offered))
-		if (refusal) return refusal
-
-		await spendCode(books.db, challenge)
-		return { token: await startSession(bank, books.db, customer.id, pin), user: customer }
-	})
+	return signInIf(bank, challenge, pin, (books, customer) =>
+		countPinTry(books, customer, sameHash(customer.pinHash, offered)),
+	)
 }
