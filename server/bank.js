@@ -1,6 +1,7 @@
 import { forgetOldCodes } from './auth/codes.js'
 import { createBackground } from './background.js'
 import { sweepPending } from './operations/settlement.js'
+import { forgetOldTexts } from './sms/inbox.js'
 import { sweepTexts } from './sms/outbox.js'
 
 const SWEEP_MS = 1000
@@ -32,4 +33,5 @@ export const startSweeps = bank => {
 	bank.background.every('sweep of pending operations', SWEEP_MS, () => sweepPending(bank))
 	bank.background.every('sweep of unsent texts', SWEEP_MS, () => sweepTexts(bank))
 	bank.background.every('sweep of old codes', HOUSEKEEPING_MS, () => forgetOldCodes(bank))
+	bank.background.every('sweep of old texts', HOUSEKEEPING_MS, () => forgetOldTexts(bank))
 }
