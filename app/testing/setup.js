@@ -14,7 +14,16 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('react-native-get-random-values', () => ({}))
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }))
+
+jest.mock('@react-native-camera-roll/camera-roll', () => require('./mocks/cameraRoll'))
+jest.mock('react-native-blob-util', () => require('./mocks/blobUtil'))
+jest.mock('react-native-contacts', () => require('./mocks/contacts'))
+jest.mock('react-native-geolocation-service', () => require('./mocks/geolocation'))
 jest.mock('react-native-keychain', () => require('./mocks/keychain'))
+jest.mock('react-native-permissions', () => require('./mocks/permissions'))
+jest.mock('react-native-share', () => require('./mocks/share'))
+jest.mock('react-native-view-shot', () => require('./mocks/viewShot'))
+jest.mock('react-native-vision-camera', () => require('./mocks/visionCamera'))
 
 // There is no layout here, so every list is told that it has room for all its rows.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }))
