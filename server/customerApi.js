@@ -1,21 +1,29 @@
+import { openingRoutes } from './accounts/openingRoutes.js'
 import { accountRoutes } from './accounts/routes.js'
 import { sessionRoutes } from './auth/routes.js'
 import { authenticate, bearerToken } from './auth/session.js'
 import { catalogRoutes } from './catalog/routes.js'
 import { profileRoutes } from './customers/routes.js'
+import { debitRoutes } from './debits/routes.js'
 import { loanRoutes } from './loans/routes.js'
 import { operationRoutes } from './operations/routes.js'
 import { payeeRoutes } from './payees/routes.js'
+import { payrollRoutes } from './payroll/routes.js'
 import { pocketRoutes } from './pockets/routes.js'
+import { pointRoutes } from './points/routes.js'
 import { supportRoutes } from './support/routes.js'
 
 const ROUTES = [
 	accountRoutes,
 	catalogRoutes,
+	debitRoutes,
 	loanRoutes,
+	openingRoutes,
 	operationRoutes,
 	payeeRoutes,
+	payrollRoutes,
 	pocketRoutes,
+	pointRoutes,
 	profileRoutes,
 	sessionRoutes,
 	supportRoutes,

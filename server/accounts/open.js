@@ -5,16 +5,11 @@ import { Refusal } from '../http/refusal.js'
 import { BANK_ACCOUNTS } from '../ledger/books.js'
 
 /** Opens an empty account. No other transaction can see it yet, so it counts as locked. */
-export const openAccount = (
-	bank,
-	books,
-	customer,
-	{ id = crypto.randomUUID(), type, productName, insurance },
-) =>
+export const openAccount = (bank, books, customer, { type, productName, insurance }) =>
 	insertWithRandomNumber(books.db, 'accounts', () => {
 		const accountNumber = randomDigits(11)
 		return {
-			id,
+			id: crypto.randomUUID(),
 			customerId: customer.id,
 			type,
 			productName,
@@ -25,6 +20,16 @@ export const openAccount = (
 			openedAt: books.now,
 		}
 	})
+
+/** Her accounts, oldest first. */
+export const accountsOf = (db, customer) =>
+	db
+		.selectFrom('accounts')
+		.selectAll()
+		.where('customerId', '=', customer.id)
+		.orderBy('openedAt')
+		.orderBy('id')
+		.execute()
 
 /** Credits a locked account with money from outside the bank, and returns the movement's id. */
 export const deposit = (books, account, { amountCents, description, reference }) =>

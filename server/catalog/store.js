@@ -1,10 +1,12 @@
+import sortBy from 'lodash/sortBy.js'
 import { Refusal } from '../http/refusal.js'
 
 /** Adds records to a catalogue table, replacing those with the same id. */
 export const loadCatalog = (db, table, records) =>
 	db
 		.insertInto(table)
-		.values(records)
+		// In one order, so that two loads at once cannot deadlock.
+		.values(sortBy(records, 'id'))
 		.onConflict(conflict =>
 			conflict
 				.column('id')

@@ -1,24 +1,52 @@
+import { deposit, openAccount } from '../accounts/open.js'
 import { hashPin, randomDigits } from '../auth/secrets.js'
 import { insertWithRandomNumber } from '../db/randomNumber.js'
 import { Refusal } from '../http/refusal.js'
+import { openLoan } from '../loans/open.js'
 
-/** Registers a customer's identity. Without a `pin`, she chooses one with an activation code. */
-export const enrolCustomer = async (
-	bank,
-	books,
-	{ id = crypto.randomUUID(), name, phone, email, address, pin },
-) => {
+const PRODUCT_NAMES = { savings: 'Cuenta de ahorro', insurance: 'Seguro de vida' }
+
+const refuseTaken = async (db, field, value, code) => {
+	if (value && (await db.selectFrom('customers').select('id').where(field, '=', value).executeTakeFirst()))
+		throw new Refusal(409, code, 'This number belongs to another customer', { field })
+}
+
+const register = async (bank, books, { customerNumber, name, phone, email, address, pin }) => {
 	const pinHash = pin && (await hashPin(bank.config, pin))
 	return insertWithRandomNumber(books.db, 'customers', async () => {
-		const holder = await books.db
-			.selectFrom('customers')
-			.select('id')
-			.where('phone', '=', phone)
-			.executeTakeFirst()
-		if (holder)
-			throw new Refusal(409, 'phone_taken', 'This number belongs to another customer', { field: 'phone' })
-		return { id, customerNumber: randomDigits(8), name, phone, email, address, pinHash, createdAt: books.now }
+		await refuseTaken(books.db, 'phone', phone, 'phone_taken')
+		await refuseTaken(books.db, 'customerNumber', customerNumber, 'customer_number_taken')
+		return {
+			id: crypto.randomUUID(),
+			customerNumber: customerNumber ?? randomDigits(8),
+			name,
+			phone,
+			email,
+			address,
+			pinHash,
+			createdAt: books.now,
+		}
 	})
+}
+
+/** Gives her a savings account, with any balance that it brings, or an insurance policy. */
+export const addAccount = async (bank, books, customer, wanted) => {
+	const { type, productName = PRODUCT_NAMES[type], balanceCents, insurance } = wanted
+	const account = await openAccount(bank, books, customer, { type, productName, insurance })
+	if (balanceCents) deposit(books, account, { amountCents: balanceCents, description: 'Saldo inicial' })
+	return account
+}
+
+/**
+ * Registers a customer with her `accounts` and `loans`, and returns her with all of them in
+ * `accounts`. Without a `pin`, she chooses one with an activation code.
+ */
+export const enrolCustomer = async (bank, books, { accounts = [], loans = [], ...identity }) => {
+	const customer = await register(bank, books, identity)
+	const opened = []
+	for (const account of accounts) opened.push(await addAccount(bank, books, customer, account))
+	for (const loan of loans) opened.push(await openLoan(bank, books, customer, loan))
+	return { ...customer, accounts: opened }
 }
 
 /** First name and an initial: enough to recognise her, and too little to harvest. */

@@ -7,8 +7,8 @@ const PRODUCT_NAMES = { group: 'Crédito grupal', individual: 'Crédito individu
 
 /** Opens a credit account with its schedule. Loans with one `groupId` form a group. */
 export const openLoan = async (bank, books, customer, loan) => {
-	const { id, kind, productName = PRODUCT_NAMES[kind], groupName, groupId = groupName } = loan
-	const account = await openAccount(bank, books, customer, { id, type: 'credit', productName })
+	const { kind, productName = PRODUCT_NAMES[kind], groupName, groupId = groupName } = loan
+	const account = await openAccount(bank, books, customer, { type: 'credit', productName })
 	const installments = sortBy(loan.installments, 'dueDate').map((installment, at) => ({
 		interestCents: 0,
 		paidCents: 0,

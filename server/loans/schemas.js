@@ -32,7 +32,7 @@ export const Loan = LoanPosition.extend({
 })
 
 const NewInstallment = z
-	.object({
+	.strictObject({
 		dueDate: date,
 		amountCents: amount,
 		interestCents: cents.min(0).default(0),
@@ -46,7 +46,6 @@ const NewInstallment = z
 /** What `openLoan` takes. */
 export const NewLoan = z
 	.object({
-		id: id.optional(),
 		kind,
 		productName: typed(textParser(60)).optional(),
 		groupName: typed(textParser(60)).optional(),
