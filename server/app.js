@@ -1,3 +1,4 @@
+import compress from '@fastify/compress'
 import Fastify, { LogController } from 'fastify'
 import { serializerCompiler } from 'fastify-type-provider-zod'
 import { z } from 'zod'
@@ -9,6 +10,9 @@ import { answerError, answerNotFound, validatorCompiler } from './http/errors.js
 import { serveOpenApi } from './http/openapi.js'
 
 const BODY_LIMIT = 16 * 1024
+const REQUEST_TIMEOUT_MS = 30_000
+const DRAIN_MS = 15_000
+const IDLE_CHECK_MS = 100
 
 // Many clients label a POST as JSON even when it has no body.
 const acceptEmptyJson = app => {
@@ -18,12 +22,34 @@ const acceptEmptyJson = app => {
 	)
 }
 
-/** The HTTP API over a bank, the same in both modes. The caller may add to it before it listens. */
-export const buildApp = async (bank, fastifyOptions) => {
+// Her data is scarce, so long lists go compressed. Writes have short answers, and skip the hooks.
+const compressReads = app => {
+	app.addHook('onRoute', route => {
+		if (route.method !== 'GET' || !route.schema?.response) route.compress = false
+	})
+	return app.register(compress, { encodings: ['gzip'], globalDecompression: false })
+}
+
+// Node closes only the connections that are idle when a stop begins, and would keep the rest alive
+// after their answers.
+const drainOnClose = app =>
+	app.addHook('preClose', async () => {
+		const idleCheck = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS).unref()
+		const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref()
+		app.server.once('close', () => [idleCheck, deadline].forEach(clearTimeout))
+	})
+
+/**
+ * The HTTP API over a bank, the same in both modes. `guard(app)` adds hooks that run before every
+ * route's own, and other options are Fastify's. The caller may add routes before it listens.
+ */
+export const buildApp = async (bank, { guard, ...fastifyOptions } = {}) => {
 	const app = Fastify({
 		loggerInstance: bank.log,
 		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: BODY_LIMIT,
+		requestTimeout: REQUEST_TIMEOUT_MS,
+		return503OnClosing: false,
 		frameworkErrors: answerError,
 		...fastifyOptions,
 	})
@@ -32,6 +58,9 @@ export const buildApp = async (bank, fastifyOptions) => {
 	app.setErrorHandler(answerError)
 	app.setNotFoundHandler(answerNotFound)
 	acceptEmptyJson(app)
+	drainOnClose(app)
+	await guard?.(app)
+	await compressReads(app)
 
 	// The app's countdowns follow this header, since a phone's own clock can be wrong.
 	app.addHook('onSend', (request, reply, payload, done) => {

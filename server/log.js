@@ -10,3 +10,8 @@ const serializers = {
 
 /** A structured log: one JSON object a line, on standard output unless given a stream. */
 export const createLog = (level, stream) => pino({ level, serializers }, stream)
+
+const MOST_UNWRITTEN_BYTES = 16 * 1024 * 1024
+
+/** Standard output that never makes a payment wait. If its reader falls far behind, lines are dropped. */
+export const bufferedOutput = () => pino.destination({ sync: false, maxLength: MOST_UNWRITTEN_BYTES })

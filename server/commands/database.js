@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs'
 import { resolve } from 'node:path'
-import { openPostgres } from '../db/postgres.js'
+import { reachPostgres } from '../db/postgres.js'
 import { SetupError } from '../setupError.js'
 
 const DEFAULT_FOLDER = '.sandbox'
@@ -13,7 +13,7 @@ export const withDatabaseOptions = command =>
 
 /** Opens the database that those options name, creating an embedded one if it is missing. */
 export const openDatabase = async ({ data = DEFAULT_FOLDER, databaseUrl }, log) => {
-	if (databaseUrl) return openPostgres(databaseUrl, log)
+	if (databaseUrl) return reachPostgres(databaseUrl, log)
 	// Loaded on demand: live mode has no use for the embedded engine.
 	const { openEmbedded } = await import('../db/embedded.js')
 	return openEmbedded(resolve(data))

@@ -1,13 +1,24 @@
 import { SetupError } from '../setupError.js'
 
+const explain = (error, { host, port }) => {
+	if (error.code === 'EADDRINUSE') return new SetupError(`Port ${port} is in use. Choose another.`)
+	return error.syscall ? new SetupError(`Cannot listen on ${host}, port ${port} (${error.code}).`) : error
+}
+
 /** Listens until a signal comes, then finishes the requests in flight and stops. Returns the address. */
 export const listenUntilStopped = async (app, { host, port }) => {
+	// A signal often comes twice, from the terminal and from npm, and the second must not cut the stop short.
+	let stopping
+	const stop = signal => {
+		if (!stopping) app.log.info({ signal }, 'stopping')
+		stopping ??= app.close()
+	}
 	try {
-		const address = await app.listen({ host, port })
-		for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close())
-		return address
+		await app.ready()
+		for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop)
+		return await app.listen({ host, port })
 	} catch (error) {
 		await app.close()
-		throw error.code === 'EADDRINUSE' ? new SetupError(`Port ${port} is in use. Choose another.`) : error
+		throw explain(error, { host, port })
 	}
 }

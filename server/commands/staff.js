@@ -1,4 +1,5 @@
 import { Option } from 'commander'
+import { hasSchema, migrateSchema } from '../db/migrate.js'
 import { createLog } from '../log.js'
 import { SetupError } from '../setupError.js'
 import { addStaff, STAFF_ROLES } from '../staff/credentials.js'
@@ -14,9 +15,11 @@ export const addStaffCommand = program =>
 			if (!/^[a-z0-9.-]{1,40}$/.test(username)) {
 				throw new SetupError('A username has up to 40 lower-case letters, digits, dots and dashes.')
 			}
-			const secret = await withExistingDatabase(options, createLog('warn'), db =>
-				addStaff(db, { username, name, role, now: new Date() }),
-			)
+			const secret = await withExistingDatabase(options, createLog('warn'), async db => {
+				// The mode is left for the first server to mark.
+				if (!(await hasSchema(db))) await migrateSchema(db)
+				return addStaff(db, { username, name, role, now: new Date() })
+			})
 			console.error(
 				`The ${role === 'core' ? 'bearer token' : 'password'} of ${username}, shown only this once:`,
 			)

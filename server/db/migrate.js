@@ -12,21 +12,35 @@ const getMigrations = async () =>
 		]),
 	)
 
-/**
- * Brings the schema up to date, under a lock that processes starting together wait on. A new
- * database is marked with `mode`, and one marked with the other mode is refused.
- */
-export const migrate = async (db, mode) => {
-	const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest()
-	if (error) throw error
+/** Whether the database has a bank's tables. */
+export const hasSchema = async db =>
+	(await sql`select to_regclass('bank') is not null as found`.execute(db)).rows[0].found
 
+/** Brings the schema up to date, all or nothing, under a lock that processes starting together wait on. */
+export const migrateSchema = async db => {
+	const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest()
+	if (!error) return
+	throw new SetupError(
+		/migration \S+ is missing/.test(error.message)
+			? 'This database belongs to a newer version of microcredit. Install that version.'
+			: `The database could not be brought up to date: ${error.message}.`,
+	)
+}
+
+const refuseOtherMode = async (db, mode) => {
+	const other = await db.selectFrom('bank').select('mode').where('mode', '<>', mode).executeTakeFirst()
+	if (other) throw new SetupError(`This is a ${other.mode} database. It cannot be opened in ${mode} mode.`)
+}
+
+/** Migrates, and marks a new database with `mode`. One marked with the other mode is refused untouched. */
+export const migrate = async (db, mode) => {
+	if (await hasSchema(db)) await refuseOtherMode(db, mode)
+	await migrateSchema(db)
 	await db
 		.insertInto('bank')
 		.values({ mode })
 		.onConflict(conflict => conflict.doNothing())
 		.execute()
-	const marked = await db.selectFrom('bank').select('mode').executeTakeFirstOrThrow()
-	if (marked.mode !== mode) {
-		throw new SetupError(`This is a ${marked.mode} database. It cannot be opened in ${mode} mode.`)
-	}
+	// Again: a process in the other mode may have marked it meanwhile.
+	await refuseOtherMode(db, mode)
 }

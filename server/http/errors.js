@@ -15,6 +15,8 @@ export const validatorCompiler =
 		return error ? { error: refusalOf(error.issues[0]) } : { value: data }
 	}
 
+export const rateLimited = () => new Refusal(429, 'rate_limited', 'Too many requests. Try again in a minute')
+
 const asRefusal = error => {
 	if (error instanceof Refusal) return error
 	if (error.statusCode === 413) return new Refusal(413, 'too_large', 'The request is too large')
