@@ -4,6 +4,8 @@ import { rnw } from 'vite-plugin-rnw'
 export default defineConfig({
 	root: 'web',
 	logLevel: 'warn',
+	// The plugin knows every other kind of web twin.
+	resolve: { extensions: ['.web.jsx'] },
 	plugins: [
 		rnw({
 			exclude: /\/node_modules\/(?!react-native-(reanimated|worklets|gesture-handler)\/|sonner-native)/,

@@ -13,7 +13,6 @@ export const ROUTES = {
 	PROFILE_TAB: 'ProfileTab',
 
 	ACCOUNT: 'Account',
-	MOVEMENT: 'Movement',
 	INSURANCE: 'Insurance',
 	CREDIT: 'Credit',
 

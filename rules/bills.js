@@ -12,3 +12,6 @@ export const parseReference = (biller, text) => {
 	const match = new RegExp(`^(?:${biller.referenceRegex})$`).exec(typed)
 	return match ? { value: match.slice(1).find(Boolean) ?? typed } : { problem: 'reference_invalid' }
 }
+
+/** Whether a biller's references can hold more than digits, and so need the full keyboard. */
+export const takesLetters = biller => /[A-Za-z.]/.test(biller.referenceRegex.replaceAll('\\d', ''))

@@ -59,6 +59,13 @@ function withoutFullNumbers(field, value) {
 
 const firstPageOnly = data => (data.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data)
 
+/** Lets go of all but the first page of the paged queries whose key starts with `name`. */
+export const keepFirstPage = name => {
+	for (const query of queryClient.getQueryCache().findAll({ queryKey: [name] })) {
+		if (query.state.data) query.setState({ data: firstPageOnly(query.state.data) })
+	}
+}
+
 const snapshot = () => {
 	const { queries } = dehydrate(queryClient, {
 		shouldDehydrateQuery: query => query.meta?.kept && query.state.data !== undefined,

@@ -9,8 +9,13 @@ export const billersQuery = catalogQuery('billers')
 export const carriersQuery = catalogQuery('carriers')
 
 /** What a reference owes right now. `amountCents` is null where she chooses the amount. */
-export const billQuery = (billerId, reference) => ({
-	queryKey: ['bill', billerId, reference],
-	queryFn: () => client.get(`/billers/${billerId}/bill`, { reference }),
-	gcTime: 0,
+export const billQuery = (biller, reference) => ({
+	queryKey: ['bill', biller.id, reference],
+	queryFn: () => client.get(`/billers/${biller.id}/bill`, { reference }),
+	// Long enough to pass from one screen to the next, and no longer.
+	gcTime: 2000,
+	...(biller.amountMode === 'user_entered' && {
+		initialData: { reference, amountCents: null },
+		staleTime: 'static',
+	}),
 })

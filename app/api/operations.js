@@ -4,7 +4,7 @@ import { client } from './client'
 const FOLLOW_MS = 3000
 
 /** Refetches all that a payment changes. */
-const refreshMoney = () => refresh('accounts', 'movements', 'loan', 'pockets', 'operations')
+const refreshMoney = () => refresh('accounts', 'movements', 'loan', 'pockets', 'operations', 'bill')
 
 export const operationsQuery = { ...pagedQuery(['operations'], '/operations'), ...KEPT }
 

@@ -3,8 +3,11 @@ import { client } from './client'
 
 export const pocketsQuery = listQuery('pockets', '/pockets')
 
-export const createPocket = async fields =>
-	updateList('pockets', withRecord(await client.post('/pockets', fields)))
+export const createPocket = async fields => {
+	const pocket = await client.post('/pockets', fields)
+	updateList('pockets', withRecord(pocket))
+	return pocket
+}
 
 export const closePocket = async id => {
 	await client.post(`/pockets/${id}/close`)

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { needsPin } from '../../rules/operations'
+import { recentLocation, warmLocation } from '../device/location'
 import { useOnline } from '../session/connectivity'
 import { ErrorNotice, PinEntry, WriteButton } from '../shell'
 import { usePayer } from './PayerProvider'
@@ -16,8 +17,11 @@ export const ConfirmPayment = ({ intent, label, onOutcome, children }) => {
 	const online = useOnline()
 	const [askingPin, setAskingPin] = useState(false)
 
+	// Fetched while she reads the review. The payment takes it if it is there, and never waits for it.
+	useEffect(() => void warmLocation(), [])
+
 	const send = async pin => {
-		const outcome = await payer.pay(intent, { pin })
+		const outcome = await payer.pay(intent, { pin, ...recentLocation() })
 		if (outcome.denied) throw outcome.denied
 		setAskingPin(false)
 		onOutcome(outcome)

@@ -4,14 +4,8 @@ import { formatMoney } from '../../rules/money'
 import { formatDateTime } from '../i18n/dates'
 import { SPACE, useColors } from '../theme'
 import { Badge, Card, Divider, Fact, HeroAmount, Notice, Stack, Text } from '../ui'
+import { STATUS_LOOKS } from './labels'
 import { PartyFacts, SplitFacts } from './PaymentFacts'
-
-export const STATUS_LOOKS = {
-	pending: { tone: 'warning', icon: 'clock' },
-	completed: { tone: 'success', icon: 'check' },
-	rejected: { tone: 'danger', icon: 'xmark' },
-	returned: { tone: 'warning', icon: 'rotate-left' },
-}
 
 const Outcome = ({ status, reason }) => {
 	const { t } = useTranslation()

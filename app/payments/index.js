@@ -1,4 +1,13 @@
-export { accountParty, bankDetail, details, partiesOf, productName, TYPE_ICONS } from './labels'
+export {
+	accountParty,
+	amountOption,
+	bankDetail,
+	details,
+	productName,
+	recipientOf,
+	STATUS_LOOKS,
+	TYPE_ICONS,
+} from './labels'
 export { affordable, amountWithin, SourceField, useSource, useStartReview } from './source'
 export { UnconfirmedReminder } from './UnconfirmedReminder'
 export { useMoneyActions } from './useMoneyActions'

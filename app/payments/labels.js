@@ -1,4 +1,5 @@
 import { maskNumber } from '../../rules/destinations'
+import { formatMoney } from '../../rules/money'
 import { formatPhone } from '../../rules/phone'
 import { i18n } from '../i18n'
 
@@ -17,11 +18,28 @@ export const TYPE_ICONS = {
 	return: 'rotate-left',
 }
 
+export const STATUS_LOOKS = {
+	pending: { tone: 'warning', icon: 'clock' },
+	completed: { tone: 'success', icon: 'check' },
+	rejected: { tone: 'danger', icon: 'xmark' },
+	returned: { tone: 'warning', icon: 'rotate-left' },
+}
+
 /** Joins the parts of a detail line, leaving out the empty ones. */
 export const details = (...parts) => parts.filter(Boolean).join(' · ')
 
+const USUAL_PRODUCTS = new Map([
+	['Cuenta de ahorro', 'savings'],
+	['Crédito grupal', 'group'],
+	['Crédito individual', 'individual'],
+	['Seguro de vida', 'life'],
+])
+
 /** A product's name in her language, if it is one of the usual ones. */
-export const productName = name => i18n.t('accounts.products', { returnObjects: true })[name] ?? name
+export const productName = name => {
+	const product = USUAL_PRODUCTS.get(name)
+	return product ? i18n.t(`accounts.products.${product}`) : name
+}
 
 export const accountParty = account => ({
 	name: productName(account.productName),
@@ -35,11 +53,14 @@ export const bankDetail = ({ holderName, bankName, last4 }) =>
 		last4 ? `${bankName ?? ''} ${maskNumber(last4).replace(' ', '\u00a0')}`.trim() : bankName,
 	)
 
-/** `from` and `to` for an operation. A move out of a pocket goes the other way. */
-export const partiesOf = (operation, account) => {
-	const { type, recipient, phone, direction } = operation
-	const source = account && accountParty(account)
-	const name = type === 'credit_payment' ? productName(recipient.name) : recipient.name
-	const other = phone ? { name: formatPhone(phone), detail: name } : { name, detail: bankDetail(recipient) }
-	return direction === 'out' ? { from: other, to: source } : { from: source, to: other }
+/** The other party of an operation. */
+export const recipientOf = ({ type, recipient, phone }) => {
+	if (phone) return { name: formatPhone(phone), detail: recipient.name }
+	return {
+		name: type === 'credit_payment' ? productName(recipient.name) : recipient.name,
+		detail: bankDetail(recipient),
+	}
 }
+
+/** A fixed amount as an option of `Chips`. Whole pesos go without their cents. */
+export const amountOption = cents => ({ value: cents, label: formatMoney(cents).replace(/\.00$/, '') })

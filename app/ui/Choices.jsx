@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { CORNERS, SPACE, useColors } from '../theme'
 import { FieldError, Icon, Inline, Stack, Text, Touchable } from './primitives'
 import { Row } from './Row'
@@ -48,12 +48,27 @@ export const Choices = ({ options, value, onChange, ...labels }) => (
 	</Labelled>
 )
 
-/** One of several short options, as chips that wrap. Each is `{value, label}`. */
-export const Chips = ({ options, value, onChange, ...labels }) => {
+const WrappingLine = ({ children }) => <Inline wrap>{children}</Inline>
+
+const ScrollingLine = ({ children }) => (
+	<ScrollView
+		horizontal
+		showsHorizontalScrollIndicator={false}
+		keyboardShouldPersistTaps="handled"
+		style={styles.bleed}
+		contentContainerStyle={styles.line}
+	>
+		{children}
+	</ScrollView>
+)
+
+/** One of several short options, as chips that wrap, or with `scroll` keep to one line. Each is `{value, label}`. */
+export const Chips = ({ options, value, onChange, scroll, ...labels }) => {
 	const colors = useColors()
+	const Line = scroll ? ScrollingLine : WrappingLine
 	return (
 		<Labelled {...labels}>
-			<Inline wrap>
+			<Line>
 				{options.map(option => {
 					const on = option.value === value
 					return (
@@ -71,7 +86,7 @@ export const Chips = ({ options, value, onChange, ...labels }) => {
 						</Touchable>
 					)
 				})}
-			</Inline>
+			</Line>
 		</Labelled>
 	)
 }
@@ -106,6 +121,8 @@ const styles = StyleSheet.create({
 		gap: 6,
 		paddingHorizontal: SPACE.md,
 	},
+	bleed: { marginHorizontal: -SPACE.md },
+	line: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
 	checkbox: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 	words: { flexShrink: 1 },
 })

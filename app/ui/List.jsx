@@ -19,11 +19,13 @@ const flatten = sections =>
 			})),
 		])
 
-const Line = ({ title, item, row, first, last }) => {
+const Line = ({ line: { title, item, row, first, last }, formatTitle }) => {
 	const backgroundColor = useColors().card
 	if (!row)
 		return (
-			<View style={title ? styles.title : styles.gap}>{title && <SectionTitle>{title}</SectionTitle>}</View>
+			<View style={title ? styles.title : styles.gap}>
+				{title && <SectionTitle>{formatTitle(title)}</SectionTitle>}
+			</View>
 		)
 	return (
 		<View style={[{ backgroundColor }, first && styles.first, last && styles.last]}>
@@ -33,22 +35,21 @@ const Line = ({ title, item, row, first, last }) => {
 	)
 }
 
-const renderLine = ({ item: { key: _, ...line } }) => <Line {...line} />
-
 /**
  * Grouped rows that stay fast at any length, for a `list` screen. Each of `sections` is
  * `{title?, items, row(item)}`, and its items have ids. `empty` shows when there is no item at all.
+ * `formatTitle` runs only for the titles in sight.
  */
-export const List = ({ sections, header, footer, empty, refresh, ...props }) => {
+export const List = ({ sections, header, footer, empty, refresh, formatTitle = String, ...props }) => {
 	const lines = useMemo(() => flatten(sections), [sections])
 	return (
 		<FlashList
 			data={lines}
-			renderItem={renderLine}
+			renderItem={({ item }) => <Line line={item} formatTitle={formatTitle} />}
 			keyExtractor={line => line.key}
 			getItemType={line => (line.row ? 'row' : 'title')}
-			ListHeaderComponent={header && <Stack>{header}</Stack>}
-			ListFooterComponent={footer && <Stack style={styles.title}>{footer}</Stack>}
+			ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
+			ListFooterComponent={footer ? <Stack style={styles.title}>{footer}</Stack> : null}
 			ListEmptyComponent={empty && <View style={styles.title}>{empty}</View>}
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"

@@ -29,6 +29,7 @@ export default {
 		from: ['Desde', 'From'],
 		to: ['Para', 'To'],
 		amount: ['Monto', 'Amount'],
+		otherAmount: ['Otro monto', 'Another amount'],
 		concept: ['Concepto', 'Concept'],
 		conceptOptional: ['Concepto (opcional)', 'Concept (optional)'],
 		fee: ['Comisión', 'Fee'],
@@ -73,7 +74,6 @@ export default {
 	},
 	receipt: {
 		title: ['Comprobante', 'Receipt'],
-		type: ['Operación', 'Operation'],
 		when: ['Fecha y hora', 'Date and time'],
 		reference: ['Referencia', 'Reference'],
 		trackingKey: ['Clave de rastreo', 'Tracking key'],

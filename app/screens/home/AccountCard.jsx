@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { formatMoney } from '../../../rules/money'
 import { formatWeekday } from '../../i18n/dates'
 import { details, productName } from '../../payments'
 import { ROUTES } from '../../routes'
-import { SPACE } from '../../theme'
-import { Badge, Inline, Row, Touchable, useCardStyle } from '../../ui'
+import { Badge, Inline, RowCard } from '../../ui'
 
 const LOOKS = {
 	savings: { icon: 'wallet', route: ROUTES.ACCOUNT },
@@ -17,7 +15,7 @@ const LOOKS = {
 const LoanBadges = ({ loan: { nextDueDate, arrearsCents, totalDueCents } }) => {
 	const { t } = useTranslation()
 	return (
-		<Inline wrap style={styles.badges}>
+		<Inline wrap>
 			{nextDueDate && (
 				<Badge icon="calendar-day" label={t('credit.nextDue', { date: formatWeekday(nextDueDate) })} />
 			)}
@@ -44,20 +42,14 @@ export const AccountCard = ({ account }) => {
 		: loan?.groupName
 
 	return (
-		<Touchable
-			style={useCardStyle()}
+		<RowCard
+			icon={LOOKS[type].icon}
+			title={productName(account.productName)}
+			detail={details(about ?? account.maskedNumber, status !== 'active' && t(`accounts.status.${status}`))}
+			value={cents !== undefined && formatMoney(cents)}
 			onPress={() => navigation.navigate(LOOKS[type].route, { accountId: id })}
 		>
-			<Row
-				accessible={false}
-				icon={LOOKS[type].icon}
-				title={productName(account.productName)}
-				detail={details(about ?? account.maskedNumber, status !== 'active' && t(`accounts.status.${status}`))}
-				value={cents !== undefined && formatMoney(cents)}
-			/>
 			{loan && <LoanBadges loan={loan} />}
-		</Touchable>
+		</RowCard>
 	)
 }
-
-const styles = StyleSheet.create({ badges: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md } })

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { formatMoney } from '../../../rules/money'
+import { accountsQuery, movementsQuery } from '../../api/accounts'
+import { details, productName, TYPE_ICONS } from '../../payments'
+import { ROUTES } from '../../routes'
+import { Page } from '../../shell'
+import { Row } from '../../ui'
+import { AccountSummary } from './AccountSummary'
+import { DatedList } from './DatedList'
+import { MovementFilters } from './MovementFilters'
+import { usePages } from './usePages'
+
+const MovementRow = ({ movement: { kind, counterparty, concept, amountCents }, onPress }) => {
+	const { t } = useTranslation()
+	const incoming = amountCents > 0
+	return (
+		<Row
+			icon={incoming && kind !== 'return' ? TYPE_ICONS.deposit : TYPE_ICONS[kind]}
+			tone={incoming ? 'success' : 'accent'}
+			title={counterparty ? productName(counterparty) : t(`types.${kind}`)}
+			detail={kind === 'return' ? details(t('types.return'), concept) : (concept ?? t(`types.${kind}`))}
+			value={`${incoming ? '+' : ''}${formatMoney(amountCents)}`}
+			valueTone={incoming ? 'success' : 'text'}
+			onPress={onPress}
+		/>
+	)
+}
+
+export const AccountScreen = ({ navigation, route }) => {
+	const { t } = useTranslation()
+	const { accountId } = route.params
+	const accounts = useQuery(accountsQuery)
+	const account = accounts.data?.find(({ id }) => id === accountId)
+	const [filters, setFilters] = useState({})
+	const pages = usePages(movementsQuery(accountId, filters))
+
+	const onRefresh = () => Promise.all([accounts.refetch(), pages.refresh.onRefresh()])
+	const openReceipt = movement =>
+		navigation.navigate(ROUTES.RECEIPT, { operationId: movement.operationId, movement })
+
+	return (
+		<Page list title={account ? productName(account.productName) : t('home.accounts')} query={pages.query}>
+			<DatedList
+				pages={{ ...pages, refresh: { ...pages.refresh, onRefresh } }}
+				dateField="postedAt"
+				row={movement => <MovementRow movement={movement} onPress={() => openReceipt(movement)} />}
+				emptyTitle={t('movements.empty')}
+				header={
+					<>
+						{account && <AccountSummary account={account} />}
+						<MovementFilters filters={filters} onChange={setFilters} />
+					</>
+				}
+			/>
+		</Page>
+	)
+}

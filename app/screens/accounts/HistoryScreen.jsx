@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next'
+import { formatMoney } from '../../../rules/money'
+import { operationsQuery } from '../../api/operations'
+import { details, recipientOf, STATUS_LOOKS, TYPE_ICONS } from '../../payments'
+import { ROUTES } from '../../routes'
+import { Page } from '../../shell'
+import { Row } from '../../ui'
+import { DatedList } from './DatedList'
+import { usePages } from './usePages'
+
+/** Every operation of hers, with those that have no movement: pending, rejected and pocket moves. */
+export const HistoryScreen = ({ navigation }) => {
+	const { t } = useTranslation()
+	const pages = usePages(operationsQuery)
+
+	const row = operation => {
+		const { id, type, status, amountCents } = operation
+		const isDone = status === 'completed'
+		return (
+			<Row
+				{...(isDone ? { icon: TYPE_ICONS[type] } : STATUS_LOOKS[status])}
+				title={recipientOf(operation).name}
+				detail={details(t(`types.${type}`), !isDone && t(`receipt.status.${status}`))}
+				value={formatMoney(amountCents)}
+				onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id, operation })}
+			/>
+		)
+	}
+
+	return (
+		<Page list title={t('actions.history')} query={pages.query}>
+			<DatedList pages={pages} dateField="createdAt" row={row} emptyTitle={t('movements.noReceipts')} />
+		</Page>
+	)
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { addDays, bankDate, parseDate } from '../../../rules/calendar'
+import { bankNow } from '../../api/client'
+import { optional, useForm } from '../../shell'
+import { Button, Chips, DateField, Stack } from '../../ui'
+
+const DIRECTIONS = ['all', 'in', 'out']
+const PERIODS = { all: null, week: 7, month: 30, custom: null }
+
+const parseEnd = (text, { from }) => {
+	const end = parseDate(text)
+	return end.value < parseDate(from).value ? { problem: 'range_backwards' } : end
+}
+
+const DateRange = ({ onChange }) => {
+	const { t } = useTranslation()
+	const form = useForm({
+		fields: { from: optional(parseDate), to: optional(parseEnd) },
+		onSubmit: onChange,
+		offline: true,
+	})
+	return (
+		<Stack gap="sm">
+			<DateField label={t('movements.from')} {...form.text('from')} />
+			<DateField label={t('movements.to')} {...form.text('to')} />
+			<Button kind="secondary" label={t('movements.apply')} onPress={form.submit} />
+		</Stack>
+	)
+}
+
+/** Edits `filters`, the `{direction, from, to}` of a movements query. */
+export const MovementFilters = ({ filters, onChange }) => {
+	const { t } = useTranslation()
+	const [period, setPeriod] = useState('all')
+	const options = (group, values) => values.map(value => ({ value, label: t(`movements.${group}.${value}`) }))
+	const setRange = ({ from, to }) => onChange({ ...filters, from: from || undefined, to: to || undefined })
+
+	const choosePeriod = chosen => {
+		setPeriod(chosen)
+		setRange({ from: PERIODS[chosen] && addDays(bankDate(bankNow()), 1 - PERIODS[chosen]) })
+	}
+
+	return (
+		<Stack gap="sm">
+			<Chips
+				scroll
+				hideLabel
+				label={t('movements.direction')}
+				options={options('directions', DIRECTIONS)}
+				value={filters.direction ?? 'all'}
+				onChange={direction =>
+					onChange({ ...filters, direction: direction === 'all' ? undefined : direction })
+				}
+			/>
+			<Chips
+				scroll
+				hideLabel
+				label={t('movements.period')}
+				options={options('periods', Object.keys(PERIODS))}
+				value={period}
+				onChange={choosePeriod}
+			/>
+			{period === 'custom' && <DateRange onChange={setRange} />}
+		</Stack>
+	)
+}

@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { AIRTIME_LIMIT_CENTS } from '../../../rules/limits'
+import { formatPhone } from '../../../rules/phone'
+import { carriersQuery } from '../../api/catalog'
+import { affordable, amountOption, details, SourceField, useSource, useStartReview } from '../../payments'
+import { chosen, FormFooter, Loaded, Page, useForm } from '../../shell'
+import { Chips } from '../../ui'
+import { SAVE_PAYEE_FIELDS, SavePayeeFields } from '../payees/SavePayeeFields'
+import { usePayees } from '../payees/usePayees'
+
+export const AirtimeAmountScreen = ({ route }) => {
+	const { t } = useTranslation()
+	const { phone } = route.params
+	const carriers = useQuery(carriersQuery)
+	const payee = usePayees('airtime').all.find(({ destination }) => destination === phone)
+	const name = route.params.name ?? payee?.alias
+	const source = useSource()
+	const review = useStartReview()
+
+	const carrierOf = values => carriers.data?.find(({ id }) => id === values.carrier)
+	const amountsOf = values =>
+		carrierOf(values)?.amountsCents.filter(cents => cents <= AIRTIME_LIMIT_CENTS) ?? []
+
+	const form = useForm({
+		fields: {
+			carrier: (id, values) => chosen('unknown_carrier')(carrierOf(values)),
+			amountCents: (cents, values) =>
+				affordable(
+					chosen('amount_not_chosen')(amountsOf(values).includes(cents) && cents),
+					source.account?.availableCents,
+				),
+			...SAVE_PAYEE_FIELDS,
+		},
+		initial: { carrier: payee?.carrier ?? '', alias: name ?? '' },
+		onSubmit: ({ carrier, amountCents, alias }) =>
+			review(source.account, {
+				payment: { type: 'airtime', phone, carrier: carrier.id, amountCents },
+				to: { name: formatPhone(phone), detail: details(name, carrier.name) },
+				payeeToSave: alias && { kind: 'airtime', alias, destination: phone, carrier: carrier.id },
+			}),
+	})
+	const amounts = amountsOf(form.values)
+
+	return (
+		<Page
+			title={formatPhone(phone)}
+			subtitle={name}
+			footer={<FormFooter form={form} label={t('common.continue')} />}
+		>
+			<Loaded query={carriers}>
+				{all => (
+					<Chips
+						label={t('payees.choice.airtime')}
+						options={all.map(({ id, name: label }) => ({ value: id, label }))}
+						{...form.choice('carrier')}
+					/>
+				)}
+			</Loaded>
+			{amounts.length > 0 && (
+				<Chips
+					label={t('payment.amount')}
+					options={amounts.map(amountOption)}
+					{...form.choice('amountCents')}
+				/>
+			)}
+			<SourceField source={source} />
+			{!payee && <SavePayeeFields form={form} label={t('airtime.save')} />}
+		</Page>
+	)
+}

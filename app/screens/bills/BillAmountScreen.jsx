@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { parseAmount } from '../../../rules/money'
+import { billQuery } from '../../api/catalog'
+import { errorMessage } from '../../i18n/errors'
+import { affordable, SourceField, useSource, useStartReview } from '../../payments'
+import { FormFooter, Loaded, Page, useForm } from '../../shell'
+import { AmountField, Button, EmptyState, FieldError, HeroAmount } from '../../ui'
+import { SAVE_PAYEE_FIELDS, SavePayeeFields } from '../payees/SavePayeeFields'
+import { usePayees } from '../payees/usePayees'
+
+export const BillAmountScreen = ({ navigation, route }) => {
+	const { t } = useTranslation()
+	const { biller, reference } = route.params
+	const bill = useQuery(billQuery(biller, reference))
+	const isSaved = usePayees('biller').all.some(
+		payee => payee.billerId === biller.id && payee.destination === reference,
+	)
+	const source = useSource()
+	const review = useStartReview()
+	const owedCents = bill.data?.amountCents
+	const about = t('bills.reference', { reference })
+
+	const form = useForm({
+		fields: {
+			amountCents: text =>
+				affordable(owedCents ? { value: owedCents } : parseAmount(text), source.account?.availableCents),
+			...SAVE_PAYEE_FIELDS,
+		},
+		initial: { alias: biller.name },
+		onSubmit: ({ amountCents, alias }) =>
+			review(source.account, {
+				payment: { type: 'bill', billerId: biller.id, reference, amountCents },
+				to: { name: biller.name, detail: about },
+				payeeToSave: alias && { kind: 'biller', alias, billerId: biller.id, destination: reference },
+			}),
+	})
+
+	if (bill.error?.field === 'reference') {
+		const look =
+			bill.error.code === 'bill_paid'
+				? { icon: 'check', tone: 'success' }
+				: { icon: 'question', tone: 'warning' }
+		return (
+			<Page
+				title={biller.name}
+				subtitle={about}
+				footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+			>
+				<EmptyState {...look} title={errorMessage(bill.error)} />
+			</Page>
+		)
+	}
+
+	return (
+		<Page
+			title={biller.name}
+			subtitle={about}
+			footer={bill.data && <FormFooter form={form} label={t('common.continue')} />}
+		>
+			<Loaded query={bill}>
+				{() => (
+					<>
+						{owedCents ? (
+							<HeroAmount label={t('bills.owed')} cents={owedCents}>
+								<FieldError message={form.text('amountCents').error} />
+							</HeroAmount>
+						) : (
+							<AmountField autoFocus label={t('payment.amount')} {...form.text('amountCents')} />
+						)}
+						<SourceField source={source} />
+						{!isSaved && <SavePayeeFields form={form} label={t('bills.save')} />}
+					</>
+				)}
+			</Loaded>
+		</Page>
+	)
+}

@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { parseReference } from '../../../rules/bills'
+import { buzz } from '../../device/haptics'
+import { Scanner } from '../../device/Scanner'
+import { CORNERS, useColors } from '../../theme'
+import { Button, Notice, Stack, Text } from '../../ui'
+
+/** A button that opens the camera. `onReference` gets the short reference of this biller's barcode, and no other. */
+export const BillScanner = ({ biller, onReference }) => {
+	const { t } = useTranslation()
+	const backgroundColor = useColors().card
+	const focused = useIsFocused()
+	const [scanning, setScanning] = useState(false)
+	const [problem, setProblem] = useState()
+
+	const toggle = () => {
+		setProblem(undefined)
+		setScanning(!scanning)
+	}
+	const read = text => {
+		const { value } = parseReference(biller, text)
+		if (!value) return setProblem('other')
+		buzz('Success')
+		toggle()
+		onReference(value)
+	}
+	const stop = cause => {
+		setScanning(false)
+		setProblem(cause)
+	}
+
+	return (
+		<Stack>
+			{scanning && focused && (
+				<>
+					<View style={[styles.camera, { backgroundColor }]}>
+						<Scanner onScan={read} onProblem={stop} />
+					</View>
+					<Text variant="small" tone="muted" align="center">
+						{t('bills.aim')}
+					</Text>
+				</>
+			)}
+			{problem && (
+				<Notice tone="warning" message={t(`bills.scanProblems.${problem}`, { biller: biller.name })} />
+			)}
+			<Button
+				kind="secondary"
+				icon={scanning ? 'xmark' : 'barcode'}
+				label={t(scanning ? 'bills.stopScan' : 'bills.scan')}
+				onPress={toggle}
+			/>
+		</Stack>
+	)
+}
+
+const styles = StyleSheet.create({ camera: { ...CORNERS, height: 200, overflow: 'hidden' } })

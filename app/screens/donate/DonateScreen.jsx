@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next'
+import { parseAmount } from '../../../rules/money'
+import { affordable, amountOption, SourceField, useSource, useStartReview } from '../../payments'
+import { asIs, chosen, FormFooter, Page, useForm } from '../../shell'
+import { AmountField, Chips, Notice } from '../../ui'
+
+const PRESETS_CENTS = [10_00, 20_00, 50_00, 100_00]
+
+export const DonateScreen = () => {
+	const { t } = useTranslation()
+	const source = useSource()
+	const review = useStartReview()
+
+	const form = useForm({
+		fields: {
+			preset: asIs,
+			amountCents: (text, { preset }) =>
+				affordable(
+					preset === 'other' ? parseAmount(text) : chosen('amount_not_chosen')(preset),
+					source.account?.availableCents,
+				),
+		},
+		onSubmit: ({ amountCents }) =>
+			review(source.account, {
+				payment: { type: 'donation', amountCents },
+				to: { name: t('donate.foundation') },
+			}),
+	})
+	const amount = form.text('amountCents')
+	const isOther = form.values.preset === 'other'
+	const options = [...PRESETS_CENTS.map(amountOption), { value: 'other', label: t('payment.otherAmount') }]
+
+	return (
+		<Page title={t('actions.donate')} footer={<FormFooter form={form} label={t('common.continue')} />}>
+			<Notice icon="heart" title={t('donate.foundation')} message={t('donate.message')} />
+			<Chips
+				label={t('donate.howMuch')}
+				options={options}
+				{...form.choice('preset')}
+				error={!isOther && amount.error}
+			/>
+			{isOther && <AmountField autoFocus label={t('payment.amount')} {...amount} />}
+			<SourceField source={source} />
+		</Page>
+	)
+}

@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { formatMoney } from '../../../rules/money'
+import { pocketsQuery } from '../../api/pockets'
+import { TYPE_ICONS } from '../../payments'
+import { ROUTES } from '../../routes'
+import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
+import { EmptyState, RowCard, Stack } from '../../ui'
+import { hasTarget, PocketProgress } from './PocketProgress'
+
+export const PocketsScreen = ({ navigation }) => {
+	const { t } = useTranslation()
+	const query = useQuery(pocketsQuery)
+
+	const card = pocket => (
+		<RowCard
+			key={pocket.id}
+			icon={TYPE_ICONS.pocket_move}
+			title={pocket.name}
+			value={formatMoney(pocket.balanceCents)}
+			onPress={() => navigation.navigate(ROUTES.POCKET, { pocketId: pocket.id })}
+		>
+			{hasTarget(pocket) && <PocketProgress pocket={pocket} />}
+		</RowCard>
+	)
+
+	return (
+		<Page
+			title={t('actions.pockets')}
+			query={query}
+			refresh={usePullToRefresh(query)}
+			footer={
+				<WriteButton
+					icon="plus"
+					label={t('pockets.create')}
+					onPress={() => navigation.navigate(ROUTES.NEW_POCKET)}
+				/>
+			}
+		>
+			<Loaded query={query}>
+				{pockets =>
+					pockets.length ? (
+						<Stack gap="sm">{pockets.map(card)}</Stack>
+					) : (
+						<EmptyState
+							icon={TYPE_ICONS.pocket_move}
+							title={t('pockets.emptyTitle')}
+							message={t('pockets.emptyMessage')}
+						/>
+					)
+				}
+			</Loaded>
+		</Page>
+	)
+}
