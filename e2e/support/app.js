@@ -17,7 +17,7 @@ export const appOn = (page, sandbox) => {
 		taps: 0,
 		button: byRole('button'),
 		heading: byRole('heading'),
-		field: byRole('textbox'),
+		field: name => byRole('textbox')(name).or(byRole('searchbox')(name)),
 		option: byRole('radio'),
 		text: text => page.locator('body > :not(#panel)').getByText(text).filter({ visible: true }),
 
