@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#0E0E1C</color>
+</resources>
