@@ -5,10 +5,14 @@ const { ANDROID, IOS } = PERMISSIONS
 
 // All that the app asks for. A test holds the manifest, the plist and the Podfile to this list.
 const NEEDS = {
-	camera: { android: ANDROID.CAMERA, ios: IOS.CAMERA },
-	contacts: { android: ANDROID.READ_CONTACTS, ios: IOS.CONTACTS },
-	gallery: { android: ANDROID.WRITE_EXTERNAL_STORAGE, ios: IOS.PHOTO_LIBRARY_ADD_ONLY },
-	location: { android: ANDROID.ACCESS_COARSE_LOCATION, ios: IOS.LOCATION_WHEN_IN_USE },
+	camera: { android: [ANDROID.CAMERA], ios: [IOS.CAMERA] },
+	contacts: { android: [ANDROID.READ_CONTACTS], ios: [IOS.CONTACTS] },
+	// The gallery library reads a picture back after saving it. One prompt covers both.
+	gallery: {
+		android: [ANDROID.WRITE_EXTERNAL_STORAGE, ANDROID.READ_EXTERNAL_STORAGE],
+		ios: [IOS.PHOTO_LIBRARY_ADD_ONLY],
+	},
+	location: { android: [ANDROID.ACCESS_COARSE_LOCATION], ios: [IOS.LOCATION_WHEN_IN_USE] },
 }
 
 const problemWith = status => {
@@ -17,8 +21,16 @@ const problemWith = status => {
 	return status === RESULTS.UNAVAILABLE ? 'unavailable' : 'denied'
 }
 
+const firstProblem = async (need, statusOf) => {
+	for (const permission of NEEDS[need][Platform.OS]) {
+		const problem = await statusOf(permission).then(problemWith, () => 'unavailable')
+		if (problem) return problem
+	}
+	return null
+}
+
 /** Prompts if the phone still allows it. Gives null when granted, else `denied` or `unavailable`. */
-export const askPermission = need => request(NEEDS[need][Platform.OS]).then(problemWith, () => 'unavailable')
+export const askPermission = need => firstProblem(need, request)
 
 /** Never prompts. */
-export const hasPermission = async need => !problemWith(await check(NEEDS[need][Platform.OS]))
+export const hasPermission = async need => !(await firstProblem(need, check))

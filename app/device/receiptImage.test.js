@@ -31,6 +31,12 @@ describe.each([
 	})
 })
 
+test('Android 9 also gets the right to read the saved picture back', async () => {
+	runOn('Android 9')
+	await save()
+	expect(person.decided.get('android.permission.READ_EXTERNAL_STORAGE')).toBe('granted')
+})
+
 describe('on Android 13', () => {
 	beforeEach(() => runOn('Android 13'))
 

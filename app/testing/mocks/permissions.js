@@ -9,11 +9,15 @@ beforeEach(() => Object.assign(person, { decided: new Map(), answer: RESULTS.GRA
 
 export const check = async permission => person.decided.get(permission) ?? RESULTS.DENIED
 
+const { READ_EXTERNAL_STORAGE, WRITE_EXTERNAL_STORAGE } = PERMISSIONS.ANDROID
+
 export const request = async permission => {
 	// The manifest declares storage only up to Android 9, so newer ones refuse it unasked.
-	if (permission === PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE && Platform.Version > 28)
-		return RESULTS.BLOCKED
-	if ((await check(permission)) === RESULTS.DENIED) {
+	if (permission === WRITE_EXTERNAL_STORAGE && Platform.Version > 28) return RESULTS.BLOCKED
+	// Android grants the second permission of a group without a prompt.
+	if (permission === READ_EXTERNAL_STORAGE)
+		person.decided.set(permission, await check(WRITE_EXTERNAL_STORAGE))
+	else if ((await check(permission)) === RESULTS.DENIED) {
 		person.prompts.push(permission)
 		person.decided.set(permission, person.answer)
 	}
