@@ -1,0 +1,15 @@
+export default {
+	finder: {
+		title: ['Sucursales y cajeros', 'Branches and ATMs'],
+		city: ['Buscar por ciudad', 'Search by city'],
+		noLocation: [
+			'No tenemos tu ubicación. Escribe tu ciudad.',
+			'We do not have your location. Type your city.',
+		],
+		map: ['Mapa de los lugares de la lista', 'Map of the places in the list'],
+		nearest: ['Cerca de ti', 'Nearest to you'],
+		kinds: { branch: ['Sucursal', 'Branch'], atm: ['Cajero', 'ATM'] },
+		empty: ['No encontramos sucursales ni cajeros', 'We found no branches or ATMs'],
+		emptyHint: ['Revisa el nombre o prueba con una ciudad cercana.', 'Check the name, or try a city nearby.'],
+	},
+}

@@ -1,0 +1,58 @@
+export default {
+	payroll: {
+		intro: [
+			'Recibe tu sueldo aquí, sin costo. Nosotros se lo pedimos a tu banco.',
+			'Have your salary paid here, at no cost. We ask your bank for you.',
+		],
+		employer: ['Empresa donde trabajas', 'Employer'],
+		key: ['CLABE de tu cuenta de nómina', 'Interbank key of your salary account'],
+		keyHint: ['Son 18 dígitos. Viene en tu estado de cuenta', 'It has 18 digits, and is on your statement'],
+		bank: ['Banco actual', 'Current bank'],
+		banks: ['Bancos sugeridos', 'Suggested banks'],
+		account: ['Tu sueldo va a', 'Your salary goes to'],
+		consent: [
+			'Autorizo que pidan a mi banco actual enviar mi sueldo a esta cuenta',
+			'I agree that you ask my current bank to send my salary to this account',
+		],
+		send: ['Enviar solicitud', 'Send request'],
+		another: ['Hacer otra solicitud', 'Make another request'],
+		reason: ['Motivo', 'Reason'],
+		updated: ['Último cambio', 'Last change'],
+		status: {
+			submitted: ['Solicitud enviada', 'Request submitted'],
+			in_review: ['En revisión', 'In review'],
+			approved: ['Aprobada', 'Approved'],
+			rejected: ['Rechazada', 'Rejected'],
+		},
+		next: {
+			submitted: [
+				'Aquí verás cómo avanza. Mientras tanto, tu sueldo llega a tu banco actual.',
+				'You will see its progress here. Meanwhile your salary goes to your current bank.',
+			],
+			in_review: [
+				'La estamos revisando. Mientras tanto, tu sueldo llega a tu banco actual.',
+				'We are checking it. Meanwhile your salary goes to your current bank.',
+			],
+			approved: [
+				'Tu sueldo se depositará en tu cuenta de aquí.',
+				'Your salary will be paid into your account here.',
+			],
+			rejected: [
+				'Tu sueldo sigue en tu banco actual. Revisa los datos y haz otra solicitud.',
+				'Your salary stays with your current bank. Check the details and make another request.',
+			],
+		},
+	},
+	errors: {
+		consent_required: ['Necesitamos tu autorización para continuar', 'We need your consent to go on'],
+		own_bank_key: [
+			'Esta CLABE es de este banco. Escribe la de donde te pagan hoy',
+			'This key is ours. Enter the one where your salary goes now',
+		],
+		payroll_request_open: ['Ya tienes una solicitud en curso', 'You already have a request in progress'],
+		savings_account_required: [
+			'Primero abre una cuenta de ahorro para recibir tu sueldo',
+			'Open a savings account first, to receive your salary',
+		],
+	},
+}

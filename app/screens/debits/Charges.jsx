@@ -1,0 +1,53 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { formatMoney } from '../../../rules/money'
+import { chargesQuery } from '../../api/directDebits'
+import { formatDate } from '../../i18n/dates'
+import { details } from '../../payments'
+import { Loaded, WriteButton } from '../../shell'
+import { Row, RowGroup, Section, Text } from '../../ui'
+
+const ChargeRow = ({ charge: { status, reason, amountCents, createdAt } }) => {
+	const { t } = useTranslation()
+	return (
+		<Row
+			title={t(`debits.charge.${status}`)}
+			detail={details(formatDate(createdAt), t(reason ? `debits.rejections.${reason}` : 'debits.noFee'))}
+			value={formatMoney(reason ? amountCents : -amountCents)}
+			valueTone={reason ? 'muted' : 'text'}
+		/>
+	)
+}
+
+/** What the creditor charged, and what was rejected and why: she may still owe that. */
+export const Charges = ({ debit }) => {
+	const { t } = useTranslation()
+	const query = useInfiniteQuery(chargesQuery(debit.id))
+	const charges = query.data?.pages.flatMap(page => page.items)
+
+	return (
+		<Section title={t('debits.charges')}>
+			<Loaded query={query}>
+				{() =>
+					charges.length ? (
+						<RowGroup>
+							{charges.map(charge => (
+								<ChargeRow key={charge.id} charge={charge} />
+							))}
+						</RowGroup>
+					) : (
+						<Text tone="muted">{t('debits.noCharges')}</Text>
+					)
+				}
+			</Loaded>
+			{query.hasNextPage && (
+				<WriteButton
+					kind="plain"
+					label={t('debits.earlier')}
+					busy={query.isFetchingNextPage}
+					onPress={query.fetchNextPage}
+				/>
+			)}
+		</Section>
+	)
+}

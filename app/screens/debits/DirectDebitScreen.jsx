@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { formatMoney } from '../../../rules/money'
+import { accountsQuery } from '../../api/accounts'
+import { directDebitsQuery } from '../../api/directDebits'
+import { formatDate } from '../../i18n/dates'
+import { accountParty } from '../../payments'
+import { Loaded, Page } from '../../shell'
+import { Badge, Card, Fact, Inline, Text } from '../../ui'
+import { Charges } from './Charges'
+import { DebitActions } from './DebitActions'
+import { DEBIT_LOOKS } from './looks'
+
+const Authorization = ({ debit }) => {
+	const { t } = useTranslation()
+	const account = useQuery(accountsQuery).data?.find(({ id }) => id === debit.accountId)
+	const from = account && accountParty(account)
+	return (
+		<Card>
+			<Inline wrap spread>
+				<Text variant="heading">{debit.creditorName}</Text>
+				<Badge {...DEBIT_LOOKS[debit.status]} label={t(`debits.status.${debit.status}`)} />
+			</Inline>
+			<Fact label={t('debits.reference')} value={debit.reference} />
+			<Fact label={t('debits.maximum')} value={formatMoney(debit.maxCents)} />
+			<Fact label={t('debits.startDate')} value={formatDate(debit.startDate)} />
+			<Fact label={t('debits.account')} value={from?.name} detail={from?.detail} />
+		</Card>
+	)
+}
+
+/** One direct debit, by its `id`, with its charges. */
+export const DirectDebitScreen = ({ route }) => {
+	const { t } = useTranslation()
+	const query = useQuery({
+		...directDebitsQuery,
+		select: debits => debits.find(({ id }) => id === route.params.id),
+	})
+	const stands = query.data && query.data.status !== 'cancelled'
+
+	return (
+		<Page
+			title={t('actions.directDebit')}
+			query={query}
+			footer={stands && <DebitActions debit={query.data} />}
+		>
+			<Loaded query={query}>
+				{debit => (
+					<>
+						<Authorization debit={debit} />
+						<Charges debit={debit} />
+					</>
+				)}
+			</Loaded>
+		</Page>
+	)
+}

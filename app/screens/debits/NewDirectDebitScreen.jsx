@@ -1,0 +1,81 @@
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { toast } from 'sonner-native'
+import { bankDate } from '../../../rules/calendar'
+import { parseCreditorName, parseDebitReference, parseStartDate } from '../../../rules/directDebits'
+import { parseAmount } from '../../../rules/money'
+import { billersQuery } from '../../api/catalog'
+import { bankNow } from '../../api/client'
+import { addDirectDebit } from '../../api/directDebits'
+import { SourceField, useSource } from '../../payments'
+import { ROUTES } from '../../routes'
+import { Page, useLeaveGuard } from '../../shell'
+import { PinFormFooter, usePinForm } from '../../shell/pinForm'
+import { AmountField, TextField } from '../../ui'
+import { SuggestingField } from '../../ui/SuggestingField'
+
+const today = () => bankDate(bankNow())
+const asTyped = date => date.split('-').reverse().join('/')
+
+const FIELDS = {
+	creditorName: parseCreditorName,
+	reference: parseDebitReference,
+	maxCents: parseAmount,
+	startDate: text => parseStartDate(text, today()),
+}
+
+export const NewDirectDebitScreen = ({ navigation }) => {
+	const { t } = useTranslation()
+	const source = useSource()
+	const billers = useQuery(billersQuery).data ?? []
+	const [startDate] = useState(() => asTyped(today()))
+
+	const form = usePinForm({
+		fields: FIELDS,
+		initial: { startDate },
+		send: async fields => {
+			const { id } = await addDirectDebit({ ...fields, accountId: source.account.id })
+			toast.success(t('debits.added'))
+			navigation.replace(ROUTES.DIRECT_DEBIT, { id })
+		},
+	})
+	useLeaveGuard(form)
+
+	return (
+		<Page
+			title={t('debits.add')}
+			footer={source.account && <PinFormFooter form={form} label={t('debits.authorize')} />}
+		>
+			{source.account && (
+				<>
+					<SuggestingField
+						label={t('debits.creditor')}
+						suggestionsLabel={t('debits.billers')}
+						names={billers.map(({ name }) => name)}
+						{...form.text('creditorName')}
+					/>
+					<TextField
+						label={t('debits.reference')}
+						hint={t('debits.referenceHint')}
+						autoCapitalize="characters"
+						{...form.text('reference')}
+					/>
+					<AmountField
+						label={t('debits.maximum')}
+						hint={t('debits.maximumHint')}
+						{...form.text('maxCents')}
+					/>
+					<TextField
+						label={t('debits.startDate')}
+						placeholder={t('common.datePlaceholder')}
+						hint={t('debits.startDateHint')}
+						keyboardType="numbers-and-punctuation"
+						{...form.text('startDate')}
+					/>
+				</>
+			)}
+			<SourceField source={source} label={t('debits.account')} />
+		</Page>
+	)
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next'
+import { PointsMap } from '../../device/PointsMap'
+import { details } from '../../payments'
+import { Loaded, Page } from '../../shell'
+import { EmptyState, List, Notice, Row, SearchField } from '../../ui'
+import { usePoints } from './usePoints'
+
+const ICONS = { branch: 'building-columns', atm: 'money-bill-wave' }
+
+// The map frames the points that are at most this much farther than the nearest, not the whole country.
+const FRAMED_METERS = 15_000
+
+const formatDistance = meters =>
+	meters < 950
+		? `${Math.max(1, Math.round(meters / 100)) * 100} m`
+		: `${(meters / 1000).toFixed(meters < 9950 ? 1 : 0)} km`
+
+export const FinderScreen = () => {
+	const { t } = useTranslation()
+	const { query, place, nearby, field } = usePoints()
+	const points = (query.data ?? []).map((point, at) => ({ ...point, number: at + 1 }))
+	const framed = points.filter(
+		({ distanceMeters }) => !(distanceMeters > points[0].distanceMeters + FRAMED_METERS),
+	)
+
+	const row = point => (
+		<Row
+			icon={ICONS[point.kind]}
+			title={`${point.number}. ${point.name}`}
+			detail={[
+				details(
+					t(`finder.kinds.${point.kind}`),
+					'distanceMeters' in point && formatDistance(point.distanceMeters),
+				),
+				`${point.address}, ${point.city}`,
+				point.hours,
+			]
+				.filter(Boolean)
+				.join('\n')}
+		/>
+	)
+	const header = (
+		<>
+			{place === null && <Notice icon="location-dot" message={t('finder.noLocation')} />}
+			<SearchField label={t('finder.city')} {...field} />
+			{framed.length > 0 && (
+				<PointsMap label={t('finder.map')} points={framed} place={nearby ? place : undefined} />
+			)}
+		</>
+	)
+	const nothing = () => (
+		<EmptyState icon="location-dot" title={t('finder.empty')} message={t('finder.emptyHint')} />
+	)
+
+	return (
+		<Page list title={t('finder.title')} query={query}>
+			<List
+				header={header}
+				sections={[{ title: nearby ? t('finder.nearest') : undefined, items: points, row }]}
+				empty={<Loaded query={query}>{nothing}</Loaded>}
+			/>
+		</Page>
+	)
+}

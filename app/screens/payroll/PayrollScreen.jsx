@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { isOpenPayrollRequest } from '../../../rules/payroll'
+import { payrollRequestsQuery } from '../../api/payroll'
+import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
+import { PayrollForm } from './PayrollForm'
+import { PayrollStatus } from './PayrollStatus'
+
+/** Her latest request with its status, or the form when she has none or wants another. */
+export const PayrollScreen = () => {
+	const { t } = useTranslation()
+	const query = useQuery(payrollRequestsQuery)
+	const refresh = usePullToRefresh(query)
+	// The request that she chose to follow with a new one. Once that exists, it is no longer the latest.
+	const [supersededId, supersede] = useState()
+	const latest = query.data?.[0]
+
+	if (query.data && latest?.id === supersededId) return <PayrollForm />
+
+	const mayAskAgain = latest && !isOpenPayrollRequest(latest)
+	return (
+		<Page
+			title={t('actions.payroll')}
+			query={query}
+			refresh={refresh}
+			footer={
+				mayAskAgain && (
+					<WriteButton kind="secondary" label={t('payroll.another')} onPress={() => supersede(latest.id)} />
+				)
+			}
+		>
+			<Loaded query={query}>{() => <PayrollStatus request={latest} />}</Loaded>
+		</Page>
+	)
+}

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { maskNumber } from '../../../rules/destinations'
+import { accountsQuery } from '../../api/accounts'
+import { formatDate } from '../../i18n/dates'
+import { accountParty } from '../../payments'
+import { Card, Fact, Notice } from '../../ui'
+
+const LOOKS = {
+	submitted: { icon: 'paper-plane' },
+	in_review: { icon: 'clock' },
+	approved: { tone: 'success' },
+	rejected: { tone: 'warning' },
+}
+
+export const PayrollStatus = ({ request }) => {
+	const { t } = useTranslation()
+	const { status, reason, originInterbankKey } = request
+	const account = useQuery(accountsQuery).data?.find(({ id }) => id === request.accountId)
+	const to = account && accountParty(account)
+
+	return (
+		<>
+			<Notice
+				{...LOOKS[status]}
+				title={t(`payroll.status.${status}`)}
+				message={t(`payroll.next.${status}`)}
+			/>
+			<Card>
+				<Fact label={t('payroll.reason')} value={reason} />
+				<Fact label={t('payroll.employer')} value={request.employerName} />
+				<Fact
+					label={t('payroll.bank')}
+					value={request.originBank}
+					// The copy kept for offline use has no key.
+					detail={originInterbankKey && maskNumber(originInterbankKey)}
+				/>
+				<Fact label={t('payroll.account')} value={to?.name} detail={to?.detail} />
+				<Fact label={t('payroll.updated')} value={formatDate(request.updatedAt)} />
+			</Card>
+		</>
+	)
+}

@@ -1,0 +1,30 @@
+import { useState } from 'react'
+import { useOnline } from '../session/connectivity'
+import { PinEntry } from './PinEntry'
+import { useForm } from './useForm'
+import { FormFooter } from './writes'
+
+/**
+ * `useForm` for a write that takes the PIN. Submitting opens the PIN boxes of `PinFormFooter`, which
+ * call `send({...parsed, idempotencyKey, pin})`. A change to any field closes them again.
+ */
+export const usePinForm = ({ send, ...options }) => {
+	const [ready, setReady] = useState()
+	const form = useForm({
+		...options,
+		onSubmit: (parsed, idempotencyKey) =>
+			setReady({ values: form.values, request: { ...parsed, idempotencyKey } }),
+	})
+	const isReady = ready?.values === form.values
+	return { ...form, sendWithPin: isReady && (pin => send({ ...ready.request, pin })) }
+}
+
+/** The footer of a form from `usePinForm`: its button, and then the PIN boxes. */
+export const PinFormFooter = ({ form, ...button }) => {
+	const online = useOnline()
+	return form.sendWithPin ? (
+		<PinEntry onSubmit={form.sendWithPin} editable={online} />
+	) : (
+		<FormFooter form={form} {...button} />
+	)
+}

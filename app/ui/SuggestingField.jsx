@@ -1,0 +1,30 @@
+import { foldText } from '../../rules/text'
+import { Chips } from './Choices'
+import { Stack, TextField } from './primitives'
+
+const MOST_SUGGESTED = 3
+
+/** A field for any name. Beneath it are a few of `names` that match what she has typed, to tap. */
+export const SuggestingField = ({ names, suggestionsLabel, ...field }) => {
+	const typed = foldText(field.value)
+	const options = names
+		.filter(name => foldText(name).includes(typed))
+		.slice(0, MOST_SUGGESTED)
+		.map(name => ({ value: name, label: name }))
+	const worthShowing = options.some(({ value }) => value !== field.value) && (typed || names.length === 1)
+
+	return (
+		<Stack gap="sm">
+			<TextField autoCapitalize="words" {...field} />
+			{Boolean(worthShowing) && (
+				<Chips
+					hideLabel
+					label={suggestionsLabel}
+					options={options}
+					value={field.value}
+					onChange={field.onChangeText}
+				/>
+			)}
+		</Stack>
+	)
+}
