@@ -30,7 +30,7 @@ export const captureReceipt = async viewRef =>
 	// On iOS the default method leaves a view that is taller than the screen blank.
 	captureRef(viewRef, { format: 'png', result: 'base64', useRenderInContext: true })
 
-/** Opens the share sheet. Closing it is no error. Android may never report that it closed, so do not block on it. */
+/** Opens the share sheet. Closing it is no error. */
 export const shareImage = async (image, fileName) => {
 	await Share.open({ url: await writeToCache(image, fileName), type: 'image/png', failOnCancel: false })
 }
