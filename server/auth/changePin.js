@@ -3,20 +3,19 @@ import { hashPin, peppered, pinCheckFor } from './secrets.js'
 import { writeAsCustomer } from './writeAsCustomer.js'
 
 /** Replaces her PIN, for signing in and on this token at once. She has no other token. */
-export const changePin = async (bank, { token, customer, body: { pin, newPin } }) => {
+export const changePin = async (bank, request) => {
+	const { pin, newPin } = request.body
 	if (newPin === pin) {
 		throw new Refusal(422, 'pin_unchanged', 'Choose a PIN other than your current one', { field: 'newPin' })
 	}
-	const lastPinChange = peppered(bank.config, `pin-change:${token}:${pin}:${newPin}`)
+	const changes = {
+		pinHash: await hashPin(bank.config, newPin),
+		tokenPinCheck: pinCheckFor(bank.config, request.token, newPin),
+		lastPinChange: peppered(bank.config, `pin-change:${request.token}:${pin}:${newPin}`),
+	}
+	const save = (books, { id }) =>
+		books.db.updateTable('customers').set(changes).where('id', '=', id).execute()
 	// A second copy carries the PIN that the first one replaced, and must not count as a wrong try.
-	const currentPin = customer.lastPinChange === lastPinChange ? newPin : pin
-	const pinHash = await hashPin(bank.config, newPin)
-
-	await writeAsCustomer(bank, { token, body: { pin: currentPin } }, books =>
-		books.db
-			.updateTable('customers')
-			.set({ pinHash, tokenPinCheck: pinCheckFor(bank.config, token, newPin), lastPinChange })
-			.where('id', '=', customer.id)
-			.execute(),
-	)
+	const currentPin = customer => (customer.lastPinChange === changes.lastPinChange ? newPin : pin)
+	await writeAsCustomer(bank, request, save, currentPin)
 }

@@ -35,7 +35,9 @@ export const issueCode = async (bank, { purpose, identifier, phone, customerId }
 	const now = bank.clock.now()
 
 	const text = await inTransaction(bank.db, async db => {
-		await sql`select pg_advisory_xact_lock(hashtext(${`code:${phone ?? identifier}`}))`.execute(db)
+		// One lock for each limit. The phone's always comes last, so they cannot deadlock.
+		for (const key of new Set([identifier, phone ?? identifier]))
+			await sql`select pg_advisory_xact_lock(hashtext(${`code:${key}`}))`.execute(db)
 		if (!(await hasRoom(db, 'identifier', identifier, now))) {
 			throw new Refusal(429, 'too_many_codes', 'Too many codes. Try again in 15 minutes')
 		}

@@ -6,12 +6,13 @@ import { digest } from './secrets.js'
 /**
  * Runs `work(books, customer)` for a signed-in request, under her row lock, so that her writes
  * happen one at a time. It is refused while she is locked out, and a `pin` in the body is checked.
+ * `pinOf(customer)` can name another PIN to check.
  */
-export const writeAsCustomer = (bank, request, work) =>
+export const writeAsCustomer = (bank, request, work, pinOf = () => request.body?.pin) =>
 	withBooks(bank, async books => {
 		const [customer] = await books.lockSignedIn([digest(request.token)])
 		if (!customer) throw unauthorized()
-		const credentials = { token: request.token, pin: request.body?.pin }
+		const credentials = { token: request.token, pin: pinOf(customer) }
 		return accessRefusal(bank.config, books, customer, credentials) ?? work(books, customer)
 	})
 
