@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
 import { queryClient } from './api/cache'
 import { Root } from './navigation/Root'
+import { PrivacyCover } from './screens/access'
+import { useAway, watchAbsence } from './session/absence'
 import { watchConnectivity } from './session/connectivity'
 import { restoreLanguage } from './session/language'
 import { restoreSession } from './session/session'
@@ -16,11 +18,13 @@ import { TYPE, useColors, useIsDark } from './theme'
 export const App = () => {
 	const isDark = useIsDark()
 	const colors = useColors()
+	const away = useAway()
 
 	useEffect(() => {
 		restoreLanguage().then(restoreSession)
 		return watchConnectivity()
 	}, [])
+	useEffect(() => watchAbsence(), [])
 
 	return (
 		<GestureHandlerRootView style={[styles.app, { backgroundColor: colors.ground }]}>
@@ -29,7 +33,8 @@ export const App = () => {
 				<ErrorBoundary>
 					<QueryClientProvider client={queryClient}>
 						<Root />
-						<QuestionDialog />
+						{/* A dialog has a window of its own, above the cover. */}
+						{!away && <QuestionDialog />}
 					</QueryClientProvider>
 				</ErrorBoundary>
 				<Toaster
@@ -37,6 +42,7 @@ export const App = () => {
 					theme={isDark ? 'dark' : 'light'}
 					toastOptions={{ titleStyle: TYPE.smallLabel }}
 				/>
+				{away && <PrivacyCover />}
 			</SafeAreaProvider>
 		</GestureHandlerRootView>
 	)

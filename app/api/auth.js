@@ -5,4 +5,12 @@ export const requestCode = identifier => client.post('/auth/code', { identifier 
 export const verifyCode = ({ challengeId, code, pin }) =>
 	client.post('/auth/verify', { challengeId, code, pin })
 
+export const redeemActivationCode = ({ challengeId, code, activationCode, pin }) =>
+	client.post('/auth/activate', { challengeId, code, activationCode, pin })
+
+/** Resolves to `{user, accounts}` if the PIN is hers. */
+export const verifyPin = pin => client.post('/auth/unlock', { pin })
+
+export const replacePin = ({ pin, newPin }) => client.post('/auth/pin', { pin, newPin })
+
 export const endToken = () => client.post('/auth/sign-out')

@@ -1,7 +1,10 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { toast } from 'sonner-native'
 import { PayerProvider } from '../payments/PayerProvider'
 import { GATE_SCREENS } from '../screens/access'
 import { useSession } from '../session/session'
+import { dismissQuestion } from '../shell/ask'
 import { bankNavigation } from '../shell/navigation'
 import { BANK_SCREENS } from './bankScreens'
 import { Navigator } from './Navigator'
@@ -15,9 +18,42 @@ const Bank = ({ customerId }) => {
 	)
 }
 
-/** The bank for a customer whose session is open, and otherwise the screens that lead there. */
-export const Root = () => {
-	const { status, user } = useSession()
-	if (status === 'open') return <Bank key={user.id} customerId={user.id} />
-	return GATE_SCREENS[status] ? <Navigator key={status} screens={GATE_SCREENS[status]} /> : null
+// These float above every screen, so they would carry her words onto the lock screen or Welcome.
+const dismissOverlays = (session, before) => {
+	if (session.status === before.status || !before.user) return
+	dismissQuestion()
+	toast.dismiss()
+	Keyboard.dismiss()
 }
+
+/**
+ * The bank, and the gate that leads there. The bank is not mounted before she is first let in. After
+ * that a lock only hides it, so that she comes back to her screen and to what she had typed.
+ */
+export const Root = () => {
+	const status = useSession(session => session.status)
+	const customerId = useSession(session => session.wasOpen && session.user.id)
+	const hidden = status !== 'open'
+	useEffect(() => useSession.subscribe(dismissOverlays), [])
+
+	return (
+		<>
+			{customerId && (
+				<View aria-hidden={hidden} collapsable={false} style={[styles.layer, hidden && styles.hidden]}>
+					<Bank key={customerId} customerId={customerId} />
+				</View>
+			)}
+			{GATE_SCREENS[status] && (
+				<View style={styles.layer}>
+					<Navigator key={status} screens={GATE_SCREENS[status]} />
+				</View>
+			)}
+		</>
+	)
+}
+
+const styles = StyleSheet.create({
+	layer: { position: 'absolute', inset: 0 },
+	// Not `display: none`, which loses scroll positions. In a browser, `visibility` also keeps the Tab key out.
+	hidden: { opacity: 0, pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
+})

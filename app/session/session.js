@@ -1,46 +1,105 @@
+import pick from 'lodash/pick'
 import { create } from 'zustand'
-import { endToken, verifyCode } from '../api/auth'
+import { TOKEN_DAYS } from '../../rules/access'
+import { DAY_MS, MINUTE_MS } from '../../rules/calendar'
+import { endToken, redeemActivationCode, verifyCode } from '../api/auth'
 import { openCache, wipeCache } from '../api/cache'
-import { client } from '../api/client'
-import { secureStore } from '../device/secureStore'
+import { bankNow, client } from '../api/client'
+import { hashPin } from './pinHash'
+import { savedSignIn } from './savedSignIn'
 
-const SIGN_IN = 'sign-in'
+const NOBODY = { user: null, biometrics: false, lockout: null, wasOpen: false, farewell: null }
 
-/** `status` is `starting`, `signedOut`, `locked` or `open`. The last two have a `user` and a token. */
-export const useSession = create(() => ({ status: 'starting', user: null }))
+/**
+ * - `status`: `starting`, `signedOut`, `locked` or `open`. The last two have a `user` and a token
+ * - `wasOpen`: she has been let in since the app started, so her screens wait beneath the lock
+ * - `biometrics`: she chose to unlock this phone with them
+ * - `lockout`: the bank's last 423, as `{code, details}`
+ * - `farewell`: `{reason, ...}`, if Welcome should say why she is signed out
+ */
+export const useSession = create(() => ({ status: 'starting', ...NOBODY }))
 
-const open = async ({ token, user }) => {
-	client.setToken(token)
-	await openCache(user.id)
-	useSession.setState({ status: 'open', user })
+// What the keychain holds: `{token, expiresAt, user, biometrics, lockout, pinHash, misses}`.
+let held = null
+let cacheWork = Promise.resolve()
+
+const shownOf = signIn => pick(signIn, 'user', 'biometrics', 'lockout')
+
+/** The sign-in as it is saved, secrets included, or null. For this folder only. */
+export const heldSignIn = () => held
+
+/** Changes the sign-in at once, and resolves when the keychain has it. Signed out, it does nothing. */
+export const amendSignIn = async changes => {
+	if (!held) return
+	held = { ...held, ...changes }
+	useSession.setState(shownOf(held))
+	await savedSignIn.write(held)
 }
 
-const forget = async () => {
-	const { user } = useSession.getState()
+/** `amendSignIn` for a change that nothing need wait for, and that may be lost with the keychain. */
+export const noteOnSignIn = changes => void amendSignIn(changes).catch(() => {})
+
+const hold = signIn => {
+	held = signIn
+	client.setToken(signIn.token)
+	cacheWork = cacheWork.then(() => openCache(signIn.user.id))
+}
+
+/** Lets her in, once her cache is loaded. The caller has made sure that it is her. */
+export const openSession = async () => {
+	await cacheWork
+	if (held) useSession.setState({ status: 'open', wasOpen: true, ...shownOf(held) })
+}
+
+/** Puts the lock screen over an open session. */
+export const lockSession = () => {
+	if (useSession.getState().status === 'open') useSession.setState({ status: 'locked' })
+}
+
+/** Leaves nothing of hers to read on the phone. An unconfirmed payment stays in the keychain, under her id. */
+const forget = async farewell => {
+	if (!held) return
+	const { user } = held
+	held = null
 	client.setToken(null)
-	useSession.setState({ status: 'signedOut', user: null })
-	await Promise.all([secureStore.remove(SIGN_IN), user && wipeCache(user.id)])
+	useSession.setState({ status: 'signedOut', ...NOBODY, farewell })
+	// After any load that is under way, which would otherwise refill what was wiped.
+	cacheWork = cacheWork.then(() => wipeCache(user.id)).catch(() => {})
+	await Promise.allSettled([cacheWork, savedSignIn.remove()])
 }
 
 client.observe(({ error, signedIn }) => {
-	if (signedIn && error?.code === 'unauthorized') forget()
+	if (!signedIn || !held) return
+	if (error?.status === 423) noteOnSignIn({ lockout: pick(error, 'code', 'details') })
+	if (error?.code === 'unauthorized')
+		forget({ reason: bankNow() > held.expiresAt - MINUTE_MS ? 'expired' : 'ended' })
 })
 
-/** Picks up the sign-in that the phone holds, if any. */
+/** Picks up the sign-in that the phone holds, if any. It starts locked, and her cache loads meanwhile. */
 export const restoreSession = async () => {
-	const saved = await secureStore.read(SIGN_IN).catch(() => null)
-	if (saved) await open(saved)
-	else useSession.setState({ status: 'signedOut' })
+	held = null
+	client.setToken(null)
+	const saved = await savedSignIn.read().catch(() => null)
+	if (saved) hold(saved)
+	useSession.setState(saved ? { status: 'locked', ...shownOf(saved) } : { status: 'signedOut' })
 }
 
-export const signIn = async credentials => {
-	const signedIn = await verifyCode(credentials)
-	await secureStore.write(SIGN_IN, signedIn)
-	await open(signedIn)
+const signInWith = call => async credentials => {
+	const [{ token, user }, pinHash] = await Promise.all([call(credentials), hashPin(credentials.pin)])
+	const signIn = { token, expiresAt: bankNow() + TOKEN_DAYS * DAY_MS, user, pinHash, misses: 0 }
+	await savedSignIn.write(signIn)
+	hold(signIn)
+	await openSession()
 }
 
-/** Leaves nothing of hers to read on the phone. It works offline, where the token is only forgotten. */
-export const signOut = () => {
+/** Signs in with `{challengeId, code, pin}`. */
+export const signIn = signInWith(verifyCode)
+
+/** Chooses a first or a forgotten PIN with `{challengeId, code, activationCode, pin}`, and signs in. */
+export const activate = signInWith(redeemActivationCode)
+
+/** Ends the sign-in. It works offline, where the token is only forgotten. */
+export const signOut = (farewell = null) => {
 	endToken().catch(() => {})
-	return forget()
+	return forget(farewell)
 }

@@ -1,10 +1,14 @@
+import { onlineManager } from '@tanstack/react-query'
 import { act, cleanup, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
 import { toast } from 'sonner-native'
 import { queryClient, wipeCache } from '../api/cache'
 import { App } from '../App'
 import { storage } from '../device/storage'
+import { useAway } from '../session/absence'
 import { connectivity } from '../session/connectivity'
+import { markInstalled } from '../session/savedSignIn'
 import { useSession } from '../session/session'
+import './mocks/biometrics'
 import { FIXTURES, standIn } from './standIn'
 
 export const PIN = '482915'
@@ -16,10 +20,13 @@ export const killApp = async () => {
 	queryClient.clear()
 	useSession.setState(useSession.getInitialState(), true)
 	connectivity.setState({ online: true })
+	onlineManager.setOnline(true)
+	useAway.setState(false, true)
 }
 
 beforeAll(standIn.start)
 beforeEach(standIn.reset)
+beforeEach(markInstalled)
 afterEach(async () => {
 	await killApp()
 	await wipeCache(FIXTURES['POST /auth/verify'].user.id)
@@ -43,4 +50,11 @@ export const signIn = async () => {
 	await fill('Code', '135790')
 	await fill('PIN', PIN)
 	await screen.findByText('Available balance')
+}
+
+/** Kills the app and starts it again, as far as the lock screen. */
+export const restartApp = async () => {
+	await killApp()
+	await startApp()
+	await screen.findByText(/^Welcome back/)
 }

@@ -12,8 +12,25 @@ export const sessionSteps = (app, sandbox) => {
 		await app.fill(/^(Code|Código)$/, code)
 	}
 
+	const lockScreen = () => app.heading(/^(Welcome back|Qué gusto verte),/)
+
+	/** From the lock screen to whatever lies beneath it, online or offline. */
+	const unlock = async customer => {
+		await expect(lockScreen()).toBeVisible()
+		await app.typePin(customer?.pin)
+		await expect(lockScreen()).toBeHidden()
+	}
+
+	const setVisibility = value =>
+		page.evaluate(value => {
+			Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+			document.dispatchEvent(new Event('visibilitychange'))
+		}, value)
+
 	return {
 		passCode,
+		lockScreen,
+		unlock,
 
 		/** Signs in through the screens. Returns the customer with an API client that shares the app's token. */
 		signIn: async customer => {
@@ -28,8 +45,24 @@ export const sessionSteps = (app, sandbox) => {
 		},
 
 		/** Kills the app and starts it again, as far as the bank's screens. */
-		reopen: async () => {
+		reopen: async customer => {
 			await page.reload()
+			await unlock(customer)
+		},
+
+		/** Leaves the app in the background while the phone's clock moves by `minutes`, and comes back. */
+		leaveFor: async minutes => {
+			await setVisibility('hidden')
+			await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * 60_000)
+			await setVisibility('visible')
+		},
+
+		/** From any tab to Welcome. */
+		signOut: async () => {
+			await app.tab(/^(Profile|Perfil)/)
+			await app.tap(/^(Sign out|Cerrar sesión)/)
+			await app.tap(/^(Yes|Sí),/)
+			await expect(app.field(/^(Phone or|Celular o)/)).toBeVisible()
 		},
 	}
 }

@@ -15,9 +15,106 @@ export default {
 		resent: ['Pedimos otro código', 'We asked for a new code'],
 		pinTitle: ['Escribe tu NIP', 'Enter your PIN'],
 		pinHint: ['Nadie del banco te lo pedirá.', 'Nobody from the bank will ever ask for it.'],
+		noPin: ['No tengo NIP o lo olvidé', 'I have no PIN, or I forgot it'],
 		signOut: ['Cerrar sesión', 'Sign out'],
 	},
+	activate: {
+		title: ['Elige tu NIP', 'Choose your PIN'],
+		intro: [
+			'Necesitas un código de activación. Te lo damos solo en persona, en tu sucursal, y dura 72 horas.',
+			'You need an activation code. We give it only in person, at your branch, and it lasts 72 hours.',
+		],
+		code: ['Código de activación', 'Activation code'],
+	},
+	newPin: {
+		label: ['NIP nuevo', 'New PIN'],
+		hint: ['6 dígitos, no como 111111 ni 123456', '6 digits, not like 111111 or 123456'],
+		again: ['Repite el NIP nuevo', 'Repeat the new PIN'],
+		save: ['Guardar NIP', 'Save PIN'],
+	},
+	lock: {
+		title: ['Qué gusto verte, {{name}}', 'Welcome back, {{name}}'],
+		prompt: ['Escribe tu NIP para entrar', 'Enter your PIN to unlock'],
+		forgot: ['Olvidé mi NIP', 'I forgot my PIN'],
+		forgotTitle: ['¿Olvidaste tu NIP?', 'Forgot your PIN?'],
+		forgotMessage: [
+			'Pide un código de activación en tu sucursal, con tu identificación. Cuando lo tengas, cerraremos esta sesión para que elijas un NIP nuevo.',
+			'Ask your branch for an activation code, and bring your ID. Once you have it, we will sign you out so that you can choose a new PIN.',
+		],
+		forgotYes: ['Ya tengo el código', 'I have the code'],
+	},
+	biometrics: {
+		offerTitle: ['¿Entrar con tu huella o tu rostro?', 'Unlock with your fingerprint or face?'],
+		offerMessage: [
+			'Cualquier huella o rostro guardado en este teléfono podrá abrir la app. Los pagos seguirán pidiendo tu NIP.',
+			'Any fingerprint or face saved on this phone will open the app. Payments will still need your PIN.',
+		],
+		turnOn: ['Activar', 'Turn on'],
+		notNow: ['Ahora no', 'Not now'],
+		prompt: ['Confirma que eres tú', 'Confirm that it is you'],
+		use: ['Usar huella o rostro', 'Use fingerprint or face'],
+		setting: ['Entrar con huella o rostro', 'Unlock with fingerprint or face'],
+		failed: [
+			'No pudimos leer tu huella o rostro. Usa tu NIP',
+			'We could not read your fingerprint or face. Use your PIN',
+		],
+	},
+	signOut: {
+		title: ['¿Cerrar sesión?', 'Sign out?'],
+		message: [
+			'Para volver a entrar necesitarás internet, un código por SMS y tu NIP.',
+			'To come back you will need a connection, a texted code and your PIN.',
+		],
+		yes: ['Sí, cerrar sesión', 'Yes, sign out'],
+	},
+	farewell: {
+		expired: {
+			title: ['Tu sesión venció', 'Your sign-in has expired'],
+			message: [
+				'Por tu seguridad dura 30 días. Entra de nuevo.',
+				'For your safety it lasts 30 days. Sign in again.',
+			],
+		},
+		ended: {
+			title: ['Tu sesión se cerró', 'You were signed out'],
+			message: [
+				'Pasa al entrar desde otro teléfono, al restablecer tu NIP, al pedir que eliminemos tus datos o si pausamos tu acceso. Si no lo esperabas, pide ayuda.',
+				'This happens after a sign-in on another phone, a PIN reset or a deletion request, or if we pause your access. If you did not expect it, get help.',
+			],
+		},
+		misses: {
+			title: ['Cinco NIP incorrectos sin conexión', 'Five wrong PINs with no connection'],
+			message: [
+				'Quitamos tus datos de este teléfono. Tu dinero está a salvo. Entra de nuevo cuando tengas internet.',
+				'We removed your details from this phone. Your money is safe. Sign in again when you are online.',
+			],
+		},
+		forgotPin: {
+			title: ['Elige un NIP nuevo', 'Choose a new PIN'],
+			message: [
+				'Escribe tu celular y el código que llegue por SMS. Luego toca «No tengo NIP o lo olvidé».',
+				'Enter your phone and the code that we text you. Then tap “I have no PIN, or I forgot it”.',
+			],
+		},
+		deletion: {
+			title: ['Recibimos tu solicitud de eliminación', 'We have your deletion request'],
+			message: [
+				'Una persona del banco la revisará y te responderá a más tardar el {{date}}.',
+				'A person at the bank will review it and answer by {{date}}.',
+			],
+		},
+	},
 	errors: {
+		wrong_pin_offline: [
+			'NIP incorrecto. Intentos antes de cerrar tu sesión: {{attemptsLeft}}',
+			'Wrong PIN. Tries left before you are signed out: {{attemptsLeft}}',
+		],
+		pin_mismatch: ['Los dos NIP no coinciden', 'The two PINs do not match'],
+		activation_code_length: ['El código de activación tiene 9 dígitos', 'An activation code has 9 digits'],
+		wrong_activation_code: [
+			'El código de activación es incorrecto, ya se usó o venció. Si ya elegiste un NIP con él, entra con ese NIP',
+			'That activation code is wrong, used or expired. If you already chose a PIN with it, sign in with that PIN',
+		],
 		wrong_code: ['El código es incorrecto o ya venció', 'That code is wrong or has expired'],
 		too_many_codes: [
 			'Pediste demasiados códigos. Inténtalo en 15 minutos',

@@ -1,1 +1,84 @@
-export default {}
+export default {
+	profile: {
+		customerNumber: ['Número de cliente {{number}}', 'Customer number {{number}}'],
+		contact: ['Datos de contacto', 'Contact details'],
+		phone: ['Celular', 'Mobile number'],
+		email: ['Correo electrónico', 'E-mail'],
+		address: ['Domicilio', 'Home address'],
+		addressHint: [
+			'Calle, número, colonia, ciudad y código postal',
+			'Street, number, neighbourhood, city and postal code',
+		],
+		none: ['Sin registrar', 'Not added'],
+		saved: ['Guardamos tus datos', 'Your details are saved'],
+		security: ['Seguridad', 'Security'],
+		changePin: ['Cambiar NIP', 'Change PIN'],
+		language: ['Idioma', 'Language'],
+		languages: { es: ['Español', 'Español'], en: ['English', 'English'] },
+		more: ['Más', 'More'],
+		finder: ['Sucursales y cajeros', 'Branch/ATM finder'],
+		openAccount: ['Abrir cuenta de ahorro', 'Open savings account'],
+		deletion: ['Solicitar eliminación de datos', 'Request data deletion'],
+	},
+	changePin: {
+		current: ['NIP actual', 'Current PIN'],
+		done: ['Cambiamos tu NIP', 'Your PIN is changed'],
+		unconfirmed: [
+			'No sabemos si tu NIP cambió. Guárdalo de nuevo cuando tengas internet: repetirlo es seguro.',
+			'We do not know whether your PIN changed. Save it again when you are online: repeating is safe.',
+		],
+	},
+	changePhone: {
+		title: ['Cambiar celular', 'Change mobile number'],
+		intro: [
+			'Tu celular es el {{phone}}. Para cambiarlo, ten a la mano el teléfono con tu número nuevo.',
+			'Your number is {{phone}}. To change it, have the phone with your new number at hand.',
+		],
+		label: ['Celular nuevo', 'New mobile number'],
+		send: ['Enviar código', 'Send code'],
+		codeHint: [
+			'Recibirás un SMS con 6 dígitos en el {{phone}}. Vence en 5 minutos.',
+			'A text with 6 digits is on its way to {{phone}}. It lasts 5 minutes.',
+		],
+		review: [
+			'Tus códigos y las llamadas de tu asesor llegarán al {{phone}}. Avisaremos a tu número anterior.',
+			'Your codes and your advisor’s calls will go to {{phone}}. We will tell your old number.',
+		],
+		done: ['Cambiamos tu celular', 'Your number is changed'],
+	},
+	deletion: {
+		title: ['Eliminación de datos', 'Data deletion'],
+		intro: [
+			'Puedes pedirnos que eliminemos tus datos personales. Una persona del banco revisará tu solicitud y te responderá en un máximo de 20 días.',
+			'You can ask us to delete your personal data. A person at the bank will review your request and answer within 20 days.',
+		],
+		loanRule: [
+			'No podemos recibirla mientras debas algo de un crédito.',
+			'We cannot take it while you owe anything on a loan.',
+		],
+		signsOut: ['Al enviarla se cerrará tu sesión.', 'Sending it signs you out.'],
+		savingsLeft: [
+			'Aún tienes {{amount}} en ahorros. Te conviene transferirlos o retirarlos antes.',
+			'You still have {{amount}} in savings. It is best to transfer or withdraw it first.',
+		],
+		refused: ['No podemos recibir tu solicitud', 'We cannot take your request'],
+		confirmTitle: ['¿Enviar la solicitud?', 'Send the request?'],
+		confirmYes: ['Enviar solicitud', 'Send request'],
+	},
+	errors: {
+		email_invalid: [
+			'Escribe el correo como nombre@ejemplo.com, sin espacios ni acentos',
+			'Write the e-mail like name@example.com, with no spaces or accents',
+		],
+		phone_unchanged: ['Ese ya es tu número', 'That is already your number'],
+		phone_taken: [
+			'Este número está registrado con otro cliente. Llama a un asesor',
+			'This number belongs to another customer. Call an advisor',
+		],
+		pin_unchanged: ['Elige un NIP distinto del actual', 'Choose a PIN other than your current one'],
+		loan_outstanding: [
+			'Tienes un crédito con saldo pendiente. Necesitamos tus datos hasta que termines de pagarlo; después podrás pedirlo de nuevo',
+			'You have a loan with an outstanding balance. We need your data until it is repaid; then you can ask again',
+		],
+	},
+}

@@ -1,14 +1,30 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { parseIdentifier } from '../../../rules/phone'
 import { requestCode } from '../../api/auth'
+import { formatDate } from '../../i18n/dates'
 import { ROUTES } from '../../routes'
+import { useSession } from '../../session/session'
 import { FormFooter, Page, useForm, useOpenHelp } from '../../shell'
-import { Button, IconDisc, Stack, Text, TextField } from '../../ui'
+import { Button, Notice, Text, TextField } from '../../ui'
+import { Brand } from './Brand'
+
+const FAREWELL_TONES = { ended: 'warning', misses: 'warning', deletion: 'success' }
+
+const Farewell = ({ reason, dueBy }) => {
+	const { t } = useTranslation()
+	return (
+		<Notice
+			tone={FAREWELL_TONES[reason]}
+			title={t(`farewell.${reason}.title`)}
+			message={t(`farewell.${reason}.message`, { date: dueBy && formatDate(dueBy) })}
+		/>
+	)
+}
 
 export const WelcomeScreen = ({ navigation }) => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
+	const farewell = useSession(session => session.farewell)
 	const form = useForm({
 		fields: { identifier: parseIdentifier },
 		onSubmit: async ({ identifier }) =>
@@ -23,16 +39,16 @@ export const WelcomeScreen = ({ navigation }) => {
 	)
 
 	return (
-		<Page footer={footer}>
-			<Stack center style={styles.brand}>
-				<IconDisc name="seedling" size={80} />
-				<Text role="heading" variant="title" align="center">
-					{t('common.appName')}
-				</Text>
-				<Text tone="muted" align="center">
-					{t('signIn.promise')}
-				</Text>
-			</Stack>
+		<Page title={farewell && t('common.appName')} footer={footer}>
+			{farewell ? (
+				<Farewell {...farewell} />
+			) : (
+				<Brand>
+					<Text tone="muted" align="center">
+						{t('signIn.promise')}
+					</Text>
+				</Brand>
+			)}
 			<TextField
 				label={t('signIn.identifier')}
 				placeholder="55 1234 5678"
@@ -43,5 +59,3 @@ export const WelcomeScreen = ({ navigation }) => {
 		</Page>
 	)
 }
-
-const styles = StyleSheet.create({ brand: { flexGrow: 1, justifyContent: 'center' } })

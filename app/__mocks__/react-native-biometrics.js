@@ -1,0 +1,2 @@
+// Jest applies this file by itself.
+export { default } from '../testing/mocks/biometrics'

@@ -1,0 +1,2 @@
+export const hasBiometrics = async () => false
+export const promptBiometrics = async () => false

@@ -1,0 +1,167 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { AppState, BackHandler, Platform } from 'react-native'
+import * as Keychain from 'react-native-keychain'
+import { secureStore } from '../../device/secureStore'
+import { storage } from '../../device/storage'
+import { fill, killApp, PIN, restartApp, signIn, startApp, tap } from '../../testing/app'
+import { FIXTURES, standIn } from '../../testing/standIn'
+
+const { user } = FIXTURES['POST /auth/verify']
+const WRONG_PIN = '730146'
+
+const dropConnection = () => undefined
+const atHome = () => screen.findByText('Available balance')
+const atWelcome = () => screen.findByLabelText('Phone or customer number')
+const cacheIsSaved = () => waitFor(async () => expect(await storage.read(`cache:${user.id}`)).not.toBeNull())
+
+const becomes = state =>
+	act(async () => {
+		for (const [event, listener] of AppState.addEventListener.mock.calls)
+			if (event === 'change') listener(state)
+	})
+
+const leaveFor = async minutes => {
+	await becomes('background')
+	const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * 60_000)
+	await becomes('active')
+	now.mockRestore()
+}
+
+const missOffline = async attemptsLeft => {
+	await fill('PIN', WRONG_PIN)
+	await screen.findByText(`Wrong PIN. Tries left before you are signed out: ${attemptsLeft}`)
+}
+
+beforeEach(() => AppState.addEventListener.mockClear())
+
+test('the keychain holds a salted hash and never the PIN, and plain storage holds no secret', async () => {
+	await signIn()
+	await cacheIsSaved()
+	const first = await secureStore.read('sign-in')
+	expect(JSON.stringify(first)).not.toContain(`"${PIN}"`)
+	const plain = JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()))
+	for (const secret of [first.token, first.pinHash.hash]) expect(plain).not.toContain(secret)
+
+	await killApp()
+	await secureStore.clear()
+	await signIn()
+	expect((await secureStore.read('sign-in')).pinHash.hash).not.toBe(first.pinHash.hash)
+})
+
+test('a first launch empties a keychain that outlived an uninstall', async () => {
+	await signIn()
+	await secureStore.write(`payment:${user.id}`, { intent: {} })
+	await killApp()
+	await AsyncStorage.clear()
+
+	await startApp()
+	await atWelcome()
+	expect(await Keychain.getAllGenericPasswordServices()).toEqual([])
+})
+
+test('the app switcher shows a cover, and no dialog above it', async () => {
+	await signIn()
+	await becomes('inactive')
+	expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen()
+	await becomes('active')
+	expect(screen.queryByTestId('privacy-cover')).toBeNull()
+
+	await restartApp()
+	await tap('Sign out')
+	await screen.findByText('Sign out?')
+	await becomes('inactive')
+	expect(screen.queryByText('Sign out?')).toBeNull()
+	await becomes('active')
+	expect(screen.getByText('Sign out?')).toBeOnTheScreen()
+})
+
+test("Android's back button leaves the lock screen for the launcher, not for the screens beneath", async () => {
+	const platform = jest.replaceProperty(Platform, 'OS', 'android')
+	const handlers = new Set()
+	jest.spyOn(BackHandler, 'exitApp')
+	jest.spyOn(BackHandler, 'addEventListener').mockImplementation((event, handler) => {
+		handlers.add(handler)
+		return { remove: () => handlers.delete(handler) }
+	})
+	await signIn()
+	await tap('Transfer')
+	await screen.findByText('Beto')
+	await leaveFor(6)
+	await screen.findByText(/^Welcome back/)
+	expect(screen.queryByText('Beto')).toBeNull()
+
+	await act(async () => [...handlers].reverse().some(handler => handler()))
+	expect(BackHandler.exitApp).toHaveBeenCalledTimes(1)
+	await fill('PIN', PIN)
+	expect(await screen.findByText('Beto')).toBeOnTheScreen()
+	platform.restore()
+})
+
+test('on patchy data the phone lets her in while the bank is still silent, and the bank has the last word', async () => {
+	await signIn()
+	await cacheIsSaved()
+	let answer
+	standIn.on('POST /auth/unlock', () => new Promise(resolve => (answer = resolve)))
+	await restartApp()
+	await fill('PIN', PIN)
+	await atHome()
+
+	answer([423, { code: 'pin_reset_required', message: 'Reset' }])
+	expect(await screen.findByText(/Ask your branch for an activation code/)).toBeOnTheScreen()
+	expect(screen.queryByText('Available balance')).toBeNull()
+})
+
+test('offline misses outlive a restart, and a right PIN clears them', async () => {
+	await signIn()
+	standIn.on('POST /auth/unlock', dropConnection)
+	await restartApp()
+	await missOffline(4)
+	await restartApp()
+	await missOffline(3)
+	await fill('PIN', PIN)
+	await atHome()
+	await restartApp()
+	await missOffline(4)
+})
+
+test('the phone gives no verdict on a try that it cannot count', async () => {
+	await signIn()
+	standIn.on('POST /auth/unlock', dropConnection)
+	await restartApp()
+	Keychain.setGenericPassword.mockRejectedValueOnce(new Error('Keystore unavailable'))
+	await fill('PIN', PIN)
+	expect(await screen.findByText('Something went wrong. Try again')).toBeOnTheScreen()
+})
+
+test('five offline misses wipe the token and the cache, and keep an unconfirmed payment', async () => {
+	await signIn()
+	await cacheIsSaved()
+	await secureStore.write(`payment:${user.id}`, { intent: {} })
+	standIn.on('POST /auth/unlock', dropConnection)
+	await restartApp()
+	for (const attemptsLeft of [4, 3, 2, 1]) await missOffline(attemptsLeft)
+	await fill('PIN', WRONG_PIN)
+
+	await screen.findByText('Five wrong PINs with no connection')
+	await waitFor(async () =>
+		expect(await Keychain.getAllGenericPasswordServices()).toEqual([`payment:${user.id}`]),
+	)
+	expect(await storage.read(`cache:${user.id}`)).toBeNull()
+})
+
+test('a remembered lock-out refuses the right PIN offline', async () => {
+	await signIn()
+	const lockedUntil = new Date(Date.now() + 30 * 60_000).toISOString()
+	standIn.on('POST /auth/unlock', () => [423, { code: 'locked', message: 'Locked', lockedUntil }])
+	await restartApp()
+	await fill('PIN', WRONG_PIN)
+	await screen.findByText(/Too many wrong PINs/)
+
+	standIn.on('POST /auth/unlock', dropConnection)
+	await restartApp()
+	await fill('PIN', PIN)
+	await screen.findByText('No connection; try again when online')
+	expect(screen.getByText(/Too many wrong PINs/)).toBeOnTheScreen()
+	expect(screen.queryByText('Available balance')).toBeNull()
+})

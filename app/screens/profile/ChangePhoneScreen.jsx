@@ -1,0 +1,60 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { toast } from 'sonner-native'
+import { formatPhone, parsePhone } from '../../../rules/phone'
+import { requestPhoneCode } from '../../api/profile'
+import { changePhone } from '../../session/profile'
+import { useSession } from '../../session/session'
+import { FormFooter, Page, PinEntry, useForm, useLeaveGuard } from '../../shell'
+import { Text, TextField } from '../../ui'
+import { CodePage } from '../access/CodePage'
+
+/** Three steps: the new number, the code that it receives, and the PIN. */
+export const ChangePhoneScreen = ({ navigation }) => {
+	const { t } = useTranslation()
+	const current = useSession(session => session.user?.phone)
+	// Grows to `{phone, challengeId, code}`. A refused code leaves its `problem` in place of itself.
+	const [proof, setProof] = useState()
+
+	const sendCode = async ({ phone }) => setProof({ phone, ...(await requestPhoneCode(phone)) })
+	const form = useForm({ fields: { phone: parsePhone }, onSubmit: sendCode })
+	useLeaveGuard(form)
+
+	const backToCode = problem => setProof({ ...proof, code: undefined, problem })
+	const confirm = async pin => {
+		try {
+			await changePhone({ ...proof, pin })
+		} catch (error) {
+			if (error.field !== 'code') throw error
+			return backToCode(error.code)
+		}
+		toast.success(t('changePhone.done'))
+		navigation.popToTop()
+	}
+
+	if (proof?.code) {
+		return (
+			<Page key="pin" title={t('signIn.pinTitle')} onBack={() => backToCode()}>
+				<Text tone="muted">{t('changePhone.review', { phone: formatPhone(proof.phone) })}</Text>
+				<PinEntry onSubmit={confirm} />
+			</Page>
+		)
+	}
+	if (proof) {
+		return (
+			<CodePage
+				hint={t('changePhone.codeHint', { phone: formatPhone(proof.phone) })}
+				problem={proof.problem}
+				onCode={code => setProof({ ...proof, code })}
+				onResend={() => sendCode(proof)}
+				onBack={() => setProof(undefined)}
+			/>
+		)
+	}
+	return (
+		<Page title={t('changePhone.title')} footer={<FormFooter form={form} label={t('changePhone.send')} />}>
+			<Text tone="muted">{t('changePhone.intro', { phone: formatPhone(current) })}</Text>
+			<TextField label={t('changePhone.label')} inputMode="tel" autoComplete="tel" {...form.text('phone')} />
+		</Page>
+	)
+}

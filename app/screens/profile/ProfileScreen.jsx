@@ -1,0 +1,102 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, Switch, View } from 'react-native'
+import { formatPhone } from '../../../rules/phone'
+import { hasBiometrics } from '../../device/biometrics'
+import { ROUTES } from '../../routes'
+import { chooseLanguage } from '../../session/language'
+import { useSession } from '../../session/session'
+import { Page } from '../../shell'
+import { useColors } from '../../theme'
+import { Button, Chips, IconDisc, Inline, Row, RowGroup, Section, Stack, Text } from '../../ui'
+import { offerBiometrics, turnOffBiometrics } from '../access/biometrics'
+import { confirmSignOut } from '../access/confirmSignOut'
+
+const LANGUAGES = ['es', 'en']
+
+const BiometricsRow = ({ on }) => {
+	const { t } = useTranslation()
+	const colors = useColors()
+	return (
+		<Row
+			role="switch"
+			aria-checked={on}
+			icon="fingerprint"
+			title={t('biometrics.setting')}
+			onPress={on ? turnOffBiometrics : offerBiometrics}
+			end={
+				<View aria-hidden style={styles.picture}>
+					<Switch
+						value={on}
+						trackColor={{ true: colors.action, false: colors.outline }}
+						thumbColor={colors.onAction}
+					/>
+				</View>
+			}
+		/>
+	)
+}
+
+export const ProfileScreen = ({ navigation }) => {
+	const { t, i18n } = useTranslation()
+	const user = useSession(session => session.user)
+	const biometrics = useSession(session => session.biometrics)
+	const [hasSensor, setHasSensor] = useState(false)
+	useEffect(() => void hasBiometrics().then(setHasSensor), [])
+
+	const link = (name, route) => ({ title: t(`profile.${name}`), onPress: () => navigation.navigate(route) })
+
+	return (
+		<Page title={t('tabs.profile')}>
+			<Inline gap="md">
+				<IconDisc name="user" size={56} />
+				<Stack gap="none" grow>
+					<Text variant="heading">{user.name}</Text>
+					<Text variant="small" tone="muted">
+						{t('profile.customerNumber', { number: user.customerNumber })}
+					</Text>
+				</Stack>
+			</Inline>
+
+			<RowGroup title={t('profile.contact')}>
+				<Row icon="mobile-screen" detail={formatPhone(user.phone)} {...link('phone', ROUTES.CHANGE_PHONE)} />
+				<Row
+					icon="envelope"
+					detail={user.email ?? t('profile.none')}
+					{...link('email', ROUTES.CONTACT_DETAILS)}
+				/>
+				<Row
+					icon="house"
+					detail={user.address ?? t('profile.none')}
+					{...link('address', ROUTES.CONTACT_DETAILS)}
+				/>
+			</RowGroup>
+
+			<RowGroup title={t('profile.security')}>
+				<Row icon="key" {...link('changePin', ROUTES.CHANGE_PIN)} />
+				{(hasSensor || biometrics) && <BiometricsRow on={biometrics} />}
+			</RowGroup>
+
+			<Section title={t('profile.language')}>
+				<Chips
+					hideLabel
+					label={t('profile.language')}
+					options={LANGUAGES.map(value => ({ value, label: t(`profile.languages.${value}`) }))}
+					value={i18n.language}
+					onChange={chooseLanguage}
+				/>
+			</Section>
+
+			<RowGroup title={t('profile.more')}>
+				<Row icon="location-dot" {...link('finder', ROUTES.FINDER)} />
+				<Row icon="piggy-bank" {...link('openAccount', ROUTES.OPEN_ACCOUNT)} />
+				<Row icon="user-slash" tone="danger" {...link('deletion', ROUTES.DATA_DELETION)} />
+			</RowGroup>
+
+			<Button kind="danger" label={t('signIn.signOut')} onPress={confirmSignOut} />
+		</Page>
+	)
+}
+
+// The whole row is the control, and its switch only shows the state.
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } })
