@@ -1,18 +1,21 @@
 import assert from 'node:assert/strict'
-import { execFile } from 'node:child_process'
-import { join } from 'node:path'
 import { after, test } from 'node:test'
-import { promisify } from 'node:util'
 import { sql } from 'kysely'
 import { bodyOf } from '../server/testing/client.js'
-import { assertCleanAudit, startDeployment } from './deployment.js'
-import { temporaryFolder } from './temporaryFolder.js'
+import { CLI } from '../server/testing/process.js'
+import { startDeployment } from './deployment.js'
+import { commandsOf } from './manual.js'
 import { startPostgres } from './postgres.js'
+import { temporaryFolder } from './temporaryFolder.js'
+import { runCommands } from './terminal.js'
 import { startTraffic } from './traffic.js'
 
 const spare = await startPostgres()
 after(spare.stop)
-const run = (program, ...args) => promisify(execFile)(join(spare.binDir, program), args)
+
+// The manual's commands, with this checkout in place of an installed package.
+const BACK_UP_AND_RESTORE = `npx() { node "$CLI" "\${@:2}"; }
+${commandsOf('running-live.md', { from: 'Backups', to: 'What stays with the bank' })}`
 
 test('a dump taken under load restores on another server to clean books that carry on', async t => {
 	const original = await startDeployment(t)
@@ -20,13 +23,10 @@ test('a dump taken under load restores on another server to clean books that car
 	const traffic = await startTraffic(original, [server])
 	await traffic.afterMore(300)
 
-	const dump = join(temporaryFolder(), 'bank.dump')
 	const answeredBefore = traffic.receipts.map(({ id }) => id)
-	await run('pg_dump', '--format=custom', `--file=${dump}`, original.url)
+	const env = { CLI, DATABASE_URL: original.url, RESTORED_URL: spare.url }
+	assert.match(await runCommands(BACK_UP_AND_RESTORE, { cwd: temporaryFolder(), env }), /books are in order/)
 	await traffic.finish()
-
-	await run('pg_restore', '--no-owner', '--single-transaction', `--dbname=${spare.url}`, dump)
-	await assertCleanAudit(spare.url)
 
 	const restored = await startDeployment(t, spare.url)
 	const kept = await restored.db

@@ -5,10 +5,10 @@ import { createPostgresDatabase } from '../server/testing/database.js'
 import { addLiveCustomer, startStandIns } from '../server/testing/live.js'
 import { spawnCli, spawnServer } from '../server/testing/process.js'
 
-export const silent = createLog('silent')
+const silent = createLog('silent')
 
 /** Runs `microcredit audit` on a database, which must pass. */
-export const assertCleanAudit = async url =>
+const assertCleanAudit = async url =>
 	assert.deepEqual(await spawnCli(['audit'], { DATABASE_URL: url }).ended, {
 		code: 0,
 		output: 'The books are in order.\n',

@@ -41,7 +41,7 @@ const perMinute = wholeNumber(1, 1_000_000_000)
 /** Every environment variable that `serve` reads. */
 export const SETTINGS = {
 	DATABASE_URL: given.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-	BANK_CODE: given.regex(/^\d{3}$/, "must be the bank's three digits on the interbank network"),
+	BANK_CODE: given.regex(/^(?!000)\d{3}$/, "must be the bank's three digits on the interbank network"),
 	BANK_NAME: given.max(30, 'must have at most 30 characters, to fit in a text message'),
 	FOUNDATION_NAME: given,
 	PIN_PEPPER: secret,

@@ -17,7 +17,7 @@ export const liveEnvironment = settings => ({
 	KANNEL_USERNAME: 'bank',
 	KANNEL_PASSWORD: newSecret(),
 	KANNEL_INBOUND_SECRET: newSecret(),
-	SMS_SHORT_CODE: '52525',
+	SMS_SHORT_CODE: '55010',
 	...(settings.SWITCH_URL && {
 		SWITCH_TYPES: NETWORK_TYPES.join(),
 		SWITCH_TOKEN: newSecret(),

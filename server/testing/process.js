@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
 
-const CLI = fileURLToPath(new URL('../cli.js', import.meta.url))
+export const CLI = fileURLToPath(new URL('../cli.js', import.meta.url))
 
 const MOST_OUTPUT = 4_000_000
 
