@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla'
 
-// The bank stores these refusals against the key, so no other copy of the request can charge her.
-// Any other answer (401, 403, 423, 429) speaks only for the copy that drew it.
-const FINAL_STATUSES = [404, 409, 422]
+// These say that the payment cannot be made. Any other answer (401, 403, 423, 429) speaks only for
+// the copy of the request that drew it.
+const REFUSAL_STATUSES = [404, 409, 422]
 
 /**
  * Sees each of one customer's payments through to a known end, across timeouts and restarts. It has
@@ -16,7 +16,7 @@ const FINAL_STATUSES = [404, 409, 422]
  * has not ended, and `unconfirmed` says that a request with that key went unanswered.
  *
  * An outcome is one of:
- * - `{operation}`: the bank took it
+ * - `{operation}`: the bank took it, or took the payment before it, and then this one was not sent
  * - `{refusal}` or `{voided: true}`: it did not, and never will
  * - `{denied}`: this attempt was turned away, as for a wrong PIN, and the key is still open
  * - `{unconfirmed: true}`: nobody knows yet
@@ -25,24 +25,44 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 	const store = createStore(() => ({ open: null, unconfirmed: false }))
 	const isOpen = ({ key }) => store.getState().open?.key === key
 
+	const markUnconfirmed = intent => isOpen(intent) && store.setState({ unconfirmed: true })
+
+	// While paused, the vault and the token may belong to another payer, and no receipt can be shown.
+	let isPaused = false
+	const unlessPaused = async work => {
+		if (isPaused) throw new Error('The payer is paused')
+		return work()
+	}
+
 	// In turn, so that removing one record can never overtake saving the next.
 	let lastWrite = Promise.resolve()
-	const inTurn = write => (lastWrite = lastWrite.then(write, write))
+	const inTurn = write => (lastWrite = Promise.allSettled([lastWrite]).then(() => unlessPaused(write)))
+
+	// A key that she walked away from after its every attempt was answered.
+	let abandonedKey
 
 	let loading
 	const load = () =>
 		(loading ??= vault.read().then(
-			saved => saved && store.setState({ open: saved.intent, unconfirmed: !saved.answered }),
+			saved => {
+				if (saved?.answered) abandonedKey = saved.intent.key
+				if (saved) store.setState({ open: saved.intent, unconfirmed: !saved.answered })
+			},
 			error => {
 				loading = undefined
 				throw error
 			},
 		))
 
-	let lastEnd
+	let lastEnd, lastCharge
 	const end = async (intent, outcome) => {
 		if (!isOpen(intent)) return outcome
+		if (isPaused) {
+			markUnconfirmed(intent)
+			return outcome
+		}
 		lastEnd = { key: intent.key, outcome }
+		if (outcome.operation) lastCharge = outcome
 		store.setState({ open: null, unconfirmed: false })
 		if (outcome.operation) onOperation(outcome.operation, intent)
 		// A record that stays behind is only looked up once more.
@@ -56,19 +76,28 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 	const isOperationOf = (intent, operation) => operation?.idempotencyKey === intent.key
 
 	const lookUp = async intent => {
-		const operation = await calls.lookUp(intent.key).catch(() => undefined)
+		const operation = await unlessPaused(() => calls.lookUp(intent.key)).catch(() => undefined)
 		// A 404 proves nothing: the request may still be on its way.
 		return isOperationOf(intent, operation)
 			? end(intent, { operation })
 			: unsettled(intent, { unconfirmed: true })
 	}
 
-	const voidKey = async intent => {
-		const { voided, operation } = await calls.voidKey(intent.key).catch(() => ({}))
-		if (voided === true) return end(intent, { voided })
+	const voidKey = async (intent, onceVoided = { voided: true }) => {
+		const { voided, operation } = await unlessPaused(() => calls.voidKey(intent.key)).catch(() => ({}))
+		if (voided === true) return end(intent, onceVoided)
 		return isOperationOf(intent, operation)
 			? end(intent, { operation })
 			: unsettled(intent, { unconfirmed: true })
+	}
+
+	// The bank names the key in a refusal that it stored against it. Any other, such as a gateway's 404,
+	// says nothing of the other copies, so only a void can show that she was not charged.
+	const refuse = async (intent, refusal) => {
+		if (refusal.details.idempotencyKey === intent.key) return end(intent, { refusal })
+		const outcome = await voidKey(intent, { refusal })
+		markUnconfirmed(intent)
+		return outcome
 	}
 
 	const send = async (intent, extras) => {
@@ -77,10 +106,11 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 		if (lastEnd?.key === intent.key) return lastEnd.outcome
 		store.setState({ open: intent })
 		try {
-			const operation = await calls.submit({ ...intent.payment, ...extras, idempotencyKey: intent.key })
+			const request = { ...intent.payment, ...extras, idempotencyKey: intent.key }
+			const operation = await unlessPaused(() => calls.submit(request))
 			if (isOperationOf(intent, operation)) return await end(intent, { operation })
 		} catch (error) {
-			if (FINAL_STATUSES.includes(error.status)) return end(intent, { refusal: error })
+			if (REFUSAL_STATUSES.includes(error.status)) return refuse(intent, error)
 			if (error.unanswered === false) {
 				if (isOpen(intent) && !store.getState().unconfirmed) {
 					await inTurn(() => vault.write({ intent, answered: true })).catch(() => {})
@@ -88,21 +118,22 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 				return unsettled(intent, { denied: error })
 			}
 		}
-		if (isOpen(intent)) store.setState({ unconfirmed: true })
+		markUnconfirmed(intent)
 		return lookUp(intent)
 	}
 
-	const pay = async (intent, extras) => {
+	const pay = async (intent, extras, chargeSheKnewOf) => {
 		await load()
 		if (lastEnd?.key === intent.key) return lastEnd.outcome
 		const { open, unconfirmed } = store.getState()
 		if (open && !isOpen(intent)) {
 			// No new payment starts until the last one is settled.
 			const outcome = unconfirmed ? { unconfirmed } : await voidKey(open)
-			if (outcome.unconfirmed) store.setState({ unconfirmed: true })
-			if (!outcome.voided) return outcome
+			markUnconfirmed(open)
+			if (outcome.unconfirmed) return outcome
 		}
-		return send(intent, extras)
+		// She confirmed without knowing that the last one went through, so this may well be it again.
+		return lastCharge === chargeSheKnewOf ? send(intent, extras) : lastCharge
 	}
 
 	// One attempt at a time, so that a double tap is one request and a void never meets a half-saved one.
@@ -110,8 +141,7 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 	const afterAttempt = async work => {
 		await Promise.allSettled([attempt?.outcome])
 		await load()
-		const state = store.getState()
-		return state.open ? work(state) : undefined
+		return work(store.getState())
 	}
 
 	return {
@@ -123,27 +153,37 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 		 */
 		pay: (intent, extras) => {
 			if (attempt?.key === intent.key) return attempt.outcome
+			const chargeSheKnewOf = lastCharge
 			const outcome = Promise.allSettled([attempt?.outcome])
-				.then(() => pay(intent, extras))
+				.then(() => pay(intent, extras, chargeSheKnewOf))
 				.finally(() => attempt?.outcome === outcome && (attempt = undefined))
 			attempt = { key: intent.key, outcome }
 			return outcome
 		},
 
-		/** Voids the open payment. If it had already charged her, the outcome is its operation. */
-		cancel: () => afterAttempt(({ open }) => voidKey(open)),
+		/** Voids the open payment. If it had already charged her or been refused, that is the outcome. */
+		cancel: () => afterAttempt(({ open }) => (open ? voidKey(open) : lastEnd?.outcome)),
 
 		/** For leaving the review: quietly voids the key, if every attempt with it was answered. */
 		leave: key =>
-			afterAttempt(({ open, unconfirmed }) => (open.key === key && !unconfirmed ? voidKey(open) : undefined)),
+			afterAttempt(({ open, unconfirmed }) => {
+				if (open?.key !== key || unconfirmed) return undefined
+				abandonedKey = key
+				return voidKey(open)
+			}),
+
+		/** For locking and signing out: leaves the open payment in the vault, and does nothing until `resume`. */
+		pause: () => {
+			isPaused = true
+		},
 
 		/** For starting and reconnecting: finds out what became of the open payment. It never resends. */
 		resume: async () => {
-			const starting = !loading
+			isPaused = false
 			await load()
 			const { open, unconfirmed } = store.getState()
 			if (unconfirmed) return lookUp(open)
-			return open && starting ? voidKey(open) : undefined
+			return open && open.key === abandonedKey ? voidKey(open) : undefined
 		},
 	}
 }

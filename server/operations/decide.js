@@ -24,6 +24,9 @@ const trackingKeyOf = id =>
 		.toString(36)
 		.toUpperCase()}`
 
+/** Today, unless a server whose clock is ahead has already started her next day's count. */
+const limitDateFor = ({ outgoingDate }, today) => (outgoingDate > today ? outgoingDate : today)
+
 const record = (books, { payment, customer, source }, plan, fingerprint) => {
 	const id = timeOrderedId()
 	const operation = {
@@ -44,7 +47,7 @@ const record = (books, { payment, customer, source }, plan, fingerprint) => {
 		trackingKey: plan.type === 'transfer_interbank' ? trackingKeyOf(id) : null,
 		status: plan.complete ? 'completed' : 'pending',
 		reason: null,
-		limitDate: plan.outsideLimit ? null : books.today,
+		limitDate: plan.outsideLimit ? null : limitDateFor(customer, books.today),
 		latitude: payment.latitude ?? null,
 		longitude: payment.longitude ?? null,
 		createdAt: books.now,
@@ -74,10 +77,14 @@ const endKey = (bank, books, request, fingerprint) => {
 	}
 }
 
-const answerFrom = ({ operation, refusal }, created) =>
+// A refusal that ended its key names it, which tells the app that no other copy can charge her.
+const answerFrom = ({ operation, refusal }, { idempotencyKey }, created) =>
 	operation
 		? { operation, created }
-		: new Refusal(refusal.status, refusal.body.code, refusal.body.message, refusal.body)
+		: new Refusal(refusal.status, refusal.body.code, refusal.body.message, {
+				...refusal.body,
+				idempotencyKey,
+			})
 
 const decide = (bank, books, request, endedInBatch) => {
 	const { payment, customer, token } = request
@@ -86,7 +93,8 @@ const decide = (bank, books, request, endedInBatch) => {
 
 	const earlier = request.ending ?? endedInBatch.get(key)
 	if (earlier) {
-		if (!earlier.fingerprint || earlier.fingerprint === fingerprint) return answerFrom(earlier, false)
+		if (!earlier.fingerprint || earlier.fingerprint === fingerprint)
+			return answerFrom(earlier, payment, false)
 		return new Refusal(422, 'key_reused', 'This key belongs to another payment', { field: 'idempotencyKey' })
 	}
 
@@ -98,7 +106,7 @@ const decide = (bank, books, request, endedInBatch) => {
 
 	const ending = endKey(bank, books, request, fingerprint)
 	endedInBatch.set(key, ending)
-	return answerFrom(ending, true)
+	return answerFrom(ending, payment, true)
 }
 
 /**

@@ -51,6 +51,16 @@ test('a refusal is final, so a delayed copy cannot charge once the money is ther
 	assert.equal((await customer.account()).availableCents, 100_00)
 })
 
+test('only a refusal that ended its key names it', async () => {
+	const { idempotencyKey, send } = await withKey({ savingsCents: 0 })
+	const namesKey = async payment => (await send(payment)).body.idempotencyKey === idempotencyKey
+	assert.deepEqual([await namesKey({ pin: WRONG_PIN }), await namesKey({ pin: '12' })], [false, false])
+	assert.deepEqual(
+		[await namesKey(), await namesKey(), await namesKey({ amountCents: 1 })],
+		[true, true, false],
+	)
+})
+
 test('a wrong PIN or a malformed body leaves the key unused', async () => {
 	const { send } = await withKey()
 	assert.equal(verdict(await send({ pin: WRONG_PIN })), '403 wrong_pin')

@@ -58,6 +58,9 @@ const readOperation = (db, id) =>
 		.where('id', '=', id)
 		.executeTakeFirstOrThrow(() => notFound())
 
+const isOldNews = ({ status }, reported) =>
+	reported === status || reported === 'pending' || (reported === 'completed' && status === 'returned')
+
 /** Applies what a network says of an operation, and returns the operation. Reports may repeat or come late. */
 export const applyReport = (bank, id, { status, reason = null }) =>
 	withBooks(bank, async books => {
@@ -69,7 +72,7 @@ export const applyReport = (bank, id, { status, reason = null }) =>
 
 		const steps = stepsTo(operation, status)
 		if (!steps.length) {
-			if (status !== 'pending' && (operation.status === 'rejected') !== (status === 'rejected')) {
+			if (!isOldNews(operation, status)) {
 				bank.log.error(
 					{ operationId: id, stored: operation.status, reported: status },
 					'network contradicts itself',

@@ -61,6 +61,26 @@ test("returning yesterday's transfer does not widen today's limit", async () => 
 	assert.equal(verdict(await customer.pay({ amountCents: 1 })), '422 daily_limit')
 })
 
+test('a server whose clock is still in yesterday counts toward the day that has begun', async t => {
+	const customer = await sandbox.customer({ savingsCents: 100_000_00 })
+	await customer.pay({ amountCents: 30_000_00 })
+	const yesterday = new Date(sandbox.bank.clock.now() - 24 * 3600_000)
+	t.mock.method(sandbox.bank.clock, 'now', () => yesterday)
+	assert.equal(verdict(await customer.pay({ amountCents: 20_000_00 })), '201')
+	assert.equal(verdict(await customer.pay({ amountCents: 1 })), '422 daily_limit')
+})
+
+test('a report that the books cannot follow is logged for a person to see, and a repeat is not', async () => {
+	const { customer } = await transfer('complete')
+	const airtime = { type: 'airtime', phone: customer.phone, carrier: 'azul' }
+	const { id } = bodyOf(await customer.pay(airtime))
+	const isLoggedAfter = async status => {
+		await sandbox.post(`/sandbox/operations/${id}`, { status })
+		return sandbox.logLines.some(line => line.includes(id) && line.includes('network contradicts itself'))
+	}
+	assert.deepEqual([await isLoggedAfter('completed'), await isLoggedAfter('returned')], [false, true])
+})
+
 test('an order that never reached the network stays pending, and is sent again as plain ASCII', async t => {
 	const submit = t.mock.method(sandbox.bank.network, 'submit')
 	submit.mock.mockImplementationOnce(() => Promise.reject(new Error('no route')))
