@@ -1,0 +1,153 @@
+import groupBy from 'lodash/groupBy.js'
+import isEqual from 'lodash/isEqual.js'
+import sortBy from 'lodash/sortBy.js'
+import sumBy from 'lodash/sumBy.js'
+
+// Nothing here comes from rules/ or server/, so that a mistake there cannot agree with itself.
+
+export const INVARIANTS = {
+	conserved: 'money is conserved',
+	noFee: 'every fee is 0',
+	once: 'one intent makes at most one operation',
+	asMeant: 'every operation is a payment that she confirmed',
+	available: 'available matches its formula and is never negative',
+	limit: 'the daily limit holds',
+	neverFalselyFailed: 'she is never told "failed" about money that left',
+	trueReceipt: 'a receipt stays true',
+	alwaysTold: 'every operation ends, and she sees its receipt',
+	oneAtATime: 'no payment goes out before she knows that the last one charged her',
+	savedFirst: 'a payment is saved, without its PIN, before it is sent',
+	neverResends: 'the app never resends by itself',
+	movements: 'each operation makes exactly its own movements',
+	audit: 'the audit passes',
+}
+
+const LIMIT_CENTS = 50_000_00
+const LATER_STATUSES = { pending: ['completed', 'rejected', 'returned'], completed: ['returned'] }
+
+const mexicoCity = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Mexico_City' })
+const dayOf = instant => mexicoCity.format(new Date(instant))
+const total = operations => sumBy(operations, 'amountCents')
+const ofType = (operations, type) => operations.filter(operation => operation.type === type)
+const inStatus = (operations, ...statuses) => operations.filter(({ status }) => statuses.includes(status))
+const leaving = operations => operations.filter(({ type }) => type !== 'pocket_move')
+
+const checkOperation = ({ entries, expect }, person, operation) => {
+	const { concept, status, amountCents } = operation
+	const entry = entries.get(concept)
+	const { type, amountCents: offeredCents } = entry?.payment ?? {}
+	const isAmount = amountCents === offeredCents || (type === 'credit_payment' && amountCents < offeredCents)
+	const isMeant = entry?.person === person && entry.confirms > 0 && operation.type === type && isAmount
+	expect(isMeant, INVARIANTS.asMeant, concept)
+	if (!entry) return
+
+	expect(!entry.toldNotCharged, INVARIANTS.neverFalselyFailed, concept)
+	expect(status !== 'returned' || entry.reports.has(status), INVARIANTS.trueReceipt, concept)
+	for (const shown of [...entry.shown, operation]) {
+		const holds = shown.status === status || LATER_STATUSES[shown.status]?.includes(status)
+		const invariant = shown.status in LATER_STATUSES ? INVARIANTS.trueReceipt : INVARIANTS.neverFalselyFailed
+		expect(holds, invariant, `${concept} was ${shown.status} and is ${status}`)
+		expect(shown.id === operation.id && shown.amountCents === amountCents, INVARIANTS.trueReceipt, concept)
+		expect(shown.feeCents === 0, INVARIANTS.noFee, concept)
+	}
+}
+
+const checkIntents = (diary, { person, operations }) => {
+	for (const operation of operations) checkOperation(diary, person, operation)
+	for (const [label, made] of Object.entries(groupBy(operations, 'concept')))
+		diary.expect(made.length === 1, INVARIANTS.once, `${label} made ${made.length}`)
+
+	const charged = sortBy(
+		operations.flatMap(({ concept }) => diary.entries.get(concept) ?? []),
+		'firstSentOn',
+	)
+	charged.slice(1).forEach((entry, at) => {
+		const last = charged[at]
+		const knew = last === entry || last.receiptAt < entry.firstSentOn
+		diary.expect(knew, INVARIANTS.oneAtATime, `${entry.label} after ${last.label}`)
+	})
+}
+
+const checkBalances = (expectSame, { operations, savings, pocket, loan, person }, incoming) => {
+	const completed = inStatus(operations, 'completed')
+	const postedCents = person.savingsCents + total(incoming) - total(leaving(completed))
+	expectSame(INVARIANTS.conserved, 'savings', savings.balanceCents, postedCents)
+	const repaidCents = sumBy(loan.installments, 'paidCents')
+	expectSame(INVARIANTS.conserved, 'loan', repaidCents, total(ofType(completed, 'credit_payment')))
+
+	const moves = groupBy(ofType(completed, 'pocket_move'), 'direction')
+	const pocketedCents = total(moves.in) - total(moves.out)
+	expectSame(INVARIANTS.conserved, 'pocket', pocket.balanceCents, pocketedCents)
+	const formula = savings.balanceCents - pocketedCents - total(inStatus(operations, 'pending'))
+	expectSame(INVARIANTS.available, 'available', savings.availableCents, formula)
+	expectSame(INVARIANTS.available, 'below zero', Math.min(formula, pocketedCents, 0), 0)
+}
+
+const checkLimit = (expectSame, { operations, today, leftCents }) => {
+	const counted = leaving(inStatus(operations, 'pending', 'completed'))
+	const days = groupBy(counted, ({ createdAt }) => dayOf(createdAt))
+	for (const [day, paid] of Object.entries(days))
+		expectSame(INVARIANTS.limit, `over on ${day}`, Math.max(total(paid) - LIMIT_CENTS, 0), 0)
+	if (leftCents !== undefined)
+		expectSame(INVARIANTS.limit, 'left today', leftCents, LIMIT_CENTS - total(days[dayOf(today)]))
+}
+
+const checkMovements = ({ expect }, { person, operations, movements }, incoming) => {
+	const line = (label, cents) => `${label ?? 'opening'} ${cents}`
+	const due = [
+		line(undefined, person.savingsCents),
+		...[...incoming, ...inStatus(operations, 'returned')].map(paid => line(paid.concept, paid.amountCents)),
+		...leaving(inStatus(operations, 'completed', 'returned')).map(paid =>
+			line(paid.concept, -paid.amountCents),
+		),
+	]
+	const posted = movements.map(({ concept, amountCents }) => line(concept, amountCents))
+	expect(isEqual(posted.sort(), due.sort()), INVARIANTS.movements, `customer ${person.number}`)
+}
+
+const checkAllEnded = ({ entries, expect }, operations) => {
+	const byLabel = new Map(operations.map(operation => [operation.concept, operation]))
+	for (const { label, receiptAt } of entries.values()) {
+		const operation = byLabel.get(label)
+		if (operation) expect(receiptAt && operation.status !== 'pending', INVARIANTS.alwaysTold, label)
+		else expect(!receiptAt, INVARIANTS.trueReceipt, `${label} has a receipt and no operation`)
+	}
+}
+
+/** Names each broken invariant in `broken`, and gives the first few breaches of each. */
+export class BrokenInvariants extends Error {
+	constructor(breaches) {
+		const groups = Object.entries(groupBy(breaches, 'invariant'))
+		const line = ([invariant, found]) =>
+			`${invariant}: ${found
+				.slice(0, 3)
+				.map(({ detail }) => detail)
+				.join('; ')}`
+		super(['Broken invariants', ...groups.map(line)].join('\n  '))
+		this.broken = groups.map(([invariant]) => invariant)
+	}
+}
+
+/** Holds the diary against every customer's statement and the audit. `isFinal` once all is at rest. */
+export const checkInvariants = (diary, { statements, problems }, { isFinal }) => {
+	const operations = statements.flatMap(statement => statement.operations)
+	const transfersTo = groupBy(
+		statements.flatMap(({ person, operations }) =>
+			ofType(operations, 'transfer_internal').map(transfer => ({ ...transfer, to: person.neighbour.id })),
+		),
+		'to',
+	)
+
+	for (const statement of statements) {
+		const { id, number } = statement.person
+		const expectSame = (invariant, what, shown, due) =>
+			diary.expect(shown === due, invariant, `customer ${number}, ${what}: ${shown} in place of ${due}`)
+		checkIntents(diary, statement)
+		checkBalances(expectSame, statement, transfersTo[id] ?? [])
+		checkLimit(expectSame, statement)
+		checkMovements(diary, statement, transfersTo[id] ?? [])
+	}
+	for (const problem of problems) diary.expect(false, INVARIANTS.audit, problem)
+	if (isFinal) checkAllEnded(diary, operations)
+	if (diary.breaches.length) throw new BrokenInvariants(diary.breaches)
+}
