@@ -38,6 +38,7 @@ test('a cold start shows nothing before the PIN, and then fresh balances in one 
 test('five minutes in the background lock it, and she comes back to what she had typed', async ({
 	app,
 	sandbox,
+	page,
 }) => {
 	const customer = await app.signIn(await sandbox.enrol())
 	await app.tab('Profile')
@@ -49,6 +50,7 @@ test('five minutes in the background lock it, and she comes back to what she had
 
 	await app.leaveFor(5)
 	await expect(app.lockScreen()).toBeVisible()
+	await expect(page.getByLabel('PIN', { exact: true })).toBeFocused()
 	await expect(app.text('Discard what you typed?')).toHaveCount(0)
 	await expect(app.text('Contact details')).toHaveCount(0)
 	await expect(app.field('E-mail')).toHaveCount(0)

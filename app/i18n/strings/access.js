@@ -35,6 +35,7 @@ export default {
 	lock: {
 		title: ['Qué gusto verte, {{name}}', 'Welcome back, {{name}}'],
 		prompt: ['Escribe tu NIP para entrar', 'Enter your PIN to unlock'],
+		lockedOut: ['Hasta entonces ningún NIP funcionará', 'Until then, no PIN will work'],
 		forgot: ['Olvidé mi NIP', 'I forgot my PIN'],
 		forgotTitle: ['¿Olvidaste tu NIP?', 'Forgot your PIN?'],
 		forgotMessage: [

@@ -68,7 +68,11 @@ export const LockScreen = () => {
 				</Text>
 			</Stack>
 			{lockout && <Notice tone="danger" message={errorMessage(lockout)} />}
-			<PinEntry prompt={t('lock.prompt')} onSubmit={tryPin} autoFocus={!biometrics && !lockout} />
+			<PinEntry
+				prompt={t(lockout ? 'lock.lockedOut' : 'lock.prompt')}
+				onSubmit={tryPin}
+				autoFocus={!biometrics && !lockout}
+			/>
 			<Stack gap="xs" style={styles.ways}>
 				{biometrics && (
 					<Button kind="secondary" icon="fingerprint" label={t('biometrics.use')} onPress={tryBiometrics} />

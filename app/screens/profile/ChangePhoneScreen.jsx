@@ -29,7 +29,8 @@ export const ChangePhoneScreen = ({ navigation }) => {
 			return backToCode(error.code)
 		}
 		toast.success(t('changePhone.done'))
-		navigation.popToTop()
+		// Unlike going back, this passes the leave guard.
+		if (navigation.isFocused()) navigation.popToTop()
 	}
 
 	if (proof?.code) {
