@@ -122,7 +122,7 @@ test('after sign-out a second customer on the same phone sees nothing of the fir
 	sandbox,
 	page,
 }) => {
-	const first = await app.signIn(await sandbox.enrol({ name: 'Primera Clienta', savingsCents: 7777_00 }))
+	const first = await app.signIn(await sandbox.enrol({ name: 'Primera Clienta', savingsCents: 7654_32 }))
 	await first.addPayee({ alias: 'Comadre Chela' })
 	await app.tap('Transfer')
 	await expect.poll(() => stored(page)).toContain('Comadre Chela')
@@ -130,7 +130,9 @@ test('after sign-out a second customer on the same phone sees nothing of the fir
 	await app.signOut()
 	await expect.poll(async () => (await first.get('/accounts')).status).toBe(401)
 
-	const ofTheFirst = new RegExp(['Primera', 'Chela', '7,?777', first.phone, first.id, first.token].join('|'))
+	const ofTheFirst = new RegExp(
+		['Primera', 'Chela', '7,654.32', ':765432', first.phone, first.id, first.token].join('|'),
+	)
 	const seesOnlyHerOwn = async () => {
 		await expect(balance(app)).toBeVisible()
 		await app.tab('Profile')

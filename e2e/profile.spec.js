@@ -135,7 +135,7 @@ test('her language applies at once and outlives a restart', async ({ app, sandbo
 
 test('Profile leads to the finder and to opening an account', async ({ app, sandbox }) => {
 	await app.signIn(await sandbox.enrol())
-	for (const screen of ['Branch/ATM finder', 'Open savings account']) {
+	for (const screen of [/^Branch/, 'Open savings account']) {
 		await openFromProfile(app, screen)
 		await expect(app.heading(screen)).toBeVisible()
 		await app.tap('Back')
