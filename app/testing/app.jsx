@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query'
-import { act, cleanup, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
+import { act, cleanupAsync, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
 import { toast } from 'sonner-native'
 import { queryClient, wipeCache } from '../api/cache'
 import { App } from '../App'
@@ -16,7 +16,7 @@ export const PIN = '482915'
 /** Ends the app as a kill would: storage stays, and memory goes. */
 export const killApp = async () => {
 	await act(async () => toast.dismiss())
-	cleanup()
+	await cleanupAsync()
 	queryClient.clear()
 	useSession.setState(useSession.getInitialState(), true)
 	connectivity.setState({ online: true })

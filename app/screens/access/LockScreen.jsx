@@ -59,8 +59,12 @@ export const LockScreen = () => {
 		if (await ask(question)) signOut({ reason: 'forgotPin' })
 	}
 
+	// No offline banner: it would tell her to wait, and she can unlock without a connection.
 	return (
-		<Page footer={<Button kind="secondary" icon="headset" label={t('common.getHelp')} onPress={openHelp} />}>
+		<Page
+			banner={null}
+			footer={<Button kind="secondary" icon="headset" label={t('common.getHelp')} onPress={openHelp} />}
+		>
 			<Stack center gap="sm" style={styles.greeting}>
 				{!lockout && <IconDisc name="lock" size={56} />}
 				<Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
