@@ -29,12 +29,18 @@ const ROUTES = [
 	supportRoutes,
 ]
 
+// What no schema has checked must not reach a handler: every write looks for a `pin` in the body.
+const dropBody = async request => {
+	request.body = undefined
+}
+
 /** Every route that needs a customer's token. Each gets `request.token` and `request.customer`. */
 export const customerApi = async (app, { bank }) => {
 	app.decorateRequest('token')
 	app.decorateRequest('customer')
 	app.addHook('onRoute', route => {
 		route.schema.security = [{ customer: [] }]
+		if (!route.schema.body) route.preValidation = [route.preValidation ?? [], dropBody].flat()
 	})
 	app.addHook('onRequest', async request => {
 		request.token = bearerToken(request)

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { parseAddress, parseEmail } from '../../rules/contact.js'
 import { MAX_CENTS } from '../../rules/money.js'
 import { parsePhone } from '../../rules/phone.js'
 import { textParser } from '../../rules/text.js'
@@ -39,8 +40,8 @@ export const NewCustomer = keyed({
 	customerNumber: customerNumber.optional().describe('Without it, the bank draws one'),
 	name: typed(textParser(100)),
 	phone: typed(parsePhone),
-	email: z.email().max(254).nullish(),
-	address: typed(textParser(200, { optional: true })).nullish(),
+	email: typed(parseEmail).nullish(),
+	address: typed(parseAddress).nullish(),
 	accounts: z.array(NewAccount).max(MOST_AT_ENROLMENT).default([]),
 	loans: z.array(NewCoreLoan).max(MOST_AT_ENROLMENT).default([]),
 })
