@@ -2,8 +2,8 @@ import uniqBy from 'lodash/uniqBy'
 import { listQuery, refresh, updateList } from './cache'
 import { client } from './client'
 
-/** Her payroll portability requests, newest first. */
-export const payrollRequestsQuery = listQuery('payrollRequests', '/payroll-requests')
+/** Her payroll portability requests, newest first. She opens them for news, so they are always read anew. */
+export const payrollRequestsQuery = { ...listQuery('payrollRequests', '/payroll-requests'), staleTime: 0 }
 
 export const requestPayroll = async fields => {
 	const request = await client.post('/payroll-requests', fields).catch(error => {

@@ -16,14 +16,18 @@ export const usePinForm = ({ send, ...options }) => {
 			setReady({ values: form.values, request: { ...parsed, idempotencyKey } }),
 	})
 	const isReady = ready?.values === form.values
-	return { ...form, sendWithPin: isReady && (pin => send({ ...ready.request, pin })) }
+	return {
+		...form,
+		request: ready?.request,
+		sendWithPin: isReady && (pin => send({ ...ready.request, pin })),
+	}
 }
 
-/** The footer of a form from `usePinForm`: its button, and then the PIN boxes. */
-export const PinFormFooter = ({ form, ...button }) => {
+/** The footer of a form from `usePinForm`: its button, and then the PIN boxes under `prompt(request)`. */
+export const PinFormFooter = ({ form, prompt, ...button }) => {
 	const online = useOnline()
 	return form.sendWithPin ? (
-		<PinEntry onSubmit={form.sendWithPin} editable={online} />
+		<PinEntry onSubmit={form.sendWithPin} prompt={prompt?.(form.request)} editable={online} />
 	) : (
 		<FormFooter form={form} {...button} />
 	)

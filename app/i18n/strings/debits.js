@@ -7,6 +7,10 @@ export default {
 		],
 		add: ['Agregar domiciliación', 'Add direct debit'],
 		authorize: ['Autorizar', 'Authorize'],
+		pinPrompt: [
+			'Escribe tu NIP para autorizar cargos de hasta {{amount}}',
+			'Enter your PIN to allow charges of up to {{amount}}',
+		],
 		added: ['Domiciliación autorizada', 'Direct debit authorized'],
 		creditor: ['Empresa que cobra', 'Biller or creditor'],
 		billers: ['Empresas sugeridas', 'Suggested billers'],

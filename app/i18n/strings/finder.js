@@ -1,6 +1,6 @@
 export default {
 	finder: {
-		title: ['Sucursales y cajeros', 'Branches and ATMs'],
+		title: ['Sucursales y cajeros', 'Branch/ATM finder'],
 		city: ['Buscar por ciudad', 'Search by city'],
 		noLocation: [
 			'No tenemos tu ubicación. Escribe tu ciudad.',

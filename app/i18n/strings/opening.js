@@ -1,7 +1,4 @@
-import { SAVINGS_OFFER } from '../../../rules/savingsOffer'
-
 export default {
-	accounts: { products: { [SAVINGS_OFFER.productName]: ['Ahorro Digital', 'Digital Savings'] } },
 	opening: {
 		termsOf: ['Términos de {{product}}', '{{product}} terms'],
 		// A change to these terms needs a new `termsVersion` in rules/savingsOffer.js.

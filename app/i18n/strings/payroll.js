@@ -1,8 +1,8 @@
 export default {
 	payroll: {
 		intro: [
-			'Recibe tu sueldo aquí, sin costo. Nosotros se lo pedimos a tu banco.',
-			'Have your salary paid here, at no cost. We ask your bank for you.',
+			'Con tu autorización, pedimos a tu banco actual que envíe tu sueldo a tu cuenta de aquí. No tiene costo.',
+			'With your consent, we ask your current bank to send your salary to your account here. It costs nothing.',
 		],
 		employer: ['Empresa donde trabajas', 'Employer'],
 		key: ['CLABE de tu cuenta de nómina', 'Interbank key of your salary account'],
@@ -10,10 +10,7 @@ export default {
 		bank: ['Banco actual', 'Current bank'],
 		banks: ['Bancos sugeridos', 'Suggested banks'],
 		account: ['Tu sueldo va a', 'Your salary goes to'],
-		consent: [
-			'Autorizo que pidan a mi banco actual enviar mi sueldo a esta cuenta',
-			'I agree that you ask my current bank to send my salary to this account',
-		],
+		consent: ['Autorizo el cambio', 'I agree to the change'],
 		send: ['Enviar solicitud', 'Send request'],
 		another: ['Hacer otra solicitud', 'Make another request'],
 		reason: ['Motivo', 'Reason'],

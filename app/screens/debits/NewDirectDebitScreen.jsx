@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { bankDate } from '../../../rules/calendar'
 import { parseCreditorName, parseDebitReference, parseStartDate } from '../../../rules/directDebits'
-import { parseAmount } from '../../../rules/money'
+import { formatMoney, parseAmount } from '../../../rules/money'
 import { billersQuery } from '../../api/catalog'
 import { bankNow } from '../../api/client'
 import { addDirectDebit } from '../../api/directDebits'
@@ -41,11 +41,12 @@ export const NewDirectDebitScreen = ({ navigation }) => {
 		},
 	})
 	useLeaveGuard(form)
+	const prompt = ({ maxCents }) => t('debits.pinPrompt', { amount: formatMoney(maxCents) })
 
 	return (
 		<Page
 			title={t('debits.add')}
-			footer={source.account && <PinFormFooter form={form} label={t('debits.authorize')} />}
+			footer={source.account && <PinFormFooter form={form} prompt={prompt} label={t('debits.authorize')} />}
 		>
 			{source.account && (
 				<>

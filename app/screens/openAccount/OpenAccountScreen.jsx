@@ -46,7 +46,7 @@ export const OpenAccountScreen = ({ navigation }) => {
 	// The box stays beside the button, so that its error is in view however long the terms are.
 	const footer = query.data && (
 		<>
-			<Checkbox label={t('opening.accept')} {...form.choice('acceptTerms')} />
+			{!form.sendWithPin && <Checkbox label={t('opening.accept')} {...form.choice('acceptTerms')} />}
 			<PinFormFooter form={form} label={t('opening.open')} />
 		</>
 	)

@@ -37,8 +37,14 @@ export const PayrollForm = () => {
 	const account = <SourceField source={source} label={t('payroll.account')} />
 	if (!source.account) return <Page title={t('actions.payroll')}>{account}</Page>
 
+	const footer = (
+		<>
+			<Checkbox label={t('payroll.consent')} {...form.choice('consent')} />
+			<FormFooter form={form} label={t('payroll.send')} />
+		</>
+	)
 	return (
-		<Page title={t('actions.payroll')} footer={<FormFooter form={form} label={t('payroll.send')} />}>
+		<Page title={t('actions.payroll')} footer={footer}>
 			<Text tone="muted">{t('payroll.intro')}</Text>
 			<TextField label={t('payroll.employer')} autoCapitalize="words" {...form.text('employerName')} />
 			<TextField
@@ -54,7 +60,6 @@ export const PayrollForm = () => {
 				{...form.text('originBank')}
 			/>
 			{account}
-			<Checkbox label={t('payroll.consent')} {...form.choice('consent')} />
 		</Page>
 	)
 }
