@@ -12,11 +12,11 @@ import { SourceField, useSource } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Page, useLeaveGuard } from '../../shell'
 import { PinFormFooter, usePinForm } from '../../shell/pinForm'
-import { AmountField, TextField } from '../../ui'
+import { AmountField, DateField, TextField } from '../../ui'
 import { SuggestingField } from '../../ui/SuggestingField'
 
 const today = () => bankDate(bankNow())
-const asTyped = date => date.split('-').reverse().join('/')
+const asTyped = date => date.split('-').reverse().join('-')
 
 const FIELDS = {
 	creditorName: parseCreditorName,
@@ -67,11 +67,9 @@ export const NewDirectDebitScreen = ({ navigation }) => {
 						hint={t('debits.maximumHint')}
 						{...form.text('maxCents')}
 					/>
-					<TextField
+					<DateField
 						label={t('debits.startDate')}
-						placeholder={t('common.datePlaceholder')}
 						hint={t('debits.startDateHint')}
-						keyboardType="numbers-and-punctuation"
 						{...form.text('startDate')}
 					/>
 				</>
