@@ -1,1 +1,128 @@
-export default {}
+const otherWays = [
+	'Llama al {{line}}, o envía {{keyword}} al {{code}} desde cualquier celular.',
+	'Call {{line}}, or text {{keyword}} to {{code}} from any phone.',
+]
+
+export default {
+	help: {
+		promise: ['Un asesor te llama en 30 minutos o menos', 'An advisor calls you within 30 minutes'],
+		promiseHint: [
+			'Si no tienes datos, la pedimos por SMS. Si no tienes SMS, desde la app.',
+			'With no data, we ask by SMS. With no SMS, we ask from the app.',
+		],
+		signedOutHint: [
+			'Pide la llamada por SMS, sin iniciar sesión. Llamamos al número que lo envía.',
+			'Ask by SMS, without signing in. We call the number that the text comes from.',
+		],
+		request: ['Pedir llamada', 'Request callback'],
+		requestInApp: ['Pedir desde la app', 'Request in the app'],
+		call: ['Llamar', 'Call'],
+		cannotDial: [
+			'Este teléfono no pudo llamar. Marca {{line}} desde otro.',
+			'This phone could not call. Dial {{line}} from another.',
+		],
+		line: ['Línea de asesores', 'Advisor line'],
+		bySms: ['Por SMS', 'By SMS'],
+		keywordTo: ['{{keyword}} al {{code}}', '{{keyword}} to {{code}}'],
+		neverAsks: [
+			'Un asesor nunca te pide tu NIP ni un código. Si alguien lo hace, cuelga.',
+			'An advisor never asks for your PIN or a code. If anyone does, hang up.',
+		],
+
+		topic: ['¿Sobre qué? (opcional)', 'What about? (optional)'],
+		topics: {
+			payment: ['Un pago', 'A payment'],
+			loan: ['Mi crédito', 'My loan'],
+			access: ['NIP o celular', 'PIN or phone'],
+			other: ['Otra cosa', 'Something else'],
+		},
+		willAttach: [
+			'Al pedir la llamada, el asesor verá este pago.',
+			'When you request a callback, the advisor will see this payment.',
+		],
+
+		stage: {
+			waiting: ['Abierta', 'Open'],
+			tried: ['Sigue abierta', 'Still open'],
+			late: ['Vamos tarde', 'We are late'],
+			contacted: ['Atendida', 'Contacted'],
+			cancelled: ['Cancelada', 'Cancelled'],
+			closed: ['Cerrada', 'Closed'],
+		},
+		due: ['Te llamamos antes de las', 'We will call you by'],
+		wasDue: ['Debimos llamarte antes de', 'We should have called by'],
+		left: ['Quedan {{time}}', '{{time}} left'],
+		timeLeft: ['Tiempo restante', 'Time left'],
+		lateHint: [
+			'Perdón. Tu solicitud sigue abierta. Llámanos, o pídela otra vez para avisar a los asesores.',
+			'Sorry. Your request is still open. Call us, or request again to alert the advisors.',
+		],
+		chased: [
+			'Avisamos a los asesores a las {{time}}. También puedes llamarnos.',
+			'We alerted the advisors at {{time}}. You can also call us.',
+		],
+		triedAt: ['Te marcamos a las {{time}}', 'We tried at {{time}}'],
+		triedHint: [
+			'Volveremos a intentarlo. Ten tu celular cerca.',
+			'We will try again. Keep your phone close.',
+		],
+		number: ['Llamaremos al', 'We will call'],
+		reference: ['Folio', 'Reference'],
+		about: ['Tema', 'About'],
+		paymentAttached: ['El pago que elegiste', 'The payment you chose'],
+		standsAlone: [
+			'Ya tenemos tu solicitud, aunque el SMS no salga.',
+			'We have your request, even if the text never leaves.',
+		],
+		alreadyOpen: ['Tu solicitud ya está abierta', 'Your request is already open'],
+		cancel: {
+			action: ['Cancelar solicitud', 'Cancel request'],
+			title: ['¿Ya no necesitas la llamada?', 'No longer need the call?'],
+			yes: ['Sí, cancelarla', 'Yes, cancel it'],
+			no: ['Seguir esperando', 'Keep waiting'],
+		},
+
+		ended: {
+			contacted: ['Un asesor te atendió a las {{time}}', 'An advisor spoke with you at {{time}}'],
+			cancelled: ['Cancelaste tu solicitud a las {{time}}', 'You cancelled your request at {{time}}'],
+			closed: ['Un asesor cerró tu solicitud a las {{time}}', 'An advisor closed your request at {{time}}'],
+		},
+		askAgain: [
+			'Si aún necesitas ayuda, pide otra llamada.',
+			'If you still need help, request another callback.',
+		],
+		past: ['Solicitudes anteriores', 'Past requests'],
+
+		doubt: {
+			drafted: {
+				title: [
+					'Presiona Enviar. Los 30 minutos empiezan cuando nos llegue',
+					'Press Send. The 30 minutes start when it reaches us',
+				],
+				message: [
+					'Te responderemos por SMS con tu folio. Si no llega respuesta, llama al {{line}}.',
+					'We will text you back with a reference. If no reply comes, call {{line}}.',
+				],
+			},
+			missing: {
+				title: ['Aún no tenemos una solicitud de tu número', 'We have no request from your number yet'],
+				message: [
+					'Un SMS puede tardar, o no salir si no tienes saldo. Pídela desde la app: no se duplica.',
+					'A text can be slow, or never leave without airtime. Request in the app: it will not be counted twice.',
+				],
+			},
+			unconfirmed: {
+				title: ['No pudimos confirmar tu solicitud', 'We could not confirm your request'],
+				message: otherWays,
+			},
+			notMade: {
+				title: ['No se hizo ninguna solicitud', 'No request was made'],
+				message: otherWays,
+			},
+		},
+		reminder: {
+			due: ['Te llamamos antes de las {{time}}', 'We will call you by {{time}}'],
+			late: ['Vamos tarde con tu llamada', 'We are late with your call'],
+		},
+	},
+}

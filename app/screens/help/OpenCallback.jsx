@@ -1,0 +1,89 @@
+import { useMutation } from '@tanstack/react-query'
+import { isSameDay } from 'date-fns/isSameDay'
+import { useTranslation } from 'react-i18next'
+import { maskNumber } from '../../../rules/destinations'
+import { formatPhone } from '../../../rules/phone'
+import { cancelCallback } from '../../api/support'
+import { formatDateTime, formatTime } from '../../i18n/dates'
+import { ask, ErrorNotice, WriteButton } from '../../shell'
+import { Badge, Card, Fact, Notice, ProgressBar, Stack, Text } from '../../ui'
+import { STAGE_LOOKS } from './stages'
+
+const asClock = ms => new Date(Math.ceil(ms / 1000) * 1000).toISOString().slice(14, 19)
+
+const Countdown = ({ request, now }) => {
+	const { t } = useTranslation()
+	const promisedMs = Date.parse(request.dueBy) - Date.parse(request.createdAt)
+	const leftMs = Math.min(promisedMs, Date.parse(request.dueBy) - now)
+	return (
+		<Stack gap="sm">
+			<ProgressBar value={leftMs} max={promisedMs} label={t('help.timeLeft')} />
+			<Text role="timer" variant="smallLabel" align="center" style={{ fontVariant: ['tabular-nums'] }}>
+				{t('help.left', { time: asClock(leftMs) })}
+			</Text>
+		</Stack>
+	)
+}
+
+const CancelButton = ({ request }) => {
+	const { t } = useTranslation()
+	const cancel = useMutation({ mutationFn: () => cancelCallback(request.id) })
+	const confirm = async () => {
+		const question = { title: t('help.cancel.title'), yes: t('help.cancel.yes'), no: t('help.cancel.no') }
+		if (await ask({ ...question, danger: true })) cancel.mutate()
+	}
+	return (
+		<>
+			<ErrorNotice error={cancel.error} />
+			<WriteButton kind="plain" label={t('help.cancel.action')} busy={cancel.isPending} onPress={confirm} />
+		</>
+	)
+}
+
+/** The request that the bank holds. `discreet` is for a phone that anyone may be holding. */
+export const OpenCallback = ({ request, stage, now, discreet }) => {
+	const { t } = useTranslation()
+	const { reference, phone, topic, operationId, channel, idempotencyKey, dueBy, lastTriedAt, chasedAt } =
+		request
+	const when = instant => (isSameDay(instant, now) ? formatTime : formatDateTime)(instant)
+	const isLate = stage === 'late'
+	const about = operationId ? t('help.paymentAttached') : topic && t(`help.topics.${topic}`)
+
+	return (
+		<Stack gap="sm">
+			<Card>
+				<Stack gap="sm" center accessible role="status" aria-live="polite">
+					<Badge {...STAGE_LOOKS[stage]} label={t(`help.stage.${stage}`)} />
+					<Text variant="smallLabel" tone="muted" align="center">
+						{t(isLate ? 'help.wasDue' : 'help.due')}
+					</Text>
+					<Text variant="title" align="center">
+						{when(dueBy)}
+					</Text>
+					{isLate && (
+						<Text variant="small" align="center">
+							{chasedAt ? t('help.chased', { time: when(chasedAt) }) : t('help.lateHint')}
+						</Text>
+					)}
+				</Stack>
+				{!isLate && <Countdown request={request} now={now} />}
+				{lastTriedAt && (
+					<Notice
+						{...STAGE_LOOKS.tried}
+						title={t('help.triedAt', { time: when(lastTriedAt) })}
+						message={t('help.triedHint')}
+					/>
+				)}
+				<Fact label={t('help.number')} value={(discreet ? maskNumber : formatPhone)(phone)} />
+				<Fact label={t('help.reference')} value={reference} />
+				<Fact label={t('help.about')} value={!discreet && about} />
+				{stage === 'waiting' && channel === 'sms' && idempotencyKey && (
+					<Text variant="small" tone="muted">
+						{t('help.standsAlone')}
+					</Text>
+				)}
+			</Card>
+			<CancelButton request={request} />
+		</Stack>
+	)
+}

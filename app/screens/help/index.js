@@ -1,0 +1,2 @@
+export { CallbackReminder } from './CallbackReminder'
+export { HelpScreen } from './HelpScreen'
