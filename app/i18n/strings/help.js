@@ -5,15 +5,24 @@ const otherWays = [
 
 export default {
 	help: {
-		promise: ['Un asesor te llama en 30 minutos o menos', 'An advisor calls you within 30 minutes'],
-		promiseHint: [
-			'Si no tienes datos, la pedimos por SMS. Si no tienes SMS, desde la app.',
-			'With no data, we ask by SMS. With no SMS, we ask from the app.',
+		promise: [
+			'Recibe la llamada de un asesor en 30\u00a0minutos',
+			'An advisor calls you within 30\u00a0minutes',
 		],
-		signedOutHint: [
-			'Pide la llamada por SMS, sin iniciar sesión. Llamamos al número que lo envía.',
-			'Ask by SMS, without signing in. We call the number that the text comes from.',
-		],
+		way: {
+			online: [
+				'Pídela con un toque. Funciona aunque no tengas saldo.',
+				'Ask with one tap. It works even without airtime.',
+			],
+			offline: [
+				'No tienes conexión, así que abriremos un SMS con {{keyword}} listo para enviar.',
+				'You have no connection, so we will open a text with {{keyword}} ready to send.',
+			],
+			signedOut: [
+				'Pídela por SMS, sin iniciar sesión. Llamamos al número que lo envía.',
+				'Ask by SMS, without signing in. We call the number that the text comes from.',
+			],
+		},
 		request: ['Pedir llamada', 'Request callback'],
 		requestInApp: ['Pedir desde la app', 'Request in the app'],
 		call: ['Llamar', 'Call'],
@@ -34,7 +43,7 @@ export default {
 			payment: ['Un pago', 'A payment'],
 			loan: ['Mi crédito', 'My loan'],
 			access: ['NIP o celular', 'PIN or phone'],
-			other: ['Otra cosa', 'Something else'],
+			other: ['Otro', 'Other'],
 		},
 		willAttach: [
 			'Al pedir la llamada, el asesor verá este pago.',
@@ -50,7 +59,7 @@ export default {
 			closed: ['Cerrada', 'Closed'],
 		},
 		due: ['Te llamamos antes de las', 'We will call you by'],
-		wasDue: ['Debimos llamarte antes de', 'We should have called by'],
+		wasDue: ['Debimos llamarte antes de las', 'We should have called by'],
 		left: ['Quedan {{time}}', '{{time}} left'],
 		timeLeft: ['Tiempo restante', 'Time left'],
 		lateHint: [
@@ -121,7 +130,7 @@ export default {
 			},
 		},
 		reminder: {
-			due: ['Te llamamos antes de las {{time}}', 'We will call you by {{time}}'],
+			due: ['Llamada antes de las {{time}}', 'Callback by {{time}}'],
 			late: ['Vamos tarde con tu llamada', 'We are late with your call'],
 		},
 	},

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { maskNumber } from '../../../rules/destinations'
 import { formatPhone } from '../../../rules/phone'
 import { cancelCallback } from '../../api/support'
-import { formatDateTime, formatTime } from '../../i18n/dates'
+import { formatTime, formatWeekday } from '../../i18n/dates'
 import { ask, ErrorNotice, WriteButton } from '../../shell'
 import { Badge, Card, Fact, Notice, ProgressBar, Stack, Text } from '../../ui'
 import { STAGE_LOOKS } from './stages'
@@ -45,7 +45,6 @@ export const OpenCallback = ({ request, stage, now, discreet }) => {
 	const { t } = useTranslation()
 	const { reference, phone, topic, operationId, channel, idempotencyKey, dueBy, lastTriedAt, chasedAt } =
 		request
-	const when = instant => (isSameDay(instant, now) ? formatTime : formatDateTime)(instant)
 	const isLate = stage === 'late'
 	const about = operationId ? t('help.paymentAttached') : topic && t(`help.topics.${topic}`)
 
@@ -58,11 +57,16 @@ export const OpenCallback = ({ request, stage, now, discreet }) => {
 						{t(isLate ? 'help.wasDue' : 'help.due')}
 					</Text>
 					<Text variant="title" align="center">
-						{when(dueBy)}
+						{formatTime(dueBy)}
 					</Text>
+					{!isSameDay(dueBy, now) && (
+						<Text variant="small" tone="muted">
+							{formatWeekday(dueBy)}
+						</Text>
+					)}
 					{isLate && (
 						<Text variant="small" align="center">
-							{chasedAt ? t('help.chased', { time: when(chasedAt) }) : t('help.lateHint')}
+							{chasedAt ? t('help.chased', { time: formatTime(chasedAt) }) : t('help.lateHint')}
 						</Text>
 					)}
 				</Stack>
@@ -70,7 +74,7 @@ export const OpenCallback = ({ request, stage, now, discreet }) => {
 				{lastTriedAt && (
 					<Notice
 						{...STAGE_LOOKS.tried}
-						title={t('help.triedAt', { time: when(lastTriedAt) })}
+						title={t('help.triedAt', { time: formatTime(lastTriedAt) })}
 						message={t('help.triedHint')}
 					/>
 				)}

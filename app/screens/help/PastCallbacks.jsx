@@ -19,8 +19,8 @@ export const PastCallbacks = () => {
 					<Row
 						key={request.id}
 						{...STAGE_LOOKS[stage]}
-						title={t(`help.stage.${stage}`)}
-						detail={`${formatDateTime(request.createdAt)} · ${request.reference}`}
+						title={`${t(`help.stage.${stage}`)} · ${request.reference}`}
+						detail={formatDateTime(request.createdAt)}
 					/>
 				)
 			})}

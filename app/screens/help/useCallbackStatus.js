@@ -13,15 +13,16 @@ const NEWS_MS = CALLBACK_MINUTES * MINUTE_MS
 // Kept on the phone, since a cheap one may end the app while she is in the SMS app.
 const attemptQuery = { ...KEPT, queryKey: ['callbackAttempt'], queryFn: skipToken }
 
-/** Notes a tap that left her with no request that the bank is known to hold, or with null forgets it. */
+/** Notes the outcome of a tap. Unless the bank is known to hold her request, it is read again when it can be. */
 export const noteAttempt = outcome => {
-	queryClient.setQueryData(attemptQuery.queryKey, outcome && { outcome, at: Date.now() })
-	if (outcome) doubtLatestCallback()
+	const isHeld = outcome === 'opened' || outcome === 'joined'
+	queryClient.setQueryData(attemptQuery.queryKey, isHeld ? {} : { outcome, at: Date.now() })
+	if (!isHeld) doubtLatestCallback()
 }
 
 /** What became of her last tap: its outcome until the bank is read again, then `missing` or nothing. */
 const doubtAbout = (attempt, { data, dataUpdatedAt }) => {
-	if (!attempt || Math.abs(Date.now() - attempt.at) > NEWS_MS) return undefined
+	if (!attempt?.outcome || Math.abs(Date.now() - attempt.at) > NEWS_MS) return undefined
 	if (dataUpdatedAt <= attempt.at) return attempt.outcome
 	const { request, clockOffsetMs } = data
 	const arrived = request && (!request.endedAt || Date.parse(request.endedAt) > attempt.at + clockOffsetMs)

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next'
+import { formatTime } from '../../i18n/dates'
+import { Card, Fact, IconDisc, Notice, Stack, Text } from '../../ui'
+import { NUMBERS } from './numbers'
+import { STAGE_LOOKS } from './stages'
+
+/** The 30-minute promise, and how a tap would reach us: `online`, `offline` or `signedOut`. */
+export const CallbackPromise = ({ way }) => {
+	const { t } = useTranslation()
+	return (
+		<Stack gap="sm" center>
+			<IconDisc name="headset" size={56} />
+			<Text role="heading" aria-level={2} variant="heading" align="center">
+				{t('help.promise')}
+			</Text>
+			<Text variant="small" tone="muted" align="center">
+				{t(`help.way.${way}`, NUMBERS)}
+			</Text>
+		</Stack>
+	)
+}
+
+/** What is known after a tap that led to no request that the bank is known to hold. */
+export const DoubtNotice = ({ doubt }) => {
+	const { t } = useTranslation()
+	return (
+		<Notice
+			{...(doubt === 'drafted' ? { icon: 'comment-sms' } : { tone: 'warning' })}
+			title={t(`help.doubt.${doubt}.title`)}
+			message={t(`help.doubt.${doubt}.message`, NUMBERS)}
+		/>
+	)
+}
+
+export const EndedNotice = ({ request, stage }) => {
+	const { t } = useTranslation()
+	return (
+		<Notice
+			{...STAGE_LOOKS[stage]}
+			title={t(`help.ended.${stage}`, { time: formatTime(request.endedAt) })}
+			message={t('help.askAgain')}
+		/>
+	)
+}
+
+/** What holds in every state: the warning about fraud, and the numbers as text. */
+export const StandingAdvice = () => {
+	const { t } = useTranslation()
+	return (
+		<Stack gap="sm">
+			<Notice tone="muted" icon="shield-halved" message={t('help.neverAsks')} />
+			<Card>
+				<Fact label={t('help.line')} value={NUMBERS.line} />
+				<Fact label={t('help.bySms')} value={t('help.keywordTo', NUMBERS)} />
+			</Card>
+		</Stack>
+	)
+}
