@@ -243,5 +243,5 @@ test('Home reads one request to remind her of it, and stops reminding once it en
 
 	held = { ...held, status: 'contacted', endedAt: minutesAgo(0) }
 	await poll()
-	await waitFor(() => expect(screen.queryByText(/Callback by/)).toBeNull())
+	await waitFor(() => expect(screen.queryAllByText(/Callback by/).length).toBe(0))
 })

@@ -15,7 +15,7 @@
 
 @media (min-width: 48rem) {
 	.request {
-		grid-template-columns: 9rem 1fr 17rem;
+		grid-template-columns: 9rem 1fr 18rem;
 	}
 }
 
@@ -97,6 +97,10 @@ summary {
 	grid-template-columns: 1fr 1fr;
 	align-content: start;
 	gap: 8px;
+}
+
+.controls > button {
+	padding-inline: 8px;
 }
 
 /* As tall as the Claim button that it replaces, so that a double click on Claim records no outcome. */

@@ -25,10 +25,10 @@ const STRINGS = {
 	more: ['Hay {count} más, que vencen después.', 'There are {count} more, due later.'],
 
 	'figure.waiting': ['En espera', 'Waiting'],
-	'figure.urgent': ['Más de 20 minutos', 'Over 20 minutes'],
+	'figure.urgent': ['Por vencer', 'Nearly due'],
 	'figure.late': ['Atrasadas', 'Late'],
 	'figure.share': ['Atendidas hoy en 30 minutos', 'Answered within 30 minutes today'],
-	share: ['{percent}% ({inTime} de {all})', '{percent}% ({inTime} of {all})'],
+	share: ['{percent}% ({inTime}\u00a0de\u00a0{all})', '{percent}% ({inTime}\u00a0of\u00a0{all})'],
 
 	'flag.urgent': ['Más de 20 minutos', 'Over 20 minutes'],
 	'flag.late': ['Atrasada', 'Late'],
