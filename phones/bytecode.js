@@ -1,0 +1,46 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { inScratchFolder, reactNative, read, ROOT, run } from './project.js'
+
+export const PLATFORMS = ['android', 'ios']
+
+/** The most bytecode that one platform may ship. */
+export const BUDGET_BYTES = 6_000_000
+
+const COMPILER = {
+	'darwin-arm64': 'osx-bin/hermesc',
+	'darwin-x64': 'osx-bin/hermesc',
+	'linux-x64': 'linux64-bin/hermesc',
+	'win32-x64': 'win64-bin/hermesc.exe',
+}[`${process.platform}-${process.arch}`]
+
+/** React Native ships no Hermes compiler for Linux on Arm. */
+export const canCompile = Boolean(COMPILER)
+
+const compile = async (script, output) => {
+	const compiler = join(ROOT, 'node_modules/hermes-compiler/hermesc', COMPILER)
+	await run(compiler, '-w', '-O', '-emit-binary', '-output-source-map', '-out', output, script)
+	return readFile(output)
+}
+
+/**
+ * Bundles and compiles the app for `android` or `ios`, with the options of a release build.
+ * Gives the `bytecode` as a Buffer (null unless `canCompile`) and the paths of the `sources` in it.
+ */
+export const buildRelease = platform =>
+	inScratchFolder(async folder => {
+		const script = join(folder, 'index.js')
+		await reactNative(
+			'bundle',
+			`--platform=${platform}`,
+			'--dev=false',
+			'--minify=false',
+			'--entry-file=index.js',
+			`--bundle-output=${script}`,
+			`--sourcemap-output=${script}.map`,
+		)
+		return {
+			bytecode: canCompile ? await compile(script, join(folder, 'index.hbc')) : null,
+			sources: JSON.parse(read(`${script}.map`)).sources.map(path => path.replaceAll('\\', '/')),
+		}
+	})
