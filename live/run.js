@@ -5,6 +5,9 @@ import { once } from 'node:events'
 import { readdirSync } from 'node:fs'
 import { startPostgres } from './postgres.js'
 
+const FILE_TIMEOUT_MS = 10 * 60_000
+const NODE_TEST = ['--test', '--test-reporter=spec', `--test-timeout=${FILE_TIMEOUT_MS}`]
+
 const liveTests = readdirSync('live')
 	.filter(file => file.endsWith('.test.js'))
 	.map(file => `live/${file}`)
@@ -16,7 +19,7 @@ const postgres = await startPostgres({ max_connections: 300 })
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1))
 
 for (const run of runs) {
-	const tests = spawn(process.execPath, ['--test', '--test-reporter=spec', ...run], {
+	const tests = spawn(process.execPath, [...NODE_TEST, ...run], {
 		stdio: 'inherit',
 		env: { ...process.env, TEST_DATABASE_URL: postgres.url },
 	})
