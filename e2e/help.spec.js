@@ -132,6 +132,42 @@ for (const hours of [1, -1]) {
 	})
 }
 
+test('the bank is asked again only while a request is open and a screen shows it', async ({
+	app,
+	sandbox,
+}) => {
+	const { page } = app
+	await page.clock.install()
+	// Counted in the page, as each call leaves, so that a count never waits on the network.
+	await page.addInitScript(() => {
+		const { open } = XMLHttpRequest.prototype
+		window.reads = 0
+		XMLHttpRequest.prototype.open = function (method, url, ...more) {
+			if (url.endsWith('limit=1')) window.reads++
+			open.call(this, method, url, ...more)
+		}
+	})
+	const readsInAMinute = async () => {
+		const before = await page.evaluate(() => window.reads)
+		await page.clock.runFor(MINUTE_MS)
+		return (await page.evaluate(() => window.reads)) - before
+	}
+
+	const firstRead = page.waitForResponse(/support-requests/)
+	await app.signIn(await sandbox.enrol())
+	await firstRead
+	expect(await readsInAMinute()).toBe(0)
+
+	await app.tab('Help')
+	await app.tap('Request callback')
+	await expect(page.getByRole('timer')).toBeVisible()
+	expect(await readsInAMinute()).toBeGreaterThan(0)
+
+	await app.tab('Payments')
+	await expect(app.heading('Payments')).toBeVisible()
+	expect(await readsInAMinute()).toBe(0)
+})
+
 test('with no data her text opens the request, which shows when data is back', async ({ app, sandbox }) => {
 	const customer = await app.signIn(await sandbox.enrol())
 	await setPhone(app, { 'Mobile data': 'off' })

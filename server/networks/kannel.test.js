@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { test } from 'node:test'
+import { createKannelGateway } from './kannel.js'
+
+const TEXT = { phone: '5550100001', body: 'Folio KR-4821 & 100% +1' }
+
+// A stand-in for smsbox. live/kannel.test.js runs the real one.
+const gatewayTo = async (t, answer, options) => {
+	const server = createServer(answer).listen(0, '127.0.0.1')
+	t.after(() => server.close().closeAllConnections())
+	await once(server, 'listening')
+	const url = `http://127.0.0.1:${server.address().port}`
+	return createKannelGateway({ url, username: 'bank', password: 'p&=', shortCode: '55010', ...options })
+}
+
+test('a text and a password arrive whole, whatever their characters', async t => {
+	let asked
+	const gateway = await gatewayTo(t, (request, response) => {
+		asked = new URL(request.url, 'http://127.0.0.1')
+		response.writeHead(202).end()
+	})
+	await gateway.send(TEXT)
+	assert.equal(asked.pathname, '/cgi-bin/sendsms')
+	assert.deepEqual(Object.fromEntries(asked.searchParams), {
+		username: 'bank',
+		password: 'p&=',
+		from: '55010',
+		to: '+525550100001',
+		text: TEXT.body,
+	})
+})
+
+test("only Kannel's 202 counts as taken", async t => {
+	const gateway = await gatewayTo(t, (request, response) => response.writeHead(200).end('A proxy page'))
+	await assert.rejects(gateway.send(TEXT), /status 200/)
+})
+
+test('a gateway that never answers is given up on', async t => {
+	const gateway = await gatewayTo(t, () => {}, { timeoutMs: 20 })
+	await assert.rejects(gateway.send(TEXT), { name: 'TimeoutError' })
+})
