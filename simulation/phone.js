@@ -49,7 +49,7 @@ const launchApp = (world, phone, customer) => {
 		if (life.isOver) return
 		if (world.strikes('app killed', 0.008)) return [life, visit].forEach(({ end }) => end())
 		if (visit.isOver) return
-		if (world.strikes('app locked', 0.008)) visit.end()
+		if (world.strikes('screens remounted', 0.008)) visit.end()
 		else if (world.strikes('signed out', 0.002)) {
 			client.post('/auth/sign-out').catch(() => {})
 			signOut()
@@ -74,7 +74,7 @@ const launchApp = (world, phone, customer) => {
 	const { read, write, remove } = phone.keychain.calls
 	const vault = { read: outside(read), write: outside(write), remove: outside(remove) }
 
-	/** Mounts the signed-in screens with a payer of their own, until a lock, a sign-out or a kill. */
+	/** Mounts the signed-in screens with a payer of their own, until a sign-out, a remount or a kill. */
 	const openBank = () => {
 		const screens = (visit = createLifetime())
 		const calls = paymentCalls(client)

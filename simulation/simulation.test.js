@@ -12,7 +12,7 @@ const MUST_MEET = [
 	'late request', 'late duplicate', 'silent resend', 'copies together',
 	...['201', '200', 'key_voided', 'locked', 'unauthorized'].map(answer => `late payment answered ${answer}`),
 	'double tap', 'impatient', 'retry', 'cancel', 'reconnect', 'denied wrong_pin', 'denied locked',
-	'app killed', 'app locked', 'signed out', 'vault read fails', 'vault write fails', 'vault remove fails',
+	'app killed', 'screens remounted', 'signed out', 'vault read fails', 'vault write fails', 'vault remove fails',
 	'database fails', 'server crashed', 'sweep finished an operation', 'day changes',
 	...OPERATION_TYPES.map(type => `receipt ${type}`),
 	...OPERATION_STATUSES.filter(status => status !== 'returned').map(status => `receipt ${status}`),

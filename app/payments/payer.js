@@ -172,7 +172,7 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 				return voidKey(open)
 			}),
 
-		/** For locking and signing out: leaves the open payment in the vault, and does nothing until `resume`. */
+		/** For when her screens go, as at sign-out: leaves the open payment saved, and does nothing until `resume`. */
 		pause: () => {
 			isPaused = true
 		},

@@ -208,7 +208,7 @@ describe('an impatient customer', () => {
 	})
 })
 
-describe('once the app locks or signs out', () => {
+describe('once her screens are gone, as after a sign-out,', () => {
 	const pauseWhileSending = async () => {
 		const sending = stall(calls.submit)
 		const outcome = payer.pay(FIRST, PIN)
