@@ -13,6 +13,7 @@ export default {
 		tryAgain: ['Intentar de nuevo', 'Try again'],
 		loading: ['Cargando', 'Loading'],
 		noMatches: ['Nada coincide con tu búsqueda', 'Nothing matches your search'],
+		tenDigits: ['10 dígitos', '10 digits'],
 		datePlaceholder: ['dd/mm/aaaa', 'dd/mm/yyyy'],
 		getHelp: ['Pedir ayuda', 'Get help'],
 		pin: ['NIP', 'PIN'],

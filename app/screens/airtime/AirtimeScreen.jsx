@@ -32,7 +32,7 @@ export const AirtimeScreen = ({ navigation }) => {
 			</RowGroup>
 			<TextField
 				label={t('airtime.otherNumber')}
-				placeholder="55 1234 5678"
+				placeholder={t('common.tenDigits')}
 				inputMode="tel"
 				{...form.text('phone')}
 			/>

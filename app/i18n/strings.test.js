@@ -1,0 +1,55 @@
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import get from 'lodash/get'
+import { i18n } from '.'
+import { formatDate } from './dates'
+import { errorMessage } from './errors'
+import { STRINGS } from './strings'
+
+const sourcesIn = folder =>
+	readdirSync(join(__dirname, folder), { recursive: true })
+		.filter(file => /\.jsx?$/.test(file) && !/\.test\.|testing\//.test(file))
+		.map(file => ({ file, source: readFileSync(join(__dirname, folder, file), 'utf8') }))
+
+const captures = (sources, pattern) =>
+	sources.flatMap(({ source }) => [...source.matchAll(pattern)].map(match => match[1]))
+
+const pairsOf = (node, path = []) =>
+	Array.isArray(node)
+		? [[path.join('.'), node]]
+		: Object.entries(node).flatMap(([key, child]) => pairsOf(child, [...path, key]))
+
+test('every string has both languages, with the same placeholders', () => {
+	const placeholders = text => String((text.match(/\{\{\w+\}\}/g) ?? []).sort())
+	const unequal = pairsOf(STRINGS).filter(
+		([, [es, en]]) => !es || !en || placeholders(es) !== placeholders(en),
+	)
+	expect(unequal).toEqual([])
+})
+
+test('every string that the app names exists', () => {
+	const named = captures(sourcesIn('..'), /\bt\(\s*'([\w.]+)'/g)
+	expect(named.length).toBeGreaterThan(100)
+	expect(named.filter(key => !get(STRINGS, key) && !get(STRINGS, `${key}_other`))).toEqual([])
+})
+
+test('every refusal that a customer can meet is translated', () => {
+	const forCustomers = sourcesIn('../../server').filter(
+		({ file }) => !/^(core|desk|networks|sandbox|sms)\//.test(file),
+	)
+	const codes = captures(forCustomers, /(?:Refusal\(\s*\d+,|refuse\()\s*'(\w+)'/g)
+	expect(codes.length).toBeGreaterThan(20)
+	expect(codes.filter(code => !STRINGS.errors[code])).toEqual([])
+})
+
+test("an unknown refusal falls back to the API's message, and her own text stays as she typed it", () => {
+	expect(errorMessage({ status: 422, code: 'new_rule', message: 'Not today' })).toBe('Not today')
+	const alias = '$t(common.pin) {{alias}} <b>'
+	expect(errorMessage({ code: 'duplicate_payee', details: { alias } })).toBe(`Ya lo guardaste como ${alias}`)
+})
+
+test('a due date is written as its own day, in each language', async () => {
+	expect(formatDate('2027-01-08')).toBe('8 ene 2027')
+	await i18n.changeLanguage('en')
+	expect(formatDate('2027-01-08')).toBe('Jan 8, 2027')
+})
