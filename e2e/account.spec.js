@@ -33,11 +33,7 @@ test('movements load 30 at a time as she scrolls', async ({ app, sandbox, page }
 	await app.tap(/Savings account/)
 	expect((await (await firstPage).json()).items).toHaveLength(30)
 
-	await page.mouse.move(200, 600)
-	await expect(async () => {
-		await page.mouse.wheel(0, 2000)
-		await expect(app.button(/\+\$1,000.00/)).toBeVisible({ timeout: 500 })
-	}).toPass()
+	await app.scrollTo(app.button(/\+\$1,000.00/))
 })
 
 test('the number is masked until she reveals her interbank key, which she can copy', async ({

@@ -23,6 +23,8 @@ export const PROBLEMS = {
 	bank_required: 'Choose the bank that issued this card',
 	reference_invalid: 'This reference does not match the biller. Check your bill',
 	code_length: 'The code has 6 digits',
+	activation_code_length: 'An activation code has 9 digits',
+	email_invalid: 'Write the e-mail like name@example.com, with no spaces or accents',
 	pin_length: 'A PIN has 6 digits',
 	pin_weak: 'Choose a PIN without repeated or consecutive digits',
 	date_invalid: 'Write a real date as day/month/year',

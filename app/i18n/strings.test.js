@@ -35,7 +35,7 @@ test('every string that the app names exists', () => {
 
 test('every refusal that a customer can meet is translated', () => {
 	const forCustomers = sourcesIn('../../server').filter(
-		({ file }) => !/^(core|desk|networks|sandbox|sms)\//.test(file),
+		({ file }) => !/^(core|desk|live|networks|sandbox|sms)\//.test(file),
 	)
 	const codes = captures(forCustomers, /(?:Refusal\(\s*\d+,|refuse\()\s*'(\w+)'/g)
 	expect(codes.length).toBeGreaterThan(20)

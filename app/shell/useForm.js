@@ -1,6 +1,6 @@
 import { useFormik } from 'formik'
 import mapValues from 'lodash/mapValues'
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { newKey } from '../device/random'
 import { errorMessage } from '../i18n/errors'
 import { connectivity } from '../session/connectivity'
@@ -20,7 +20,7 @@ export const asIs = value => ({ value })
 /**
  * A formik form whose `fields` are the parsers in `rules/`, by API field name: each is called with
  * its text and all the values. `onSubmit(parsed, idempotencyKey)` may throw. A refusal lands on its
- * field, or else in `error`, and all that she typed stays.
+ * field, which takes the focus, or else in `error`. All that she typed stays.
  *
  * Spread `text(name)` on a text field and `choice(name)` on a choice.
  */
@@ -52,6 +52,16 @@ export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
 		const error = (formik.submitCount > 0 && formik.errors[name]) || (refusal?.field === name && refusal)
 		return error ? errorMessage(error) : undefined
 	}
+
+	// On a small screen the error may be out of sight, and the button would seem to do nothing.
+	const [inputs] = useState(() => new Map())
+	const focusFirstFault = useEffectEvent(() =>
+		[...inputs].find(([name, input]) => input && errorOf(name))?.[1].focus(),
+	)
+	useEffect(() => {
+		if (formik.submitCount > 0 && !formik.isSubmitting) focusFirstFault()
+	}, [formik.submitCount, formik.isSubmitting])
+
 	const set = (name, value) => formik.setFieldValue(name, value)
 	const submit = () => {
 		if (!formik.isSubmitting && (offline || connectivity.getState().online)) formik.submitForm()
@@ -67,6 +77,7 @@ export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
 		text: name => ({
 			value: formik.values[name],
 			error: errorOf(name),
+			ref: input => void inputs.set(name, input),
 			onChangeText: text => set(name, text),
 			onSubmitEditing: submit,
 		}),

@@ -2,7 +2,7 @@ import { useColorScheme } from 'react-native'
 import { PALETTES } from './palettes'
 import { textSize } from './textScale'
 
-export { useTextScale } from './textScale'
+export { textCap, useTextScale } from './textScale'
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
 export const CORNERS = { borderRadius: 16, borderCurve: 'continuous' }

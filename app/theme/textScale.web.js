@@ -4,3 +4,6 @@ const scale = Number.parseFloat(getComputedStyle(document.documentElement).fontS
 export const useTextScale = () => scale
 
 export const textSize = size => size * scale
+
+export const textCap = ({ fontSize, lineHeight }, most) =>
+	scale > most && { fontSize: (fontSize * most) / scale, lineHeight: (lineHeight * most) / scale }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACE, TARGET, useColors } from '../theme'
+import { AboveKeyboard } from './AboveKeyboard'
 import { IconButton, Inline, Stack, Text } from './primitives'
 
 const Header = ({ title, subtitle, onBack, action }) => {
@@ -39,7 +40,7 @@ export const Screen = ({ banner, footer, refresh, list, inTabs, children, ...hea
 
 	return (
 		<View style={[styles.fill, frame]}>
-			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+			<AboveKeyboard style={styles.fill}>
 				{header.title && <Header {...header} />}
 				{banner}
 				{list ? (
@@ -59,7 +60,7 @@ export const Screen = ({ banner, footer, refresh, list, inTabs, children, ...hea
 						{footer}
 					</Stack>
 				)}
-			</KeyboardAvoidingView>
+			</AboveKeyboard>
 		</View>
 	)
 }

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { PIN } from '../../server/testing/client.js'
 import { sessionSteps } from './session.js'
 
@@ -29,6 +30,15 @@ export const appOn = (page, sandbox) => {
 		choose: name => press(app.option(name)),
 		fill: (name, text) => app.field(name).fill(text),
 		typePin: (pin = PIN, label = /^(PIN|NIP)$/) => page.getByLabel(label).filter({ visible: true }).fill(pin),
+
+		/** Turns the wheel until something is on the page. */
+		scrollTo: locator =>
+			expect(async () => {
+				if (await locator.count()) return
+				await page.mouse.move(8, page.viewportSize().height / 2)
+				await page.mouse.wheel(0, 300)
+				await expect(locator).toBeVisible({ timeout: 100 })
+			}).toPass({ intervals: [50], timeout: 30_000 }),
 
 		/** From the review to the receipt. */
 		confirm: async pin => {

@@ -1,7 +1,5 @@
 import { z } from 'zod'
-import { nameKey } from '../../rules/order.js'
 import { parsePocketName } from '../../rules/text.js'
-import { payingAccount } from '../accounts/open.js'
 import { createAsCustomer, writeAsCustomer } from '../auth/writeAsCustomer.js'
 import { findOwn } from '../customers/findOwn.js'
 import {
@@ -16,9 +14,7 @@ import {
 	text,
 	typed,
 } from '../http/fields.js'
-import { Refusal, ruleRefusal } from '../http/refusal.js'
-
-const MOST_OPEN_POCKETS = 50
+import { describePocket, openPockets } from './describe.js'
 
 const Pocket = z.object({
 	id,
@@ -37,28 +33,6 @@ const NewPocket = z.object({
 	goalCents: amount.nullish(),
 	targetDate: date.nullish(),
 })
-
-const openPockets = (db, customer) =>
-	db
-		.selectFrom('pockets')
-		.selectAll()
-		.where('customerId', '=', customer.id)
-		.where('status', '=', 'open')
-		.orderBy('createdAt')
-		.execute()
-
-const describePocket = async (books, customer, { accountId, name, goalCents, targetDate }) => {
-	payingAccount(await findOwn(books.db, 'accounts', customer, accountId, 'accountId'), 'accountId')
-	if (targetDate && targetDate < books.today) throw ruleRefusal('date_past', 'targetDate')
-
-	const open = await openPockets(books.db, customer)
-	if (open.some(pocket => pocket.accountId === accountId && pocket.nameKey === nameKey(name))) {
-		throw new Refusal(409, 'duplicate_pocket', 'You already have a pocket with this name', { field: 'name' })
-	}
-	if (open.length >= MOST_OPEN_POCKETS)
-		throw new Refusal(422, 'too_many_pockets', 'Close a pocket before you add another')
-	return { accountId, name, nameKey: nameKey(name), goalCents, targetDate, status: 'open' }
-}
 
 export const pocketRoutes = async (app, { bank }) => {
 	app.get(

@@ -111,7 +111,6 @@ export default {
 			'Wrong PIN. Tries left before you are signed out: {{attemptsLeft}}',
 		],
 		pin_mismatch: ['Los dos NIP no coinciden', 'The two PINs do not match'],
-		activation_code_length: ['El código de activación tiene 9 dígitos', 'An activation code has 9 digits'],
 		wrong_activation_code: [
 			'El código de activación es incorrecto, ya se usó o venció. Si ya elegiste un NIP con él, entra con ese NIP',
 			'That activation code is wrong, used or expired. If you already chose a PIN with it, sign in with that PIN',

@@ -1,26 +1,32 @@
-import merge from 'lodash/merge'
-import access from './access'
-import accounts from './accounts'
-import common from './common'
-import help from './help'
-import operations from './operations'
-import payees from './payees'
-import payments from './payments'
-import problems from './problems'
-import products from './products'
-import profile from './profile'
+import merge from 'lodash/merge.js'
+import access from './access.js'
+import accounts from './accounts.js'
+import common from './common.js'
+import debits from './debits.js'
+import finder from './finder.js'
+import help from './help.js'
+import opening from './opening.js'
+import operations from './operations.js'
+import payees from './payees.js'
+import payments from './payments.js'
+import payroll from './payroll.js'
+import problems from './problems.js'
+import profile from './profile.js'
 
 /** Every string is `[Spanish, English]`, so neither can be left out. Each file adds its own `errors`. */
 export const STRINGS = merge(
 	{},
-	common,
-	problems,
 	access,
 	accounts,
-	payments,
+	common,
+	debits,
+	finder,
+	help,
+	opening,
 	operations,
 	payees,
-	help,
+	payments,
+	payroll,
+	problems,
 	profile,
-	products,
 )

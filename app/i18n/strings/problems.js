@@ -1,5 +1,5 @@
-import mapValues from 'lodash/mapValues'
-import { PROBLEMS } from '../../../rules/problems'
+import mapValues from 'lodash/mapValues.js'
+import { PROBLEMS } from '../../../rules/problems.js'
 
 const SPANISH = {
 	required: 'Este dato es obligatorio',
@@ -22,6 +22,8 @@ const SPANISH = {
 	bank_required: 'Elige el banco de esta tarjeta',
 	reference_invalid: 'Esta referencia no es de este servicio. Revisa tu recibo',
 	code_length: 'El código tiene 6 dígitos',
+	activation_code_length: 'El código de activación tiene 9 dígitos',
+	email_invalid: 'Escribe el correo como nombre@ejemplo.com, sin espacios ni acentos',
 	pin_length: 'El NIP tiene 6 dígitos',
 	pin_weak: 'Elige un NIP sin dígitos repetidos ni consecutivos',
 	date_invalid: 'Escribe una fecha real como día/mes/año',

@@ -66,10 +66,6 @@ export default {
 		confirmYes: ['Enviar solicitud', 'Send request'],
 	},
 	errors: {
-		email_invalid: [
-			'Escribe el correo como nombre@ejemplo.com, sin espacios ni acentos',
-			'Write the e-mail like name@example.com, with no spaces or accents',
-		],
 		phone_unchanged: ['Ese ya es tu número', 'That is already your number'],
 		phone_taken: [
 			'Este número está registrado con otro cliente. Llama a un asesor',

@@ -10,10 +10,8 @@ import { bankNow } from '../../api/client'
 import { addDirectDebit } from '../../api/directDebits'
 import { SourceField, useSource } from '../../payments'
 import { ROUTES } from '../../routes'
-import { Page, useLeaveGuard } from '../../shell'
-import { PinFormFooter, usePinForm } from '../../shell/pinForm'
-import { AmountField, DateField, TextField } from '../../ui'
-import { SuggestingField } from '../../ui/SuggestingField'
+import { Page, PinFormFooter, useLeaveGuard, usePinForm } from '../../shell'
+import { AmountField, DateField, SuggestingField, TextField } from '../../ui'
 
 const today = () => bankDate(bankNow())
 const asTyped = date => date.split('-').reverse().join('-')

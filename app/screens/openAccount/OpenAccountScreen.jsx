@@ -8,8 +8,7 @@ import { accountsQuery } from '../../api/accounts'
 import { openSavingsAccount } from '../../api/savingsOffer'
 import { productName } from '../../payments'
 import { ROUTES } from '../../routes'
-import { chosen, Loaded, Page } from '../../shell'
-import { PinFormFooter, usePinForm } from '../../shell/pinForm'
+import { chosen, Loaded, Page, PinFormFooter, usePinForm } from '../../shell'
 import { Button, Checkbox, EmptyState, Row, RowGroup } from '../../ui'
 
 const TERM_ICONS = { fees: 'circle-check', balance: 'piggy-bank', key: 'building-columns', limit: 'gauge' }

@@ -6,8 +6,7 @@ import { banksQuery } from '../../api/catalog'
 import { requestPayroll } from '../../api/payroll'
 import { SourceField, useSource } from '../../payments'
 import { chosen, FormFooter, Page, useForm, useLeaveGuard } from '../../shell'
-import { Checkbox, Text, TextField } from '../../ui'
-import { SuggestingField } from '../../ui/SuggestingField'
+import { Checkbox, SuggestingField, Text, TextField } from '../../ui'
 
 const FIELDS = {
 	employerName: parseEmployerName,
