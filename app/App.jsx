@@ -40,7 +40,10 @@ export const App = () => {
 				<Toaster
 					position="top-center"
 					theme={isDark ? 'dark' : 'light'}
-					toastOptions={{ titleStyle: TYPE.smallLabel }}
+					toastOptions={{
+						titleStyle: [TYPE.smallLabel, { color: colors.text, fontWeight: 'normal' }],
+						style: { backgroundColor: colors.mutedTint },
+					}}
 				/>
 				{away && <PrivacyCover />}
 			</SafeAreaProvider>

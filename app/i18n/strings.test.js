@@ -48,6 +48,12 @@ test("an unknown refusal falls back to the API's message, and her own text stays
 	expect(errorMessage({ code: 'duplicate_payee', details: { alias } })).toBe(`Ya lo guardaste como ${alias}`)
 })
 
+test("Spanish puts one o'clock in the singular", () => {
+	const warning = time => errorMessage({ code: 'locked', details: { lockedUntil: `2027-01-08T${time}` } })
+	expect(warning('01:05')).toMatch(/ a la 1:05$/)
+	expect(warning('11:05')).toMatch(/ a las 11:05$/)
+})
+
 test('a due date is written as its own day, in each language', async () => {
 	expect(formatDate('2027-01-08')).toBe('8 ene 2027')
 	await i18n.changeLanguage('en')

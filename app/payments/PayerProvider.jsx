@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react'
+import { toast } from 'sonner-native'
 import { useStore } from 'zustand'
 import { client } from '../api/client'
 import { rememberOperation } from '../api/operations'
@@ -15,6 +16,8 @@ const PayerContext = createContext()
 
 const showReceipt = (operation, { payeeToSave, key, returnTo }) => {
 	rememberOperation(operation)
+	// One about an earlier payment would be read as being about this one.
+	toast.dismiss()
 	buzz(operation.status === 'rejected' ? 'Warning' : 'Success')
 	leavePaymentFor(ROUTES.RECEIPT, { operationId: operation.id }, returnTo)
 	// The payment is what matters. A payee that could not be saved can be added again.

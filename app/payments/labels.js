@@ -46,12 +46,12 @@ export const accountParty = account => ({
 	detail: account.maskedNumber,
 })
 
+/** A name and the last four digits of a number, which never part from their dots at the end of a line. */
+export const withLast4 = (name, digits) =>
+	[name, digits && maskNumber(digits).replace(' ', '\u00a0')].filter(Boolean).join(' ')
+
 /** Holder, bank and last four digits: the check digit alone misses some swapped digits. */
-export const bankDetail = ({ holderName, bankName, last4 }) =>
-	details(
-		holderName,
-		last4 ? `${bankName ?? ''} ${maskNumber(last4).replace(' ', '\u00a0')}`.trim() : bankName,
-	)
+export const bankDetail = ({ holderName, bankName, last4 }) => details(holderName, withLast4(bankName, last4))
 
 /** The other party of an operation. */
 export const recipientOf = ({ type, recipient, phone }) => {

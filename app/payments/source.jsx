@@ -8,7 +8,7 @@ import { accountsQuery, payingAccounts } from '../api/accounts'
 import { ROUTES } from '../routes'
 import { Loaded } from '../shell'
 import { Button, Choices, EmptyState } from '../ui'
-import { accountParty } from './labels'
+import { accountParty, productName, withLast4 } from './labels'
 
 /** The account that will pay: `{account, ...}`, for `SourceField`. It is her first until she chooses. */
 export const useSource = () => {
@@ -24,7 +24,7 @@ export const SourceField = ({ source, label }) => {
 	const navigation = useNavigation()
 	const option = account => ({
 		value: account.id,
-		label: Object.values(accountParty(account)).join(' '),
+		label: withLast4(productName(account.productName), account.maskedNumber),
 		detail: t('payment.available', { amount: formatMoney(account.availableCents) }),
 	})
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { CORNERS, SPACE, useColors } from '../theme'
-import { Icon, Stack, Text } from './primitives'
+import { Icon, Stack, Text, useAnnouncement } from './primitives'
 
 const ICONS = {
 	accent: 'circle-info',
@@ -10,20 +10,23 @@ const ICONS = {
 }
 
 /** Something that she should know, on a tinted card. `children` are its actions. */
-export const Notice = ({ tone = 'accent', icon = ICONS[tone], title, message, children }) => (
-	<Stack gap="xs" style={[styles.notice, { backgroundColor: useColors()[`${tone}Tint`] }]}>
-		<View accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.line}>
-			<View style={styles.icon}>
-				<Icon name={icon} tone={tone} size={16} />
+export const Notice = ({ tone = 'accent', icon = ICONS[tone], title, message, children }) => {
+	useAnnouncement((tone === 'danger' || tone === 'warning') && [title, message].filter(Boolean).join('. '))
+	return (
+		<Stack gap="xs" style={[styles.notice, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+			<View accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.line}>
+				<View style={styles.icon}>
+					<Icon name={icon} tone={tone} size={16} />
+				</View>
+				<Stack gap="xs" grow>
+					{title && <Text variant="strong">{title}</Text>}
+					{message && <Text variant="small">{message}</Text>}
+				</Stack>
 			</View>
-			<Stack gap="xs" grow>
-				{title && <Text variant="strong">{title}</Text>}
-				{message && <Text variant="small">{message}</Text>}
-			</Stack>
-		</View>
-		{children}
-	</Stack>
-)
+			{children}
+		</Stack>
+	)
+}
 
 const styles = StyleSheet.create({
 	notice: { ...CORNERS, paddingHorizontal: SPACE.md, paddingVertical: 12 },

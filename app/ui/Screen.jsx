@@ -8,7 +8,7 @@ import { IconButton, Inline, Stack, Text } from './primitives'
 const Header = ({ title, subtitle, onBack, action }) => {
 	const { t } = useTranslation()
 	return (
-		<Inline gap="xs" style={[styles.header, !onBack && styles.headerAlone]}>
+		<Inline gap="xs" style={[styles.header, !onBack && styles.noBack, !action && styles.noAction]}>
 			{onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
 			<View style={styles.fill}>
 				<Text role="heading" variant={onBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
@@ -68,7 +68,8 @@ export const Screen = ({ banner, footer, refresh, list, inTabs, children, ...hea
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	header: { minHeight: TARGET + SPACE.md, padding: SPACE.xs },
-	headerAlone: { paddingLeft: SPACE.md },
+	noBack: { paddingLeft: SPACE.md },
+	noAction: { paddingRight: SPACE.md },
 	content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm },
 	footer: { padding: SPACE.md, paddingTop: SPACE.sm },
 })

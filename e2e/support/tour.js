@@ -58,7 +58,9 @@ export const tourEveryScreen = async ({ app, sandbox, language, stop }) => {
 	await app.typePin(MEMBER.pin)
 	await app.button(t('receipt.share')).waitFor()
 	await stop(ROUTES.RECEIPT)
-	await open(t('common.save'), ROUTES.RECEIPT, 'dialog')
+	await tap('common.save')
+	await app.page.getByRole('dialog').waitFor()
+	await stop(ROUTES.RECEIPT, 'dialog')
 	await tap('receipt.deny')
 	await tap('common.done')
 

@@ -1,10 +1,11 @@
-import { Refusal } from '../http/refusal.js'
+import { operationUnavailable, Refusal } from '../http/refusal.js'
 
 /**
  * Asks the biller what a reference owes. The answer is `{amountCents}`, with null where the customer
  * chooses the amount, or a refusal. It calls the network, so it never runs inside a transaction.
  */
 export const quoteBill = async (bank, biller, reference) => {
+	if (!bank.network.types.includes('bill')) return operationUnavailable()
 	if (biller.amountMode === 'user_entered') return { amountCents: null }
 	try {
 		const bill = await bank.network.lookUpBill({ billerId: biller.id, reference })

@@ -18,6 +18,10 @@ export const notFound = field => new Refusal(404, 'not_found', 'We could not fin
 
 export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to continue')
 
+/** The answer for a kind of payment whose network is not configured. */
+export const operationUnavailable = () =>
+	new Refusal(422, 'operation_unavailable', 'This kind of payment is not available')
+
 /** The value that a parser from `rules/` read. Throws its problem as a refusal of `field`. */
 export const valueOf = ({ value, problem }, field) => {
 	if (problem) throw ruleRefusal(problem, field)

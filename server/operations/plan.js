@@ -3,7 +3,7 @@ import { formatMoney } from '../../rules/money.js'
 import { NETWORK_TYPES } from '../../rules/operations.js'
 import { PROBLEMS } from '../../rules/problems.js'
 import { payingAccount } from '../accounts/open.js'
-import { found, Refusal, ruleRefusal } from '../http/refusal.js'
+import { found, operationUnavailable, Refusal, ruleRefusal } from '../http/refusal.js'
 import { TYPES } from './types.js'
 
 /** Judges a loaded request without changing anything. Returns what would happen, or throws the refusal. */
@@ -17,7 +17,7 @@ export const planOperation = ({ config, network }, today, request) => {
 		...TYPES[payment.type](request, { config, today }),
 	}
 	if (NETWORK_TYPES.includes(plan.type) && !network.types.includes(plan.type)) {
-		throw new Refusal(422, 'operation_unavailable', 'This kind of payment is not available')
+		throw operationUnavailable()
 	}
 
 	const leftCents = plan.outsideLimit ? undefined : dailyLeftCents(customer, today)

@@ -74,7 +74,7 @@ export default {
 		new: ['Nuevo apartado', 'New pocket'],
 		create: ['Crear apartado', 'Create pocket'],
 		name: ['Nombre', 'Name'],
-		nameExample: ['Útiles escolares', 'School supplies'],
+		nameExample: ['Por ejemplo, útiles', 'For example, school'],
 		goal: ['Meta (opcional)', 'Goal (optional)'],
 		date: ['Fecha de la meta (opcional)', 'Target date (optional)'],
 		balance: ['En este apartado', 'In this pocket'],

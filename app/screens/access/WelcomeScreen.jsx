@@ -51,7 +51,7 @@ export const WelcomeScreen = ({ navigation }) => {
 			)}
 			<TextField
 				label={t('signIn.identifier')}
-				placeholder="55 1234 5678"
+
 				inputMode="tel"
 				autoComplete="tel"
 				{...form.text('identifier')}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { parseReference } from '../../../rules/bills'
 import { buzz } from '../../device/haptics'
 import { Scanner } from '../../device/Scanner'
+import { useSession } from '../../session/session'
 import { CORNERS, useColors } from '../../theme'
 import { Button, Notice, Stack, Text } from '../../ui'
 
@@ -12,7 +13,8 @@ import { Button, Notice, Stack, Text } from '../../ui'
 export const BillScanner = ({ biller, onReference }) => {
 	const { t } = useTranslation()
 	const backgroundColor = useColors().card
-	const focused = useIsFocused()
+	const unlocked = useSession(session => session.status === 'open')
+	const inSight = useIsFocused() && unlocked
 	const [scanning, setScanning] = useState(false)
 	const [problem, setProblem] = useState()
 
@@ -34,7 +36,10 @@ export const BillScanner = ({ biller, onReference }) => {
 
 	return (
 		<Stack>
-			{scanning && focused && (
+			{problem && (
+				<Notice tone="warning" message={t(`bills.scanProblems.${problem}`, { biller: biller.name })} />
+			)}
+			{scanning && inSight && (
 				<>
 					<View style={[styles.camera, { backgroundColor }]}>
 						<Scanner onScan={read} onProblem={stop} />
@@ -43,9 +48,6 @@ export const BillScanner = ({ biller, onReference }) => {
 						{t('bills.aim')}
 					</Text>
 				</>
-			)}
-			{problem && (
-				<Notice tone="warning" message={t(`bills.scanProblems.${problem}`, { biller: biller.name })} />
 			)}
 			<Button
 				kind="secondary"

@@ -20,9 +20,8 @@ const ICONS = {
 const searchText = ({ title, detail }) => `${title} ${detail}`
 
 /** Her saved billers, then the catalogue, as rows that one search and one category narrow. */
-const useBillerRows = billers => {
+const useBillerRows = (billers, payees) => {
 	const { t } = useTranslation()
-	const payees = usePayees('biller').all
 	return useMemo(() => {
 		const byId = new Map(billers?.map(biller => [biller.id, biller]))
 		const saved = payees
@@ -49,9 +48,12 @@ const useBillerRows = billers => {
 
 export const BillersScreen = ({ navigation }) => {
 	const { t } = useTranslation()
-	const query = useQuery(billersQuery)
+	const payees = usePayees('biller')
+	const billers = useQuery(billersQuery)
+	// Saved billers go on top. Arriving second, they would move the rows under her thumb.
+	const query = payees.query.isLoading ? payees.query : billers
 	const [category, setCategory] = useState('all')
-	const { matches, field } = useSearch(useBillerRows(query.data), searchText)
+	const { matches, field } = useSearch(useBillerRows(query.data, payees.all), searchText)
 	const shown = matches.filter(({ biller }) => category === 'all' || biller.category === category)
 	const categories = ['all', ...BILLER_CATEGORIES].map(value => ({
 		value,
