@@ -86,7 +86,7 @@ test('on a wide screen a newcomer finds the sign-ins and the code beside the app
 }) => {
 	await page.setViewportSize({ width: 1280, height: 800 })
 	await page.goto(sandbox.url)
-	const panel = page.getByRole('complementary')
+	const panel = page.getByRole('complementary', { name: 'Sandbox' })
 	await expect(panel).toContainText(MEMBER.name)
 
 	await app.fill('Phone or customer number', '55 5010 0001')

@@ -11,6 +11,7 @@
 	<body>
 		<main id="app"></main>
 		<aside id="panel" lang="en" aria-label="Sandbox"></aside>
+		<aside id="phone-app" lang="en" aria-label="Simulated phone"></aside>
 		<script type="module" src="./main.jsx"></script>
 	</body>
 </html>

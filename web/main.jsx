@@ -2,8 +2,10 @@ import { createRoot } from 'react-dom/client'
 import { App } from '../app/App'
 import { i18n } from '../app/i18n'
 import { Panel } from './panel/Panel'
+import { PhoneApp } from './panel/PhoneApp'
 
 i18n.on('languageChanged', language => (document.documentElement.lang = language))
 
 createRoot(document.getElementById('app')).render(<App />)
 createRoot(document.getElementById('panel')).render(<Panel />)
+createRoot(document.getElementById('phone-app')).render(<PhoneApp />)

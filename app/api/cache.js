@@ -57,7 +57,7 @@ function withoutFullNumbers(field, value) {
 	return isFullNumber ? undefined : value
 }
 
-const firstPageOnly = data => (data.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data)
+const firstPageOnly = data => (data?.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data)
 
 /** Lets go of all but the first page of the paged queries whose key starts with `name`. */
 export const keepFirstPage = name => {

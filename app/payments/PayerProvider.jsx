@@ -49,6 +49,9 @@ export const PayerProvider = ({ customerId, ready, children }) => {
 		if (ready) payer.resume().catch(() => {})
 	}, [payer, ready, online])
 
+	// After a sign-out the token is someone else's, and the record waits for her next payer.
+	useEffect(() => payer.pause, [payer])
+
 	return <PayerContext value={payer}>{children}</PayerContext>
 }
 

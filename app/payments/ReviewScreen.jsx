@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
 import { refresh } from '../api/cache'
 import { previewQuery } from '../api/operations'
 import { newKey } from '../device/random'
@@ -22,7 +23,10 @@ export const ReviewScreen = ({ navigation, route }) => {
 	const [intent] = useState(() => ({ ...route.params.draft, key: newKey() }))
 	const [refused, setRefused] = useState()
 	const preview = useQuery(previewQuery(intent.payment))
-	const refusal = refused ?? ([404, 422].includes(preview.error?.status) ? preview.error : undefined)
+	// A preview that arrives late can be refused because of this very payment.
+	const isSent = useStore(payer.store, ({ open }) => open?.key === intent.key)
+	const refusal =
+		refused ?? (!isSent && [404, 422].includes(preview.error?.status) ? preview.error : undefined)
 	const repeatedAt = preview.data?.repeatedAt
 
 	useEffect(() => () => void payer.leave(intent.key).catch(() => {}), [payer, intent])
@@ -44,6 +48,7 @@ export const ReviewScreen = ({ navigation, route }) => {
 		<Page
 			title={t('review.title')}
 			subtitle={intent.step && t('payment.step', { step: intent.step })}
+			news={refusal?.code ?? repeatedAt}
 			footer={footer}
 		>
 			{refusal && <PaymentRefusal error={refusal} />}

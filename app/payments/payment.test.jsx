@@ -1,9 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import * as Keychain from 'react-native-keychain'
+import { queryClient } from '../api/cache'
 import { fill, PIN, signIn, tap } from '../testing/app'
 import { FIXTURES, standIn } from '../testing/standIn'
 
 const sentKeys = () => standIn.received('POST /operations').map(({ body }) => body.idempotencyKey)
+
+const pending = () => {
+	const gate = {}
+	gate.promise = new Promise(resolve => (gate.resolve = resolve))
+	return gate
+}
 
 const reviewTransfer = async () => {
 	await signIn()
@@ -100,4 +107,26 @@ test('leaving the review after a wrong PIN voids the key quietly', async () => {
 		expect(standIn.received(`POST /operations/by-key/${sentKeys()[0]}/void`)).toHaveLength(1),
 	)
 	expect(screen.queryByText(/not confirmed/)).toBeNull()
+})
+
+test('a preview that is refused because of her own payment never says that nothing was charged', async () => {
+	const [sent, answered] = [pending(), pending()]
+	standIn.on('POST /operations/preview', () =>
+		sent.promise.then(() => [422, { code: 'insufficient_funds', message: 'No funds' }]),
+	)
+	standIn.on('POST /operations', (request, usual) => {
+		sent.resolve()
+		return answered.promise.then(usual)
+	})
+	await reviewTransfer()
+	await confirm()
+	await waitFor(() =>
+		expect(
+			queryClient.getQueryCache().find({ queryKey: ['preview'], exact: false }).state.error,
+		).toBeTruthy(),
+	)
+	await screen.findByText('Sending your payment…')
+	await expect(screen.findByText('Nothing was charged.', {}, { timeout: 300 })).rejects.toThrow()
+	answered.resolve()
+	await screen.findByText('Completed')
 })

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -28,8 +29,11 @@ const Header = ({ title, subtitle, onBack, action }) => {
 /**
  * The frame of every screen: a header, content that scrolls, and a `footer` pinned above the keyboard.
  * With `list` the content does its own scrolling. `inTabs` leaves the bottom edge to the tab bar.
+ * Whenever `news` changes, the content goes back to its top, where she will see it.
  */
-export const Screen = ({ banner, footer, refresh, list, inTabs, children, ...header }) => {
+export const Screen = ({ banner, footer, refresh, list, inTabs, news, children, ...header }) => {
+	const scroll = useRef()
+	useEffect(() => void (news && scroll.current?.scrollTo({ y: 0, animated: false })), [news])
 	const insets = useSafeAreaInsets()
 	const colors = useColors()
 	const frame = {
@@ -47,6 +51,7 @@ export const Screen = ({ banner, footer, refresh, list, inTabs, children, ...hea
 					<View style={styles.fill}>{children}</View>
 				) : (
 					<ScrollView
+						ref={scroll}
 						tabIndex={0}
 						keyboardShouldPersistTaps="handled"
 						contentContainerStyle={styles.content}

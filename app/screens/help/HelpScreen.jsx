@@ -1,14 +1,12 @@
 import { useMutation } from '@tanstack/react-query'
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
 import { toast } from 'sonner-native'
 import { HELP_TOPICS } from '../../../rules/help'
 import { useOnline } from '../../session/connectivity'
 import { useSession } from '../../session/session'
 import { lockoutLeftMs } from '../../session/unlock'
 import { Page } from '../../shell'
-import { SPACE } from '../../theme'
 import { Chips, Notice } from '../../ui'
 import { askForCallback } from './askForCallback'
 import { HelpActions } from './HelpActions'
@@ -18,17 +16,6 @@ import { PastCallbacks } from './PastCallbacks'
 import { noteAttempt, useCallbackStatus } from './useCallbackStatus'
 
 const CLOSELY = { pollMs: 10_000, tickMs: 1000 }
-
-/** Scrolls back to the top, where the news is, whenever `news` changes. */
-const NewsFirst = ({ news, children }) => {
-	const scroll = useRef()
-	useEffect(() => void scroll.current.scrollTo({ y: 0, animated: false }), [news])
-	return (
-		<ScrollView ref={scroll} tabIndex={0} contentContainerStyle={styles.content}>
-			{children}
-		</ScrollView>
-	)
-}
 
 /** Reaches a person, from any state of the session. Takes the route params `{operationId?, topic?}`. */
 export const HelpScreen = ({ route: { params = {} } }) => {
@@ -66,28 +53,29 @@ export const HelpScreen = ({ route: { params = {} } }) => {
 
 	// The usual banner says to try again when online, but a callback can be asked for with no data.
 	return (
-		<Page list title={t('tabs.help')} footer={actions} {...(isOpen ? { query } : { banner: null })}>
-			<NewsFirst news={[stage, doubt, asking.submittedAt].join()}>
-				{doubt && <DoubtNotice doubt={doubt} />}
-				{request && !isOpen && <EndedNotice request={request} stage={stage} />}
-				{canAttach && <Notice icon="receipt" message={t('help.willAttach')} />}
-				{isOpen && <OpenCallback request={request} stage={stage} now={now} discreet={discreet} />}
-				{!isOpen && !doubt && (
-					<CallbackPromise way={reachable ? 'online' : hasToken ? 'offline' : 'signedOut'} />
-				)}
-				{!isOpen && reachable && !operationId && (
-					<Chips
-						label={t('help.topic')}
-						options={HELP_TOPICS.map(value => ({ value, label: t(`help.topics.${value}`) }))}
-						value={topic}
-						onChange={value => setTopic(value === topic ? undefined : value)}
-					/>
-				)}
-				<StandingAdvice />
-				{!discreet && <PastCallbacks />}
-			</NewsFirst>
+		<Page
+			news={[stage, doubt, asking.submittedAt].join()}
+			title={t('tabs.help')}
+			footer={actions}
+			{...(isOpen ? { query } : { banner: null })}
+		>
+			{doubt && <DoubtNotice doubt={doubt} />}
+			{request && !isOpen && <EndedNotice request={request} stage={stage} />}
+			{canAttach && <Notice icon="receipt" message={t('help.willAttach')} />}
+			{isOpen && <OpenCallback request={request} stage={stage} now={now} discreet={discreet} />}
+			{!isOpen && !doubt && (
+				<CallbackPromise way={reachable ? 'online' : hasToken ? 'offline' : 'signedOut'} />
+			)}
+			{!isOpen && reachable && !operationId && (
+				<Chips
+					label={t('help.topic')}
+					options={HELP_TOPICS.map(value => ({ value, label: t(`help.topics.${value}`) }))}
+					value={topic}
+					onChange={value => setTopic(value === topic ? undefined : value)}
+				/>
+			)}
+			<StandingAdvice />
+			{!discreet && <PastCallbacks />}
 		</Page>
 	)
 }
-
-const styles = StyleSheet.create({ content: { gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm } })
