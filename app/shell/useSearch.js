@@ -1,3 +1,4 @@
+import once from 'lodash/once'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { foldText } from '../../rules/text'
 
@@ -8,10 +9,11 @@ import { foldText } from '../../rules/text'
 export const useSearch = (items, textOf) => {
 	const [typed, setTyped] = useState('')
 	const wanted = foldText(useDeferredValue(typed))
-	const texts = useMemo(() => items.map(item => foldText(textOf(item))), [items, textOf])
+	// Folding hundreds of names is put off until she types, and then done once.
+	const foldedTexts = useMemo(() => once(() => items.map(item => foldText(textOf(item)))), [items, textOf])
 	const matches = useMemo(
-		() => items.filter((item, at) => texts[at].includes(wanted)),
-		[items, texts, wanted],
+		() => (wanted ? items.filter((item, at) => foldedTexts()[at].includes(wanted)) : items),
+		[items, foldedTexts, wanted],
 	)
-	return { matches, wanted, field: { value: typed, onChangeText: setTyped } }
+	return { matches, field: { value: typed, onChangeText: setTyped } }
 }

@@ -34,7 +34,8 @@ afterEach(async () => {
 afterAll(standIn.stop)
 
 export const tap = async name => userEvent.press(await screen.findByRole('button', { name }))
-export const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+export const fill = async (label, text) =>
+	void fireEvent.changeText(await screen.findByLabelText(label), text)
 
 /** Starts the whole app, in English, against the stand-in. */
 export const startApp = async () => {

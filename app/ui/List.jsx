@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CORNERS, SPACE, useColors } from '../theme'
 import { Stack } from './primitives'
@@ -19,7 +19,7 @@ const flatten = sections =>
 			})),
 		])
 
-const Line = ({ line: { title, item, row, first, last }, formatTitle }) => {
+const Line = memo(({ title, item, row, first, last, formatTitle }) => {
 	const backgroundColor = useColors().card
 	if (!row)
 		return (
@@ -33,7 +33,7 @@ const Line = ({ line: { title, item, row, first, last }, formatTitle }) => {
 			{row(item)}
 		</View>
 	)
-}
+})
 
 /**
  * Grouped rows that stay fast at any length, for a `list` screen. Each of `sections` is
@@ -45,7 +45,7 @@ export const List = ({ sections, header, footer, empty, refresh, formatTitle = S
 	return (
 		<FlashList
 			data={lines}
-			renderItem={({ item }) => <Line line={item} formatTitle={formatTitle} />}
+			renderItem={({ item: { key, ...line } }) => <Line {...line} formatTitle={formatTitle} />}
 			keyExtractor={line => line.key}
 			getItemType={line => (line.row ? 'row' : 'title')}
 			ListHeaderComponent={header ? <Stack>{header}</Stack> : null}

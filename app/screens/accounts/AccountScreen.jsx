@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,8 +13,10 @@ import { DatedList } from './DatedList'
 import { MovementFilters } from './MovementFilters'
 import { usePages } from './usePages'
 
-const MovementRow = ({ movement: { kind, counterparty, concept, amountCents }, onPress }) => {
+const MovementRow = ({ movement }) => {
 	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const { kind, counterparty, concept, amountCents, operationId } = movement
 	const incoming = amountCents > 0
 	return (
 		<Row
@@ -23,12 +26,14 @@ const MovementRow = ({ movement: { kind, counterparty, concept, amountCents }, o
 			detail={kind === 'return' ? details(t('types.return'), concept) : (concept ?? t(`types.${kind}`))}
 			value={`${incoming ? '+' : ''}${formatMoney(amountCents)}`}
 			valueTone={incoming ? 'success' : 'text'}
-			onPress={onPress}
+			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId, movement })}
 		/>
 	)
 }
 
-export const AccountScreen = ({ navigation, route }) => {
+const row = movement => <MovementRow movement={movement} />
+
+export const AccountScreen = ({ route }) => {
 	const { t } = useTranslation()
 	const { accountId } = route.params
 	const accounts = useQuery(accountsQuery)
@@ -37,15 +42,13 @@ export const AccountScreen = ({ navigation, route }) => {
 	const pages = usePages(movementsQuery(accountId, filters))
 
 	const onRefresh = () => Promise.all([accounts.refetch(), pages.refresh.onRefresh()])
-	const openReceipt = movement =>
-		navigation.navigate(ROUTES.RECEIPT, { operationId: movement.operationId, movement })
 
 	return (
 		<Page list title={account ? productName(account.productName) : t('home.accounts')} query={pages.query}>
 			<DatedList
 				pages={{ ...pages, refresh: { ...pages.refresh, onRefresh } }}
 				dateField="postedAt"
-				row={movement => <MovementRow movement={movement} onPress={() => openReceipt(movement)} />}
+				row={row}
 				emptyTitle={t('movements.empty')}
 				header={
 					<>

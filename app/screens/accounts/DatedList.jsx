@@ -6,20 +6,28 @@ import { formatDate } from '../../i18n/dates'
 import { Loaded, WriteButton } from '../../shell'
 import { EmptyState, List } from '../../ui'
 
-/** The records of `usePages`, grouped by the bank date of their `dateField`. More load as she nears the end. */
+// Each new page regroups the whole list, so a record's date is worked out only once.
+const dates = new WeakMap()
+const dateOf = (item, field) => dates.get(item) ?? dates.set(item, bankDate(item[field])).get(item)
+
+/**
+ * The records of `usePages`, grouped by the bank date of their `dateField`. More load as she nears the
+ * end. Pass a `row` that is declared outside the component.
+ */
 export const DatedList = ({ pages: { query, refresh }, dateField, row, header, emptyTitle }) => {
 	const { t } = useTranslation()
-	const days = useMemo(() => {
+	const sections = useMemo(() => {
 		const items = query.data?.pages.flatMap(page => page.items)
-		return Object.entries(groupBy(items, item => bankDate(item[dateField])))
-	}, [query.data, dateField])
+		const days = groupBy(items, item => dateOf(item, dateField))
+		return Object.entries(days).map(([title, items]) => ({ title, items, row }))
+	}, [query.data, dateField, row])
 	const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })
 
 	return (
 		<List
 			header={header}
 			refresh={refresh}
-			sections={days.map(([title, items]) => ({ title, items, row }))}
+			sections={sections}
 			formatTitle={formatDate}
 			onEndReached={loadMore}
 			footer={

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { formatMoney } from '../../../rules/money'
 import { operationsQuery } from '../../api/operations'
@@ -8,25 +9,28 @@ import { Row } from '../../ui'
 import { DatedList } from './DatedList'
 import { usePages } from './usePages'
 
+const OperationRow = ({ operation }) => {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const { id, type, status, amountCents } = operation
+	const isDone = status === 'completed'
+	return (
+		<Row
+			{...(isDone ? { icon: TYPE_ICONS[type] } : STATUS_LOOKS[status])}
+			title={recipientOf(operation).name}
+			detail={details(t(`types.${type}`), !isDone && t(`receipt.status.${status}`))}
+			value={formatMoney(amountCents)}
+			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id, operation })}
+		/>
+	)
+}
+
+const row = operation => <OperationRow operation={operation} />
+
 /** Every operation of hers, with those that have no movement: pending, rejected and pocket moves. */
-export const HistoryScreen = ({ navigation }) => {
+export const HistoryScreen = () => {
 	const { t } = useTranslation()
 	const pages = usePages(operationsQuery)
-
-	const row = operation => {
-		const { id, type, status, amountCents } = operation
-		const isDone = status === 'completed'
-		return (
-			<Row
-				{...(isDone ? { icon: TYPE_ICONS[type] } : STATUS_LOOKS[status])}
-				title={recipientOf(operation).name}
-				detail={details(t(`types.${type}`), !isDone && t(`receipt.status.${status}`))}
-				value={formatMoney(amountCents)}
-				onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id, operation })}
-			/>
-		)
-	}
-
 	return (
 		<Page list title={t('actions.history')} query={pages.query}>
 			<DatedList pages={pages} dateField="createdAt" row={row} emptyTitle={t('movements.noReceipts')} />
