@@ -5,6 +5,11 @@ import { CORNERS, SPACE, useColors } from '../theme'
 import { Stack } from './primitives'
 import { Divider, SectionTitle } from './Section'
 
+// FlashList's default on phones. In a browser it would draw twice as far.
+const DRAW_AHEAD = 250
+// About a screenful at once. The default is two rows at a time, with a layout after each.
+const FIRST_DRAW = { initialDrawBatchSize: 8 }
+
 const flatten = sections =>
 	sections
 		.filter(({ items }) => items.length)
@@ -51,6 +56,8 @@ export const List = ({ sections, header, footer, empty, refresh, formatTitle = S
 			ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
 			ListFooterComponent={footer ? <Stack style={styles.title}>{footer}</Stack> : null}
 			ListEmptyComponent={empty && <View style={styles.title}>{empty}</View>}
+			drawDistance={DRAW_AHEAD}
+			overrideProps={FIRST_DRAW}
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.content}
