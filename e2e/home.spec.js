@@ -92,6 +92,8 @@ test('on a wide screen a newcomer finds the sign-ins and the code beside the app
 	await app.fill('Phone or customer number', '55 5010 0001')
 	const code = await sandbox.codeAfter(MEMBER.phone, () => app.tap('Continue'))
 	await expect(panel).toContainText(code)
+	await panel.getByRole('button', { name: 'Activation code' }).last().click()
+	await expect(panel.getByRole('button', { name: /^\d{9}$/ })).toBeVisible()
 	await page.setViewportSize({ width: 390, height: 844 })
 	await expect(panel).toHaveText('Sandbox')
 })

@@ -6,6 +6,7 @@ import { connect } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { eventually } from '../server/testing/client.js'
+import { follow } from '../server/testing/process.js'
 import { freePort } from './freePort.js'
 
 const EXAMPLE = new URL('../docs/kannel.conf', import.meta.url)
@@ -26,24 +27,13 @@ const isListening = port => {
 }
 
 const launch = (program, args) => {
-	const child = spawn(program, args)
-	let output = ''
-	for (const stream of [child.stdout, child.stderr]) stream.on('data', chunk => (output += chunk))
-	child.on('error', error => (output += error.message))
-	const ended = new Promise(resolve => child.on('close', resolve))
-	return {
-		child,
-		output: () => output,
-		until: isReady =>
-			eventually(() => {
-				if (child.exitCode !== null) throw new Error(`${program} ended:\n${output}`)
-				return isReady(output)
-			}, WAIT_SECONDS),
-		stop: () => {
-			child.kill('SIGKILL')
-			return ended
-		},
-	}
+	const { child, output, stop } = follow(spawn(program, args))
+	const until = isReady =>
+		eventually(() => {
+			if (child.exitCode !== null) throw new Error(`${program} ended:\n${output()}`)
+			return isReady(output())
+		}, WAIT_SECONDS)
+	return { child, output, until, stop: () => stop('SIGKILL') }
 }
 
 const withValues = (config, values) =>

@@ -4,12 +4,10 @@ import { verifyPin } from '../api/auth'
 import { KEPT, queryClient } from '../api/cache'
 import { bankNow } from '../api/client'
 import { ApiError } from '../api/createClient'
+import { withinPatience } from '../api/withinPatience'
 import { connectivity } from './connectivity'
 import { hashPin, pinMatches } from './pinHash'
 import { amendSignIn, heldSignIn, lockSession, noteOnSignIn, openSession, signOut } from './session'
-
-// How long she waits for the bank on patchy data before the phone judges her PIN.
-const PATIENCE_MS = 3000
 
 /** How long a remembered lock-out has left: 0 without one, and Infinity if only a reset ends it. */
 export const lockoutLeftMs = lockout => {
@@ -20,11 +18,8 @@ export const lockoutLeftMs = lockout => {
 
 /** The bank's answer, or undefined if none comes in time. It rejects if the bank says no. */
 const ifInTime = answer =>
-	new Promise((resolve, reject) => {
-		const timer = setTimeout(resolve, connectivity.getState().online ? PATIENCE_MS : 0)
-		answer
-			.then(resolve, error => (error.unanswered ? resolve() : reject(error)))
-			.finally(() => clearTimeout(timer))
+	withinPatience(answer, connectivity.getState().online ? undefined : 0).catch(error => {
+		if (!error.unanswered) throw error
 	})
 
 const openOnBanksWord = async (pin, { user, accounts }) => {

@@ -62,6 +62,16 @@
 		gap: 6px;
 	}
 
+	.spread {
+		justify-content: space-between;
+
+		button {
+			min-height: 24px;
+			padding-block: 0;
+			font-size: 13px;
+		}
+	}
+
 	.sheet {
 		position: fixed;
 		inset: 0;

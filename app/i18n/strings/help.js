@@ -58,7 +58,7 @@ export default {
 			cancelled: ['Cancelada', 'Cancelled'],
 			closed: ['Cerrada', 'Closed'],
 		},
-		due: ['Te llamamos antes de las', 'We will call you by'],
+		due: ['Te llamamos a más tardar', 'We will call you by'],
 		wasDue: ['Debimos llamarte antes de las', 'We should have called by'],
 		left: ['Quedan {{time}}', '{{time}} left'],
 		timeLeft: ['Tiempo restante', 'Time left'],

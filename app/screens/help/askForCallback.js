@@ -1,18 +1,10 @@
 import { requestCallback } from '../../api/support'
+import { withinPatience } from '../../api/withinPatience'
 import { config } from '../../config'
 import { canText, draftText } from '../../device/phoneApps'
 import { newKey } from '../../device/random'
 
-// How long she waits for the bank before the SMS app opens instead.
-const PATIENCE_MS = 3000
-
 const HELP_TEXT = [config.smsShortCode, config.helpKeyword]
-
-const withinPatience = promise =>
-	new Promise(resolve => {
-		const timer = setTimeout(resolve, PATIENCE_MS)
-		promise.then(resolve).finally(() => clearTimeout(timer))
-	})
 
 /** Never rejects. The call carries on after she stops waiting, and a late answer still reaches her screen. */
 const register = (channel, about) => {
