@@ -95,3 +95,24 @@ for (const [kind, field, destination, choice] of [
 		await expect(app.text('Add your first recipient')).toBeVisible()
 	})
 }
+
+test('after a restart, the payee form waits for the number that the phone does not keep', async ({
+	app,
+	sandbox,
+	page,
+}) => {
+	const customer = await sandbox.customer()
+	const payee = await customer.addPayee()
+	await app.signIn(customer)
+	await app.tap('Transfer')
+	await expect
+		.poll(() => page.evaluate(id => localStorage.getItem(`cache:${id}`), customer.id))
+		.toContain(payee.alias)
+	const held = new Promise(resolve => page.route('**/payees', resolve))
+	await app.reopen(customer)
+	await app.tab('Payments')
+	await app.tap('Payees')
+	await app.tap(/Beto/)
+	await (await held).continue()
+	await expect(app.field('Interbank key')).toHaveValue(payee.destination)
+})

@@ -82,3 +82,29 @@ test('with no loan there is nothing to pay', async ({ app, sandbox }) => {
 	await app.tap('Pay credit')
 	await expect(app.text('You have no loan payment due')).toBeVisible()
 })
+
+test('she is never charged more than the review shows, even if the loan changes meanwhile', async ({
+	app,
+	sandbox,
+}) => {
+	const customer = await signInOwing(app, sandbox)
+	const payElsewhere = amountCents =>
+		customer.pay({ type: 'credit_payment', loanAccountId: customer.credit.id, amountCents })
+	await app.tap('Pay credit')
+	await expect(app.option('Total due')).toContainText('$400.00')
+	await payElsewhere(350_00)
+	await app.tap('Continue')
+	await expect(app.fact('Total', '$50.00')).toBeVisible()
+	await payElsewhere(50_00)
+	await app.confirm()
+	await expect(app.text('Completed')).toBeVisible()
+	await expect(app.fact('Credit payment', '$50.00')).toBeVisible()
+})
+
+test('on a small screen, too little money is said beside the button', async ({ app, sandbox, page }) => {
+	await page.setViewportSize({ width: 320, height: 400 })
+	await app.signIn(await sandbox.enrol({ savingsCents: 10_00, loan: await sandbox.groupLoan() }))
+	await app.tap('Pay credit')
+	await app.tap('Continue')
+	await expect(app.text('Insufficient funds')).toBeInViewport()
+})

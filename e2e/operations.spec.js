@@ -179,3 +179,33 @@ test('a refused pocket name keeps the form, and going back asks first', async ({
 	await app.tap('Discard')
 	await expect(app.heading('Pockets')).toBeVisible()
 })
+
+test('the warning of a repeat needs no answer from the bank, and outlives a restart', async ({
+	app,
+	sandbox,
+	page,
+}) => {
+	const customer = await app.signIn(await sandbox.enrol())
+	await donate(app, '35')
+	await app.confirm()
+	await app.tap('Done')
+	await expect
+		.poll(() => page.evaluate(id => localStorage.getItem(`cache:${id}`), customer.id))
+		.toContain('recentPayments')
+	await page.route('**/operations/preview', () => {})
+	await app.reopen(customer)
+	await donate(app, '35')
+	await expect(app.text('You already made this payment')).toBeVisible()
+})
+
+test('a pocket that closed without a reply shows as closed', async ({ app, sandbox, page }) => {
+	const customer = await sandbox.customer()
+	await customer.pay({ type: 'pocket_move', pocketId: (await pocketOf(customer)).id, direction: 'in' })
+	await app.signIn(customer)
+	await page.route('**/close', route => route.fetch().then(() => route.abort()))
+	for (const name of ['Pockets', /Escuela/, 'Close pocket']) await app.tap(name)
+	await page.getByRole('dialog').getByRole('button', { name: 'Close pocket' }).click()
+	await expect(app.text('Create your first pocket')).toBeVisible()
+	await app.tap('Back')
+	await expect(app.fact('Available balance', '$1,000.00')).toBeVisible()
+})

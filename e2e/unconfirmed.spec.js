@@ -87,6 +87,7 @@ test('cancelling voids the key, so the request cannot charge when it arrives lat
 	const customer = await reviewLoanPayment(app, sandbox)
 	const sent = page.waitForRequest(SUBMIT)
 	await loseNextRequest(app, sandbox)
+	await app.tap('Retry')
 	await app.tap('Cancel payment')
 	await expect(app.text('Payment cancelled. Nothing was charged')).toBeVisible()
 

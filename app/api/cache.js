@@ -17,6 +17,13 @@ export const queryClient = new QueryClient({
 	},
 })
 
+// A write that went unanswered may have happened all the same, so what the phone holds is in doubt.
+client.observe(({ request: { method, url }, error }) => {
+	if (error?.unanswered && method !== 'get' && url !== '/operations/preview') {
+		queryClient.invalidateQueries({ predicate: query => query.meta?.kept })
+	}
+})
+
 /** Options for a query that is kept on the phone, to be read offline. It never expires. */
 export const KEPT = { meta: { kept: true }, gcTime: Infinity }
 

@@ -24,7 +24,7 @@ const isFromApi = ({ status, data }) =>
 
 /**
  * Makes the API client. Each call resolves to the answer's JSON or rejects with an `ApiError`, and
- * takes axios options last. `observe(listener)` hears `{error?, bankTime?, signedIn}` after every call.
+ * takes axios options last. `observe(listener)` hears `{request, error?, bankTime?, signedIn}` after every call.
  */
 export const createClient = options => {
 	const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, ...options })
@@ -43,7 +43,7 @@ export const createClient = options => {
 			? response.status >= 300 && new ApiError(response.status, response.data)
 			: noAnswer()
 		const bankTime = answered && Number(response.headers['bank-time'])
-		for (const listener of listeners) listener({ error, bankTime, signedIn: Boolean(sentWith) })
+		for (const listener of listeners) listener({ request, error, bankTime, signedIn: Boolean(sentWith) })
 		if (error) throw error
 		return response.data
 	}

@@ -1,5 +1,6 @@
 import { KEPT, pagedQuery, queryClient, refresh } from './cache'
 import { client } from './client'
+import { addRecentPayment, amendRecentPayment } from './recentPayments'
 
 const FOLLOW_MS = 3000
 
@@ -9,19 +10,21 @@ const refreshMoney = () => refresh('accounts', 'movements', 'loan', 'pockets', '
 export const operationsQuery = { ...pagedQuery(['operations'], '/operations'), ...KEPT }
 
 /** One operation, followed for as long as it is pending. */
-export const operationQuery = id => ({
+export const operationQuery = (id, followMs = FOLLOW_MS) => ({
 	queryKey: ['operation', id],
 	queryFn: async ({ queryKey }) => {
 		const before = queryClient.getQueryData(queryKey)
 		const operation = await client.get(`/operations/${id}`)
 		if (before && before.status !== operation.status) refreshMoney()
+		amendRecentPayment(id, { operation })
 		return operation
 	},
-	refetchInterval: ({ state }) => state.data?.status === 'pending' && FOLLOW_MS,
+	refetchInterval: ({ state }) => state.data?.status === 'pending' && followMs,
 })
 
-/** Takes in an operation that the bank has just reported. */
-export const rememberOperation = operation => {
+/** Takes in the operation that a payment has just made. */
+export const rememberOperation = (operation, payment) => {
+	addRecentPayment(payment, operation)
 	queryClient.setQueryData(['operation', operation.id], operation)
 	refreshMoney()
 }

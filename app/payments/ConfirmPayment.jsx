@@ -7,6 +7,8 @@ import { useOnline } from '../session/connectivity'
 import { ErrorNotice, PinEntry, WriteButton } from '../shell'
 import { usePayer } from './PayerProvider'
 
+const DOUBLE_TAP_MS = 500
+
 /**
  * The button that sends an intent, by way of the PIN boxes where its type needs them. `onOutcome`
  * hears every outcome but a denial, which is shown here. `children` are the other actions on offer.
@@ -15,7 +17,15 @@ export const ConfirmPayment = ({ intent, label, onOutcome, children }) => {
 	const { t } = useTranslation()
 	const payer = usePayer()
 	const online = useOnline()
+	const takesPin = needsPin(intent.payment.type)
 	const [askingPin, setAskingPin] = useState(false)
+
+	// The button appears where Continue was. With no PIN to follow, a double tap would skip the review.
+	const [armed, setArmed] = useState(takesPin)
+	useEffect(() => {
+		const timer = setTimeout(setArmed, DOUBLE_TAP_MS, true)
+		return () => clearTimeout(timer)
+	}, [])
 
 	// Fetched while she reads the review. The payment takes it if it is there, and never waits for it.
 	useEffect(() => void warmLocation(), [])
@@ -28,15 +38,19 @@ export const ConfirmPayment = ({ intent, label, onOutcome, children }) => {
 	}
 	const withoutPin = useMutation({ mutationFn: () => send() })
 
-	if (askingPin) return <PinEntry onSubmit={send} busyLabel={t('review.sending')} editable={online} />
 	return (
 		<>
 			<ErrorNotice error={withoutPin.error} />
-			<WriteButton
-				label={label}
-				busy={withoutPin.isPending}
-				onPress={needsPin(intent.payment.type) ? () => setAskingPin(true) : withoutPin.mutate}
-			/>
+			{askingPin ? (
+				<PinEntry onSubmit={send} busyLabel={t('review.sending')} editable={online} />
+			) : (
+				<WriteButton
+					label={label}
+					disabled={!armed}
+					busy={withoutPin.isPending}
+					onPress={takesPin ? () => setAskingPin(true) : withoutPin.mutate}
+				/>
+			)}
 			{children}
 		</>
 	)

@@ -14,8 +14,8 @@ import { createPayer } from './payer'
 
 const PayerContext = createContext()
 
-const showReceipt = (operation, { payeeToSave, key, returnTo }) => {
-	rememberOperation(operation)
+const showReceipt = (operation, { payment, payeeToSave, key, returnTo }) => {
+	rememberOperation(operation, payment)
 	// One about an earlier payment would be read as being about this one.
 	toast.dismiss()
 	buzz(operation.status === 'rejected' ? 'Warning' : 'Success')

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query'
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FEE_CENTS } from '../../rules/money'
 import { accountsQuery } from '../api/accounts'
 import { operationQuery } from '../api/operations'
+import { amendRecentPayment } from '../api/recentPayments'
 import { Loaded, Page } from '../shell'
 import { Button } from '../ui'
 import { accountParty, productName, recipientOf } from './labels'
@@ -47,6 +48,11 @@ export const ReceiptScreen = ({ navigation, route }) => {
 		refetchOnMount: movement || route.params.operation ? 'always' : true,
 	})
 	const operation = query.data ?? route.params.operation
+	const seenStatus = operation?.status
+	useEffect(
+		() => void (seenStatus && amendRecentPayment(operationId, { seenStatus })),
+		[operationId, seenStatus],
+	)
 	const accountId = operation?.sourceAccountId ?? movement?.accountId
 	const account = useQuery(accountsQuery).data?.find(({ id }) => id === accountId)
 

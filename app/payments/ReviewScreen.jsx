@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { refresh } from '../api/cache'
 import { previewQuery } from '../api/operations'
+import { lastRepeatOf, recentPaymentsQuery } from '../api/recentPayments'
 import { newKey } from '../device/random'
 import { formatTime } from '../i18n/dates'
 import { ROUTES } from '../routes'
@@ -20,16 +21,21 @@ export const ReviewScreen = ({ navigation, route }) => {
 	const { t } = useTranslation()
 	const payer = usePayer()
 	const unconfirmed = useUnconfirmed()
-	const [intent] = useState(() => ({ ...route.params.draft, key: newKey() }))
+	const { draft } = route.params
+	const [key] = useState(() => newKey())
 	const [refused, setRefused] = useState()
-	const preview = useQuery(previewQuery(intent.payment))
+	const preview = useQuery(previewQuery(draft.payment))
+	// The bank may cap a loan payment lower than the phone did. She sends the amount that she sees.
+	const amountCents = preview.data?.amountCents ?? draft.payment.amountCents
+	const intent = { ...draft, key, payment: { ...draft.payment, amountCents } }
+	const recent = useQuery(recentPaymentsQuery).data
 	// A preview that arrives late can be refused because of this very payment.
-	const isSent = useStore(payer.store, ({ open }) => open?.key === intent.key)
+	const isSent = useStore(payer.store, ({ open }) => open?.key === key)
 	const refusal =
 		refused ?? (!isSent && [404, 422].includes(preview.error?.status) ? preview.error : undefined)
-	const repeatedAt = preview.data?.repeatedAt
+	const repeatedAt = preview.data ? preview.data.repeatedAt : lastRepeatOf(draft.payment, recent)
 
-	useEffect(() => () => void payer.leave(intent.key).catch(() => {}), [payer, intent])
+	useEffect(() => () => void payer.leave(key).catch(() => {}), [payer, key])
 	useEffect(() => void (unconfirmed && leavePaymentFor(ROUTES.UNCONFIRMED)), [unconfirmed])
 	// A refusal means that what the phone knew was out of date.
 	useEffect(() => void (refusal && refresh('accounts', 'bill', 'pockets')), [refusal])

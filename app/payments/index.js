@@ -1,3 +1,4 @@
+export { ContinueFooter } from './ContinueFooter'
 export {
 	accountParty,
 	amountOption,
@@ -9,5 +10,5 @@ export {
 	TYPE_ICONS,
 } from './labels'
 export { affordable, amountWithin, SourceField, useSource, useStartReview } from './source'
-export { UnconfirmedReminder } from './UnconfirmedReminder'
+export { PaymentReminders } from './PaymentReminders'
 export { useMoneyActions } from './useMoneyActions'

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
+import maxBy from 'lodash/maxBy'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { spendingProblem } from '../../rules/limits'
@@ -10,12 +11,17 @@ import { Loaded } from '../shell'
 import { Button, Choices, EmptyState } from '../ui'
 import { accountParty, productName, withLast4 } from './labels'
 
-/** The account that will pay: `{account, ...}`, for `SourceField`. It is her first until she chooses. */
+/** The account that will pay: `{account, ...}`, for `SourceField`. It is her fullest until she chooses. */
 export const useSource = () => {
 	const query = useQuery(accountsQuery)
 	const [chosenId, choose] = useState()
 	const accounts = payingAccounts(query.data ?? [])
-	return { query, accounts, account: accounts.find(({ id }) => id === chosenId) ?? accounts[0], choose }
+	return {
+		query,
+		accounts,
+		account: accounts.find(({ id }) => id === chosenId) ?? maxBy(accounts, 'availableCents'),
+		choose,
+	}
 }
 
 /** Shows the paying account with what it has available, and lets her choose another. */

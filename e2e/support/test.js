@@ -28,6 +28,8 @@ export const test = base.extend({
 	sandbox: async ({ server }, provide) => {
 		const sandbox = sandboxClient(server.url)
 		await sandbox.post('/sandbox/network', { answer: 'complete' })
+		// Tests share the example customers, who each get five codes in a quarter of an hour.
+		await sandbox.advanceClock(15 * 60)
 		await provide(sandbox)
 		expect((await sandbox.get('/sandbox/audit')).body.problems).toEqual([])
 	},

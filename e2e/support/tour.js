@@ -91,6 +91,10 @@ export const tourEveryScreen = async ({ app, sandbox, language, stop }) => {
 		.click()
 	await app.button(t('help.cancel.action')).waitFor()
 	await stop(ROUTES.HELP_TAB, 'open')
+	await tap('help.cancel.action')
+	await tap('help.cancel.yes')
+	await app.button(t('help.cancel.action')).waitFor({ state: 'hidden' })
+	await stop(ROUTES.HELP_TAB, 'cancelled')
 
 	await app.tab(t('tabs.profile'))
 	await stop(ROUTES.PROFILE_TAB)

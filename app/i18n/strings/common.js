@@ -3,7 +3,6 @@ export default {
 		appName: ['Microcrédito', 'Microcredit'],
 		back: ['Regresar', 'Back'],
 		cancel: ['Cancelar', 'Cancel'],
-		close: ['Cerrar', 'Close'],
 		confirm: ['Confirmar', 'Confirm'],
 		continue: ['Continuar', 'Continue'],
 		delete: ['Eliminar', 'Delete'],

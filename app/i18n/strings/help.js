@@ -59,7 +59,7 @@ export default {
 			closed: ['Cerrada', 'Closed'],
 		},
 		due: ['Te llamamos a más tardar', 'We will call you by'],
-		wasDue: ['Debimos llamarte antes de las', 'We should have called by'],
+		wasDue: ['Debimos llamarte a más tardar', 'We should have called by'],
 		left: ['Quedan {{time}}', '{{time}} left'],
 		timeLeft: ['Tiempo restante', 'Time left'],
 		lateHint: [

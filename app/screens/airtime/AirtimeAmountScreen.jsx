@@ -3,8 +3,16 @@ import { useTranslation } from 'react-i18next'
 import { AIRTIME_LIMIT_CENTS } from '../../../rules/limits'
 import { formatPhone } from '../../../rules/phone'
 import { carriersQuery } from '../../api/catalog'
-import { affordable, amountOption, details, SourceField, useSource, useStartReview } from '../../payments'
-import { chosen, FormFooter, Loaded, Page, useForm } from '../../shell'
+import {
+	affordable,
+	amountOption,
+	ContinueFooter,
+	details,
+	SourceField,
+	useSource,
+	useStartReview,
+} from '../../payments'
+import { chosen, Loaded, Page, useForm } from '../../shell'
 import { Chips } from '../../ui'
 import { SAVE_PAYEE_FIELDS, SavePayeeFields } from '../payees/SavePayeeFields'
 import { usePayees } from '../payees/usePayees'
@@ -40,13 +48,16 @@ export const AirtimeAmountScreen = ({ route }) => {
 				payeeToSave: alias && { kind: 'airtime', alias, destination: phone, carrier: carrier.id },
 			}),
 	})
+	const { error: amountError, ...amount } = form.choice('amountCents')
 	const amounts = amountsOf(form.values)
 
 	return (
 		<Page
 			title={formatPhone(phone)}
 			subtitle={name}
-			footer={<FormFooter form={form} label={t('common.continue')} />}
+			footer={
+				<ContinueFooter form={form} account={source.account} problem={amounts.length > 0 && amountError} />
+			}
 		>
 			<Loaded query={carriers}>
 				{all => (
@@ -58,11 +69,7 @@ export const AirtimeAmountScreen = ({ route }) => {
 				)}
 			</Loaded>
 			{amounts.length > 0 && (
-				<Chips
-					label={t('payment.amount')}
-					options={amounts.map(amountOption)}
-					{...form.choice('amountCents')}
-				/>
+				<Chips label={t('payment.amount')} options={amounts.map(amountOption)} {...amount} />
 			)}
 			<SourceField source={source} />
 			{!payee && <SavePayeeFields form={form} label={t('airtime.save')} />}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { parseAmount } from '../../../rules/money'
 import { billQuery } from '../../api/catalog'
 import { errorMessage } from '../../i18n/errors'
-import { affordable, SourceField, useSource, useStartReview } from '../../payments'
-import { FormFooter, Loaded, Page, useForm } from '../../shell'
-import { AmountField, Button, EmptyState, FieldError, HeroAmount } from '../../ui'
+import { affordable, ContinueFooter, SourceField, useSource, useStartReview } from '../../payments'
+import { Loaded, Page, useForm } from '../../shell'
+import { AmountField, Button, EmptyState, HeroAmount } from '../../ui'
 import { SAVE_PAYEE_FIELDS, SavePayeeFields } from '../payees/SavePayeeFields'
 import { usePayees } from '../payees/usePayees'
 
@@ -56,15 +56,21 @@ export const BillAmountScreen = ({ navigation, route }) => {
 		<Page
 			title={biller.name}
 			subtitle={about}
-			footer={bill.data && <FormFooter form={form} label={t('common.continue')} />}
+			footer={
+				bill.data && (
+					<ContinueFooter
+						form={form}
+						account={source.account}
+						problem={owedCents && form.text('amountCents').error}
+					/>
+				)
+			}
 		>
 			<Loaded query={bill}>
 				{() => (
 					<>
 						{owedCents ? (
-							<HeroAmount label={t('bills.owed')} cents={owedCents}>
-								<FieldError message={form.text('amountCents').error} />
-							</HeroAmount>
+							<HeroAmount label={t('bills.owed')} cents={owedCents} />
 						) : (
 							<AmountField autoFocus label={t('payment.amount')} {...form.text('amountCents')} />
 						)}

@@ -3,8 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { splitPayment } from '../../../rules/loans'
 import { formatMoney, parseAmount } from '../../../rules/money'
 import { formatWeekday } from '../../i18n/dates'
-import { accountParty, affordable, SourceField, useSource, useStartReview } from '../../payments'
-import { asIs, FormFooter, Loaded, Page, useForm } from '../../shell'
+import {
+	accountParty,
+	affordable,
+	ContinueFooter,
+	SourceField,
+	useSource,
+	useStartReview,
+} from '../../payments'
+import { asIs, Loaded, Page, useForm } from '../../shell'
 import { AmountField, Choices, EmptyState } from '../../ui'
 
 const amountOptions = (t, { nextDueCents, nextDueDate, totalDueCents, arrearsCents }) =>
@@ -56,16 +63,11 @@ const PayLoan = ({ source, account, loanChoice }) => {
 		<Page
 			title={t('actions.payCredit')}
 			query={source.query}
-			footer={<FormFooter form={form} label={t('common.continue')} />}
+			footer={<ContinueFooter form={form} account={source.account} problem={!isOther && amount.error} />}
 		>
 			{loanChoice}
 			<SourceField source={source} />
-			<Choices
-				label={t('credit.howMuch')}
-				options={amountOptions(t, loan)}
-				{...form.choice('option')}
-				error={!isOther && amount.error}
-			/>
+			<Choices label={t('credit.howMuch')} options={amountOptions(t, loan)} {...form.choice('option')} />
 			{isOther && (
 				<AmountField
 					autoFocus

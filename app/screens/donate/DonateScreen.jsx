@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { parseAmount } from '../../../rules/money'
-import { affordable, amountOption, SourceField, useSource, useStartReview } from '../../payments'
-import { asIs, chosen, FormFooter, Page, useForm } from '../../shell'
+import {
+	affordable,
+	amountOption,
+	ContinueFooter,
+	SourceField,
+	useSource,
+	useStartReview,
+} from '../../payments'
+import { asIs, chosen, Page, useForm } from '../../shell'
 import { AmountField, Chips, Notice } from '../../ui'
 
 const PRESETS_CENTS = [10_00, 20_00, 50_00, 100_00]
@@ -31,14 +38,12 @@ export const DonateScreen = () => {
 	const options = [...PRESETS_CENTS.map(amountOption), { value: 'other', label: t('payment.otherAmount') }]
 
 	return (
-		<Page title={t('actions.donate')} footer={<FormFooter form={form} label={t('common.continue')} />}>
+		<Page
+			title={t('actions.donate')}
+			footer={<ContinueFooter form={form} account={source.account} problem={!isOther && amount.error} />}
+		>
 			<Notice icon="heart" title={t('donate.foundation')} message={t('donate.message')} />
-			<Chips
-				label={t('donate.howMuch')}
-				options={options}
-				{...form.choice('preset')}
-				error={!isOther && amount.error}
-			/>
+			<Chips label={t('donate.howMuch')} options={options} {...form.choice('preset')} />
 			{isOther && <AmountField autoFocus label={t('payment.amount')} {...amount} />}
 			<SourceField source={source} />
 		</Page>

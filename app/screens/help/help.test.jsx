@@ -170,10 +170,14 @@ test.each([
 
 test('with no SMS and a lost reply, it claims neither that a request was made nor that none was', async () => {
 	Linking.canOpenURL.mockResolvedValue(false)
-	standIn.on(WRITE, request => void answerTap(request))
+	standIn.on(WRITE, request => {
+		answerTap(request)
+		hasData = false
+	})
 	await openHelp()
 	await tap('Request callback')
 	await screen.findByText('We could not confirm your request')
+	await setData(true)
 	await poll()
 	await screen.findByText(DUE)
 })

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import sumBy from 'lodash/sumBy'
 import { useTranslation } from 'react-i18next'
 import { accountsQuery, payingAccounts } from '../../api/accounts'
-import { UnconfirmedReminder, useMoneyActions } from '../../payments'
+import { PaymentReminders, useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
 import { useSession } from '../../session/session'
 import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
@@ -38,7 +38,7 @@ export const HomeScreen = ({ navigation }) => {
 			query={query}
 			refresh={refresh}
 		>
-			<UnconfirmedReminder />
+			<PaymentReminders />
 			<CallbackReminder />
 			<Loaded query={query}>
 				{accounts => (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { TYPE_ICONS, UnconfirmedReminder, useMoneyActions } from '../../payments'
+import { TYPE_ICONS, PaymentReminders, useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Page } from '../../shell'
 import { Row, RowGroup } from '../../ui'
@@ -20,7 +20,7 @@ export const PaymentsScreen = ({ navigation }) => {
 
 	return (
 		<Page title={t('tabs.payments')}>
-			<UnconfirmedReminder />
+			<PaymentReminders />
 			<RowGroup title={t('home.alwaysFree')}>
 				{OPERATIONS.map(({ name, icon, route }) => (
 					// Pockets can be read offline.

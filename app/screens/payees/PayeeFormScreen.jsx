@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
@@ -6,7 +7,7 @@ import { destinationKind, parseDestination } from '../../../rules/destinations'
 import { parsePhone } from '../../../rules/phone'
 import { parseAlias, withoutSeparators } from '../../../rules/text'
 import { banksQuery, billersQuery, carriersQuery } from '../../api/catalog'
-import { addPayee, deletePayee, editPayee } from '../../api/payees'
+import { addPayee, deletePayee, editPayee, payeesQuery } from '../../api/payees'
 import {
 	ask,
 	chosen,
@@ -38,10 +39,9 @@ const KINDS = {
 	},
 }
 
-/** Adds a payee of a `kind`, or edits a `payee`. With `then`, it goes on to that screen with the new payee. */
-export const PayeeFormScreen = ({ navigation, route }) => {
+const PayeeForm = ({ payee, kind, then }) => {
 	const { t } = useTranslation()
-	const { payee, kind = payee.kind, then } = route.params
+	const navigation = useNavigation()
 	const { choice, parse } = KINDS[kind]
 	const catalog = useQuery(choice.query)
 	const needsChoice = values => choice.needed?.(values.destination) ?? true
@@ -58,7 +58,7 @@ export const PayeeFormScreen = ({ navigation, route }) => {
 			alias: parseAlias,
 		},
 		initial: payee && {
-			destination: payee.destination ?? '',
+			destination: payee.destination,
 			alias: payee.alias,
 			[choice.name]: payee[choice.name] ?? '',
 		},
@@ -120,6 +120,21 @@ export const PayeeFormScreen = ({ navigation, route }) => {
 					onPress={confirmRemove}
 				/>
 			)}
+		</Page>
+	)
+}
+
+/** Adds a payee of a `kind`, or edits `payeeId`. With `then`, it goes on to that screen with the new payee. */
+export const PayeeFormScreen = ({ route: { params } }) => {
+	const { t } = useTranslation()
+	const query = useQuery(payeesQuery)
+	const payee = query.data?.find(({ id }) => id === params.payeeId)
+	if (!params.payeeId || payee?.destination) return <PayeeForm {...params} payee={payee} />
+
+	// The copy that the phone keeps has no full number, so the form waits for the bank's.
+	return (
+		<Page title={t('payees.edit')}>
+			<Loaded query={{ ...query, data: undefined }} />
 		</Page>
 	)
 }

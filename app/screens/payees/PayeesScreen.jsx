@@ -33,7 +33,7 @@ export const PayeesScreen = ({ navigation }) => {
 				header={
 					<Chips hideLabel label={t('payees.kind')} options={options} value={kind} onChange={setKind} />
 				}
-				onPick={payee => navigation.navigate(ROUTES.PAYEE_FORM, { payee })}
+				onPick={payee => navigation.navigate(ROUTES.PAYEE_FORM, { kind, payeeId: payee.id })}
 			/>
 		</Page>
 	)

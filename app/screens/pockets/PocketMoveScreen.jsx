@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { formatMoney } from '../../../rules/money'
 import { accountsQuery } from '../../api/accounts'
-import { amountWithin, useStartReview } from '../../payments'
+import { amountWithin, ContinueFooter, useStartReview } from '../../payments'
 import { ROUTES } from '../../routes'
-import { FormFooter, Page, useForm } from '../../shell'
+import { Page, useForm } from '../../shell'
 import { AmountField } from '../../ui'
 
 export const PocketMoveScreen = ({ route }) => {
@@ -28,7 +28,7 @@ export const PocketMoveScreen = ({ route }) => {
 		<Page
 			title={t(`pockets.move.${direction}`)}
 			subtitle={pocket.name}
-			footer={<FormFooter form={form} label={t('common.continue')} />}
+			footer={<ContinueFooter form={form} account={account} />}
 		>
 			<AmountField
 				autoFocus

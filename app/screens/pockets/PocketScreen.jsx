@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { formatMoney } from '../../../rules/money'
@@ -18,11 +19,10 @@ export const PocketScreen = ({ navigation, route }) => {
 
 	const close = useMutation({
 		mutationFn: () => closePocket(pocketId),
-		onSuccess: () => {
-			toast.success(t('pockets.closed'))
-			navigation.goBack()
-		},
+		onSuccess: () => toast.success(t('pockets.closed')),
 	})
+	// It leaves the list when it closes, whether or not the answer to closing arrived.
+	useEffect(() => void (!pocket && navigation.popTo(ROUTES.POCKETS)), [pocket, navigation])
 	if (!pocket) return <Page title={t('actions.pockets')} />
 
 	const confirmClose = async () => {

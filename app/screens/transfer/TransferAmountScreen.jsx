@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { parseConcept } from '../../../rules/text'
-import { amountWithin, bankDetail, SourceField, useSource, useStartReview } from '../../payments'
-import { FormFooter, Page, useForm } from '../../shell'
+import {
+	amountWithin,
+	bankDetail,
+	ContinueFooter,
+	SourceField,
+	useSource,
+	useStartReview,
+} from '../../payments'
+import { Page, useForm } from '../../shell'
 import { AmountField, RowGroup, TextField } from '../../ui'
 import { PayeeRow } from '../payees/PayeeRow'
 
@@ -30,7 +37,7 @@ export const TransferAmountScreen = ({ route }) => {
 		<Page
 			title={t('transfer.amount')}
 			subtitle={t('payment.step', { step: 2 })}
-			footer={<FormFooter form={form} label={t('common.continue')} />}
+			footer={<ContinueFooter form={form} account={source.account} />}
 		>
 			<RowGroup>
 				<PayeeRow payee={payee} />
