@@ -1,12 +1,11 @@
 import compress from '@fastify/compress'
 import Fastify, { LogController } from 'fastify'
-import { serializerCompiler } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import { signInRoutes } from './auth/routes.js'
 import { coreRoutes } from './core/routes.js'
 import { customerApi } from './customerApi.js'
 import { deskRoutes } from './desk/routes.js'
-import { answerError, answerNotFound, validatorCompiler } from './http/errors.js'
+import { answerError, answerNotFound, serializerCompiler, validatorCompiler } from './http/errors.js'
 import { serveOpenApi } from './http/openapi.js'
 
 const BODY_LIMIT = 16 * 1024

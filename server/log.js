@@ -12,6 +12,14 @@ const serializers = {
 export const createLog = (level, stream) => pino({ level, serializers }, stream)
 
 const MOST_UNWRITTEN_BYTES = 16 * 1024 * 1024
+const BYTES_PER_WRITE = 8 * 1024
+const LONGEST_WAIT_MS = 50
 
 /** Standard output that never makes a payment wait. If its reader falls far behind, lines are dropped. */
-export const bufferedOutput = () => pino.destination({ sync: false, maxLength: MOST_UNWRITTEN_BYTES })
+export const bufferedOutput = () =>
+	pino.destination({
+		sync: false,
+		minLength: BYTES_PER_WRITE,
+		periodicFlush: LONGEST_WAIT_MS,
+		maxLength: MOST_UNWRITTEN_BYTES,
+	})

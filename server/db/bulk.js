@@ -1,38 +1,63 @@
-import { sql } from 'kysely'
 import snakeCase from 'lodash/snakeCase.js'
+import { prepared } from './prepared.js'
 
-// Rows travel as one JSON parameter, so a statement's text is the same for one row or hundreds.
+// Rows travel as one array for each column, so a statement's text is the same for one row or hundreds.
 // `columns` maps each record field to its SQL type.
 
-const recordset = columns => {
+// No value of these types holds a character that JSON and PostgreSQL escape differently, so JSON can
+// write their arrays, several times faster than the driver does.
+const PLAIN_TYPES = new Set(['uuid', 'integer', 'bigint', 'float8', 'date', 'timestamptz'])
+
+const arrayOf = (type, values) =>
+	PLAIN_TYPES.has(type) ? `{${JSON.stringify(values).slice(1, -1)}}` : values
+
+const bulkWriter = (columns, statementFrom) => {
 	const fields = Object.keys(columns)
-	const shape = sql.raw(fields.map(field => `"${field}" ${columns[field]}`).join(', '))
-	const pick = record => {
-		const row = {}
-		for (const field of fields) row[field] = record[field]
-		return row
+	return {
+		text: nextParameter => {
+			const arrays = fields.map(field => `${nextParameter()}::${columns[field]}[]`)
+			return statementFrom(`unnest(${arrays.join(', ')}) as r(${fields.map(snakeCase).join(', ')})`)
+		},
+		values: records =>
+			fields.map(field =>
+				arrayOf(
+					columns[field],
+					records.map(record => record[field] ?? null),
+				),
+			),
 	}
-	return records => sql`json_to_recordset(${JSON.stringify(records.map(pick))}) as r(${shape})`
 }
 
-/** Makes a function from records to the statement that inserts them. */
+/** A writer that inserts records. */
 export const bulkInsert = (table, columns) => {
-	const head = sql.raw(`insert into ${table} (${Object.keys(columns).map(snakeCase).join(', ')})`)
-	const rows = recordset(columns)
-	return records => sql`${head} select * from ${rows(records)}`
+	const names = Object.keys(columns).map(snakeCase).join(', ')
+	return bulkWriter(columns, rows => `insert into ${table} (${names}) select * from ${rows}`)
 }
 
-/** Makes a function from records to the statement that updates them by id. */
+/** A writer that updates records by id. */
 export const bulkUpdate = (table, columns) => {
-	const sets = Object.keys(columns).map(field => `${snakeCase(field)} = r."${field}"`)
-	const head = sql.raw(`update ${table} t set ${sets.join(', ')}`)
-	const rows = recordset({ id: 'uuid', ...columns })
-	return records =>
-		sql`${head} from ${rows(records)} where t.id = r.id and t.id = any(${records.map(({ id }) => id)})`
+	const sets = Object.keys(columns)
+		.map(snakeCase)
+		.map(name => `${name} = r.${name}`)
+	return bulkWriter(
+		{ id: 'uuid', ...columns },
+		rows => `update ${table} t set ${sets.join(', ')} from ${rows} where t.id = r.id`,
+	)
 }
 
-/** Runs statements that touch different rows in one round trip. */
-export const runTogether = (db, statements) =>
-	sql`with ${sql.join(statements.map((statement, at) => sql`${sql.raw(`s${at}`)} as (${statement})`))} select 1`.execute(
-		db,
-	)
+const joined = writers => {
+	let parameters = 0
+	const parts = writers.map((writer, at) => `s${at} as (${writer.text(() => `$${++parameters}`)})`)
+	return prepared(`with ${parts.join(', ')} select 1`, { isUnread: true })
+}
+
+/** Makes `write(db, changes)`, which stores a set of records under each writer's name in one round trip. */
+export const writeTogether = writers => {
+	const statements = {}
+	return async (db, changes) => {
+		const used = Object.keys(writers).filter(name => changes[name])
+		if (!used.length) return
+		const run = (statements[used] ??= joined(used.map(name => writers[name])))
+		await run(db, ...used.flatMap(name => writers[name].values([...changes[name]])))
+	}
+}

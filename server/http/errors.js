@@ -1,3 +1,5 @@
+import once from 'lodash/once.js'
+import { z } from 'zod'
 import { notFound, Refusal } from './refusal.js'
 
 const invalid = (message, field) => new Refusal(400, 'invalid_request', message, { field })
@@ -7,13 +9,23 @@ const refusalOf = ({ path, keys, message, params }) => {
 	return params?.problem ? new Refusal(422, params.problem, message, { field }) : invalid(message, field)
 }
 
+// On first use, so that a start does not wait for every route's schemas.
+const compiled = schema => once(() => z.compile(schema))
+
 /** Fastify's validator for zod schemas. The first fault becomes the answer, with its field. */
-export const validatorCompiler =
-	({ schema }) =>
-	input => {
-		const { data, error } = schema.safeParse(input)
+export const validatorCompiler = ({ schema }) => {
+	const parser = compiled(schema)
+	return input => {
+		const { data, error } = parser().safeParse(input)
 		return error ? { error: refusalOf(error.issues[0]) } : { value: data }
 	}
+}
+
+/** Fastify's serializer for zod schemas. An answer is checked, and carries only the fields that its schema names. */
+export const serializerCompiler = ({ schema }) => {
+	const parser = compiled(schema)
+	return answer => JSON.stringify(parser().parse(answer))
+}
 
 export const rateLimited = () => new Refusal(429, 'rate_limited', 'Too many requests. Try again in a minute')
 

@@ -1,11 +1,10 @@
-import { sql } from 'kysely'
 import { v7 as timeOrderedId } from 'uuid'
 import { bankDate } from '../../rules/calendar.js'
 import { outgoingCentsOn } from '../../rules/limits.js'
-import { runTogether } from '../db/bulk.js'
 import { inTransaction } from '../db/kysely.js'
 import { unlessRefused } from '../http/refusal.js'
-import { WRITERS } from './tables.js'
+import { LOCKS } from './locks.js'
+import { writeChanges } from './tables.js'
 
 /** The bank's own accounts. They only gain entries, and have no balance row for payments to queue on. */
 export const BANK_ACCOUNTS = {
@@ -41,27 +40,29 @@ class Books {
 		;(this.#changes[table] ??= new Set()).add(record)
 	}
 
-	async #lock(table, condition) {
-		const { rows } =
-			await sql`select * from ${sql.table(table)} where ${condition} order by id for no key update`.execute(
-				this.db,
-			)
+	async #lock(lock, ...values) {
+		const rows = await lock(this.db, ...values)
 		// Read after any wait for the lock, so that changes to one row never go back in time.
 		this.#readClock()
 		return rows
 	}
 
 	lockCustomers(ids) {
-		return this.#lock('customers', sql`id = any(${ids})`)
+		return this.#lock(LOCKS.customers, ids)
 	}
 
 	/** Locks the customers who hold these tokens. */
 	lockSignedIn(tokenHashes) {
-		return this.#lock('customers', sql`token_hash = any(${tokenHashes}) and token_expires_at > ${this.now}`)
+		return this.#lock(LOCKS.signedIn, tokenHashes, this.now)
+	}
+
+	/** As `lockSignedIn`, reading only what a payment needs. */
+	lockPayers(tokenHashes) {
+		return this.#lock(LOCKS.payers, tokenHashes, this.now)
 	}
 
 	lockAccounts(ids) {
-		return this.#lock('accounts', sql`id = any(${ids})`)
+		return this.#lock(LOCKS.accounts, ids)
 	}
 
 	/** Changes a customer's PIN counter. */
@@ -88,8 +89,15 @@ class Books {
 		if (from.id) this.#adjust(from, 'balanceCents', -amountCents)
 		if (to.id) this.#adjust(to, 'balanceCents', amountCents)
 		const id = timeOrderedId()
-		const sides = { debitAccountId: from.id, creditAccountId: to.id, bankAccount: from.name ?? to.name }
-		this.#write('entries', { id, ...sides, ...entry, amountCents, postedAt: this.now })
+		this.#write('entries', {
+			id,
+			debitAccountId: from.id,
+			creditAccountId: to.id,
+			bankAccount: from.name ?? to.name,
+			amountCents,
+			postedAt: this.now,
+			...entry,
+		})
 		return id
 	}
 
@@ -130,11 +138,8 @@ class Books {
 		})
 	}
 
-	async flush() {
-		const statements = Object.keys(WRITERS)
-			.filter(table => this.#changes[table])
-			.map(table => WRITERS[table]([...this.#changes[table]]))
-		if (statements.length) await runTogether(this.db, statements)
+	flush() {
+		return writeChanges(this.db, this.#changes)
 	}
 }
 

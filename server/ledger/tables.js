@@ -1,7 +1,7 @@
-import { bulkInsert, bulkUpdate } from '../db/bulk.js'
+import { bulkInsert, bulkUpdate, writeTogether } from '../db/bulk.js'
 
-/** How each kind of change that the books gather is written. */
-export const WRITERS = {
+/** Writes each kind of change that the books gather. */
+export const writeChanges = writeTogether({
 	customers: bulkUpdate('customers', {
 		failedPinCount: 'integer',
 		lockedUntil: 'timestamptz',
@@ -56,4 +56,4 @@ export const WRITERS = {
 		refusal: 'jsonb',
 		closedAt: 'timestamptz',
 	}),
-}
+})

@@ -86,8 +86,8 @@ const answerFrom = ({ operation, refusal }, { idempotencyKey }, created) =>
 				idempotencyKey,
 			})
 
-const decide = (bank, books, request, endedInBatch) => {
-	const { payment, customer, token } = request
+const decide = (bank, books, request, token, endedInBatch) => {
+	const { payment, customer } = request
 	const fingerprint = fingerprintOf(payment)
 	const key = customer.id + payment.idempotencyKey
 
@@ -116,17 +116,16 @@ const decide = (bank, books, request, endedInBatch) => {
 export const decideBatch = (bank, submissions) =>
 	withBooks(bank, async books => {
 		const tokenHashes = submissions.map(({ token }) => digest(token))
-		const customers = new Map(
-			(await books.lockSignedIn(tokenHashes)).map(customer => [customer.tokenHash, customer]),
-		)
+		const payers = new Map((await books.lockPayers(tokenHashes)).map(payer => [payer.tokenHash, payer]))
 		const signedIn = submissions
-			.map((submission, at) => ({ ...submission, at, customer: customers.get(tokenHashes[at]) }))
+			.map(({ payment, quote }, at) => ({ at, payment, quote, customer: payers.get(tokenHashes[at]) }))
 			.filter(({ customer }) => customer)
+		const requests = await loadRequests(books, signedIn)
 
-		const answers = new Map()
+		const answers = []
 		const endedInBatch = new Map()
-		for (const request of await loadRequests(books, signedIn)) {
-			answers.set(request.at, decide(bank, books, request, endedInBatch))
-		}
-		return submissions.map((submission, at) => answers.get(at) ?? unauthorized())
+		signedIn.forEach(({ at }, position) => {
+			answers[at] = decide(bank, books, requests[position], submissions[at].token, endedInBatch)
+		})
+		return submissions.map((submission, at) => answers[at] ?? unauthorized())
 	})

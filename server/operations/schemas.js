@@ -99,10 +99,8 @@ export const Preview = z.object({
 })
 
 /** An operation as the API shows it. Its tracking key shows once the network has accepted it. */
-export const operationView = operation => ({
-	...operation,
-	...operation.details,
-	userId: operation.customerId,
-	trackingKey:
-		operation.status === 'completed' || operation.status === 'returned' ? operation.trackingKey : null,
-})
+export const operationView = operation => {
+	const view = { userId: operation.customerId, ...operation.details, ...operation }
+	if (view.status !== 'completed' && view.status !== 'returned') view.trackingKey = null
+	return view
+}

@@ -42,8 +42,8 @@ const transfer = ({ payment, customer, source, payee, payeeAccount }) => {
 		outsideLimit: payeeAccount.customerId === customer.id,
 		complete: (books, operation) =>
 			books.post(source, payeeAccount, operation.amountCents, {
-				...entryFor(operation),
 				creditLabel: shortName(customer.name),
+				...entryFor(operation),
 			}),
 	}
 }

@@ -42,6 +42,7 @@ create table direct_debits (
 create unique index one_active_direct_debit on direct_debits (customer_id, creditor_key, reference_key)
 	where status = 'active';
 create index on direct_debits (created_at, id);
+create index on direct_debits (status, created_at, id);
 
 create table direct_debit_charges (
 	id uuid primary key,
@@ -74,6 +75,7 @@ create table payroll_requests (
 );
 create unique index one_open_payroll_request on payroll_requests (customer_id)
 	where status in ('submitted', 'in_review');
+create index on payroll_requests (created_at, id);
 create index on payroll_requests (status, created_at, id);
 
 create table points (
