@@ -49,10 +49,10 @@ export const httpClient = (url, token) => {
 	}
 }
 
-/** Drives a running sandbox through its public API, as an outside client would. */
-export const sandboxClient = url => {
+/** Drives a running sandbox through its public API, as an outside client would. `readTexts` replaces its inbox. */
+export const sandboxClient = (url, readTexts) => {
 	const http = httpClient(url)
-	const texts = async phone => bodyOf(await http.get(`/sandbox/sms?to=${phone}`)).items
+	const texts = readTexts ?? (async phone => bodyOf(await http.get(`/sandbox/sms?to=${phone}`)).items)
 	const advanceClock = async advanceSeconds =>
 		new Date(bodyOf(await http.post('/sandbox/clock', { advanceSeconds })).now)
 

@@ -2,13 +2,13 @@ import { sql } from 'kysely'
 import { openEmbedded } from '../db/embedded.js'
 import { openPostgres } from '../db/postgres.js'
 
-/** Creates an empty database on the PostgreSQL server in `TEST_DATABASE_URL`, and returns its URL. */
-export const createPostgresDatabase = async log => {
+/** Creates an empty database on a PostgreSQL server, and returns its URL. */
+export const createPostgresDatabase = async (log, serverUrl = process.env.TEST_DATABASE_URL) => {
 	const name = `test_${crypto.randomUUID().replaceAll('-', '')}`
-	const admin = openPostgres(process.env.TEST_DATABASE_URL, log)
+	const admin = openPostgres(serverUrl, log)
 	await sql`create database ${sql.id(name)}`.execute(admin)
 	await admin.destroy()
-	return Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href
+	return Object.assign(new URL(serverUrl), { pathname: name }).href
 }
 
 /** An empty database: on real PostgreSQL when `TEST_DATABASE_URL` is set, else embedded in memory. */

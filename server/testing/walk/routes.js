@@ -54,6 +54,16 @@ export const fill = async (schema, known, field, siblings) => {
 const escaped = fields =>
 	Object.entries(fields).map(([name, value]) => [name, value.escaped ?? encodeURIComponent(value)])
 
+/** The path and query string of a call to a route. */
+export const targetOf = (route, { params, query }) => {
+	const path = escaped(params).reduce(
+		(path, [name, value]) => path.replace(`{${name}}`, () => value),
+		route.path,
+	)
+	const search = escaped(query).map(pair => pair.join('='))
+	return `${path}?${search.join('&')}`
+}
+
 /**
  * Sends `{params, query, body}` to a route, and resolves to `{status, body}`. To send what JSON and URLs
  * cannot say, give `text` in place of the body, or a parameter as `{escaped}`.
@@ -64,12 +74,7 @@ export const send = async (
 	token,
 	{ params, query, body, text = JSON.stringify(body), headers },
 ) => {
-	const path = escaped(params).reduce(
-		(path, [name, value]) => path.replace(`{${name}}`, () => value),
-		route.path,
-	)
-	const search = escaped(query).map(pair => pair.join('='))
-	const response = await fetch(`${url}${path}?${search.join('&')}`, {
+	const response = await fetch(url + targetOf(route, { params, query }), {
 		method: route.method,
 		headers: pickBy({
 			'content-type': text && 'application/json',
