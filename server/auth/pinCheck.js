@@ -41,8 +41,12 @@ export const countPinTry = (books, customer, isRight) => {
 	)
 }
 
-/** The refusal for a signed-in write: the lock-out, and the PIN where the write takes one. */
-export const accessRefusal = (config, books, customer, { token, pin }) =>
-	pin === undefined
-		? lockRefusal(customer, books.now)
-		: countPinTry(books, customer, sameHash(customer.tokenPinCheck, pinCheckFor(config, token, pin)))
+/** What stands for the PIN that came with a token, or undefined for a write that takes none. */
+export const offeredPin = (config, token, pin) =>
+	pin === undefined ? undefined : pinCheckFor(config, token, pin)
+
+/** The refusal for a signed-in write: the lock-out, and the `offeredPin` where there is one. */
+export const accessRefusal = (books, customer, offered) =>
+	offered
+		? countPinTry(books, customer, sameHash(customer.tokenPinCheck, offered))
+		: lockRefusal(customer, books.now)

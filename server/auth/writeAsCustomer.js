@@ -1,6 +1,6 @@
 import { unauthorized } from '../http/refusal.js'
 import { withBooks } from '../ledger/books.js'
-import { accessRefusal } from './pinCheck.js'
+import { accessRefusal, offeredPin } from './pinCheck.js'
 import { digest } from './secrets.js'
 
 /**
@@ -12,8 +12,8 @@ export const writeAsCustomer = (bank, request, work, pinOf = () => request.body?
 	withBooks(bank, async books => {
 		const [customer] = await books.lockSignedIn([digest(request.token)])
 		if (!customer) throw unauthorized()
-		const credentials = { token: request.token, pin: pinOf(customer) }
-		return accessRefusal(bank.config, books, customer, credentials) ?? work(books, customer)
+		const offered = offeredPin(bank.config, request.token, pinOf(customer))
+		return accessRefusal(books, customer, offered) ?? work(books, customer)
 	})
 
 /**

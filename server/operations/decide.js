@@ -1,7 +1,7 @@
 import { v7 as timeOrderedId } from 'uuid'
 import { FEE_CENTS } from '../../rules/money.js'
 import { needsPin } from '../../rules/operations.js'
-import { accessRefusal } from '../auth/pinCheck.js'
+import { accessRefusal, offeredPin } from '../auth/pinCheck.js'
 import { digest, randomDigits } from '../auth/secrets.js'
 import { Refusal, unauthorized } from '../http/refusal.js'
 import { withBooks } from '../ledger/books.js'
@@ -86,9 +86,8 @@ const answerFrom = ({ operation, refusal }, { idempotencyKey }, created) =>
 				idempotencyKey,
 			})
 
-const decide = (bank, books, request, token, endedInBatch) => {
+const decide = (bank, books, request, { fingerprint, offered }, endedInBatch) => {
 	const { payment, customer } = request
-	const fingerprint = fingerprintOf(payment)
 	const key = customer.id + payment.idempotencyKey
 
 	const earlier = request.ending ?? endedInBatch.get(key)
@@ -98,10 +97,7 @@ const decide = (bank, books, request, token, endedInBatch) => {
 		return new Refusal(422, 'key_reused', 'This key belongs to another payment', { field: 'idempotencyKey' })
 	}
 
-	const denied = accessRefusal(bank.config, books, customer, {
-		token,
-		pin: needsPin(payment.type) ? payment.pin : undefined,
-	})
+	const denied = accessRefusal(books, customer, offered)
 	if (denied) return denied
 
 	const ending = endKey(bank, books, request, fingerprint)
@@ -109,13 +105,21 @@ const decide = (bank, books, request, token, endedInBatch) => {
 	return answerFrom(ending, payment, true)
 }
 
+/** The hashes that judge a submission. They are made before any lock, which others may be waiting for. */
+const hashesOf = (config, { token, payment }) => ({
+	tokenHash: digest(token),
+	fingerprint: fingerprintOf(payment),
+	offered: offeredPin(config, token, needsPin(payment.type) ? payment.pin : undefined),
+})
+
 /**
  * The write path: load, decide and write a batch of `{token, payment, quote?}` in one transaction.
  * Answers, in order and after the commit, `{operation, created}` or a refusal for each.
  */
 export const decideBatch = (bank, submissions) =>
 	withBooks(bank, async books => {
-		const tokenHashes = submissions.map(({ token }) => digest(token))
+		const hashes = submissions.map(submission => hashesOf(bank.config, submission))
+		const tokenHashes = hashes.map(({ tokenHash }) => tokenHash)
 		const payers = new Map((await books.lockPayers(tokenHashes)).map(payer => [payer.tokenHash, payer]))
 		const signedIn = submissions
 			.map(({ payment, quote }, at) => ({ at, payment, quote, customer: payers.get(tokenHashes[at]) }))
@@ -125,7 +129,7 @@ export const decideBatch = (bank, submissions) =>
 		const answers = []
 		const endedInBatch = new Map()
 		signedIn.forEach(({ at }, position) => {
-			answers[at] = decide(bank, books, requests[position], submissions[at].token, endedInBatch)
+			answers[at] = decide(bank, books, requests[position], hashes[at], endedInBatch)
 		})
 		return submissions.map((submission, at) => answers[at] ?? unauthorized())
 	})

@@ -13,13 +13,16 @@ const rowsById = async (db, table, ids) => {
 // prettier-ignore
 const PAYEE_FIELDS = ['id', 'kind', 'alias', 'destination', 'bankName', 'accountId', 'holderName', 'billerId', 'carrier']
 
+// Equality in a form that no index serves, or the planner may read all of her rows to find one.
+const IS_HERS = 'customer_id is not distinct from r.customer_id'
+
 const readKeysAndPayees = prepared(`
 	select
-		(select id from operations o where (o.customer_id, o.idempotency_key) = (r.customer_id, r.key)) as "operationId",
+		(select id from operations where idempotency_key = r.key and ${IS_HERS}) as "operationId",
 		(select json_build_object('fingerprint', fingerprint, 'refusal', refusal)
 			from closed_keys k where (k.customer_id, k.idempotency_key) = (r.customer_id, r.key)) as closed,
 		(select row_to_json(payee) from (
-			select ${columnList(PAYEE_FIELDS)} from payees p where (p.id, p.customer_id) = (r.payee_id, r.customer_id)
+			select ${columnList(PAYEE_FIELDS)} from payees where id = r.payee_id and ${IS_HERS}
 		) payee) as payee
 	from unnest($1::uuid[], $2::uuid[], $3::uuid[]) with ordinality as r(customer_id, key, payee_id, position)
 	order by position`)

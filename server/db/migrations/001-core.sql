@@ -166,7 +166,7 @@ create table operations (
 	settled_at timestamptz,
 	next_attempt_at timestamptz,
 	foreign key (customer_id, source_account_id) references accounts (customer_id, id),
-	constraint one_operation_per_key unique (customer_id, idempotency_key),
+	constraint one_operation_per_key unique (idempotency_key, customer_id),
 	constraint pending_is_pursued check ((status = 'pending') = (next_attempt_at is not null))
 );
 create index on operations (customer_id, created_at, id);
