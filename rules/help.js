@@ -19,9 +19,6 @@ const KEYWORD_LANGUAGES = new Map([
 export const keywordLanguage = text =>
 	KEYWORD_LANGUAGES.get(/[\p{L}\p{N}]+/u.exec(foldText(text.normalize('NFKC')))?.[0])
 
-/** Whether a text starts with AYUDA or HELP, in any case and whatever its accents and punctuation. */
-export const isHelpKeyword = text => keywordLanguage(text) !== undefined
-
 /** Whether a request is still open past its due time. The due time itself never moves. */
 export const isLate = ({ status, dueBy }, now) => status === 'open' && +now > +new Date(dueBy)
 

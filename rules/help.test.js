@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
-import { callbackStage, isHelpKeyword } from './help.js'
+import { callbackStage, keywordLanguage } from './help.js'
 
 describe('the help keyword', () => {
 	// prettier-ignore
@@ -12,7 +12,7 @@ describe('the help keyword', () => {
 		['!!!', false], ['constructor', false],
 	]
 	for (const [text, expected] of cases) {
-		test(JSON.stringify(text), () => assert.equal(isHelpKeyword(text), expected))
+		test(JSON.stringify(text), () => assert.equal(Boolean(keywordLanguage(text)), expected))
 	}
 })
 

@@ -25,7 +25,7 @@ export const textParser =
 	(maxLength, { optional = false } = {}) =>
 	text => {
 		const value = cleanText(text)
-		if (!value) return optional ? { value: null } : { problem: 'required' }
+		if (!/[^\s\p{Cf}\p{M}]/u.test(value)) return optional ? { value: null } : { problem: 'required' }
 		return [...value].length > maxLength ? { problem: 'too_long' } : { value }
 	}
 

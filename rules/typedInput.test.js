@@ -88,7 +88,7 @@ reads('a date', parseDate, [
 
 // prettier-ignore
 reads('a concept', parseConcept, [
-	['  Renta\n de\u0000 enero ', 'Renta de enero'], [' ', null], ['a\ud800', 'a'], ['x'.repeat(41), 'too_long'],
+	['  Renta\n de\u0000 enero ', 'Renta de enero'], [' ', null], ['\u200d', null], ['a\ud800', 'a'], ['x'.repeat(41), 'too_long'],
 ])
 
 const electricity = { referenceRegex: '^(?:(\\d{12})|\\d{2}(\\d{12})\\d{16})$' }

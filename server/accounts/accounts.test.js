@@ -78,3 +78,12 @@ test('a bad cursor, limit or date is refused', async () => {
 		)
 	}
 })
+
+test('a query field that is left blank counts as absent', async () => {
+	const customer = await sandbox.customer()
+	assert.equal(
+		(await customer.list(`/accounts/${customer.savings.id}/movements?cursor&limit=30&from=&to&direction`))
+			.length,
+		1,
+	)
+})

@@ -3,6 +3,8 @@ import { newestFirst, toPage } from '../http/paging.js'
 
 const SIDES = { in: 'creditAccountId', out: 'debitAccountId' }
 
+const UNLABELLED = { deposit: 'Depósito', disbursement: 'Crédito otorgado', interest: 'Intereses' }
+
 const movementView = accountId => entry => {
 	const incoming = entry.creditAccountId === accountId
 	const counterparty = incoming ? entry.creditLabel : entry.debitLabel
@@ -11,7 +13,7 @@ const movementView = accountId => entry => {
 		accountId,
 		amountCents: incoming ? entry.amountCents : -entry.amountCents,
 		counterparty,
-		description: counterparty ?? entry.kind,
+		description: counterparty ?? UNLABELLED[entry.kind] ?? entry.kind,
 		// The operation behind an incoming transfer is the sender's, and stays hers.
 		operationId: incoming && entry.kind === 'transfer_internal' ? null : entry.operationId,
 	}

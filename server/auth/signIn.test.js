@@ -107,6 +107,7 @@ test('a token ends with a new sign-in, with sign-out and after 30 days', async (
 	assert.equal(verdict(await first.get('/accounts')), '401 unauthorized')
 	await second.post('/auth/sign-out')
 	assert.equal(verdict(await second.pay()), '401 unauthorized')
+	assert.equal(verdict(await second.pay({ amountCents: 'all' })), '401 unauthorized')
 
 	const third = await sandbox.signIn(first)
 	await sandbox.advanceClock(30 * 24 * 3600)

@@ -1,3 +1,4 @@
+import omitBy from 'lodash/omitBy.js'
 import once from 'lodash/once.js'
 import { z } from 'zod'
 import { notFound, Refusal } from './refusal.js'
@@ -12,11 +13,14 @@ const refusalOf = ({ path, keys, message, params }) => {
 // On first use, so that a start does not wait for every route's schemas.
 const compiled = schema => once(() => z.compile(schema))
 
+// `?cursor&from=` is how many clients write a field that they leave out.
+const withoutBlanks = query => omitBy(query, value => value === '')
+
 /** Fastify's validator for zod schemas. The first fault becomes the answer, with its field. */
-export const validatorCompiler = ({ schema }) => {
+export const validatorCompiler = ({ schema, httpPart }) => {
 	const parser = compiled(schema)
 	return input => {
-		const { data, error } = parser().safeParse(input)
+		const { data, error } = parser().safeParse(httpPart === 'querystring' ? withoutBlanks(input) : input)
 		return error ? { error: refusalOf(error.issues[0]) } : { value: data }
 	}
 }

@@ -11,7 +11,7 @@ import { nextAttempt } from './settlement.js'
 
 // prettier-ignore
 const COMPARED = [
-	'type', 'sourceAccountId', 'amountCents', 'concept', 'payeeId', 'loanAccountId',
+	'type', 'sourceAccountId', 'amountCents', 'concept', 'payeeId', 'payeeRevision', 'loanAccountId',
 	'billerId', 'reference', 'phone', 'carrier', 'pocketId', 'direction',
 ]
 

@@ -11,7 +11,7 @@ const rowsById = async (db, table, ids) => {
 }
 
 // prettier-ignore
-const PAYEE_FIELDS = ['id', 'kind', 'alias', 'destination', 'bankName', 'accountId', 'holderName', 'billerId', 'carrier']
+const PAYEE_FIELDS = ['id', 'revision', 'kind', 'alias', 'destination', 'bankName', 'accountId', 'holderName', 'billerId', 'carrier']
 
 // Equality in a form that no index serves, or the planner may read all of her rows to find one.
 const IS_HERS = 'customer_id is not distinct from r.customer_id'

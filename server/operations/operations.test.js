@@ -127,6 +127,16 @@ describe('transfers', () => {
 		assert.equal(verdict(await recipient.get(`/operations/${sent.id}`)), '404 not_found')
 	})
 
+	test('a payment that names the payee as she reviewed it cannot follow a new number', async () => {
+		const customer = await sandbox.customer()
+		const { id, revision } = await customer.addPayee()
+		const send = () => customer.pay({ type: 'transfer_interbank', payeeId: id, payeeRevision: revision })
+		await customer.patch(`/payees/${id}`, { alias: 'Roberto' })
+		assert.equal(verdict(await send()), '201')
+		await customer.patch(`/payees/${id}`, { destination: '738180000000000014' })
+		assert.equal(verdict(await send()), '422 payee_changed')
+	})
+
 	test('editing or deleting a payee never changes a receipt', async () => {
 		const customer = await sandbox.customer()
 		const payee = await customer.addPayee()

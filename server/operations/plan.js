@@ -10,6 +10,10 @@ import { TYPES } from './types.js'
 export const planOperation = ({ config, network }, today, request) => {
 	const { payment, customer } = request
 	const source = payingAccount(found(request.source, 'sourceAccountId'), 'sourceAccountId')
+	// She may have edited the payee while this request was on its way, or before retrying it.
+	if (request.payee && request.payee.revision !== (payment.payeeRevision ?? request.payee.revision)) {
+		throw new Refusal(422, 'payee_changed', "This payee's number has changed", { field: 'payeeId' })
+	}
 	const plan = {
 		type: payment.type,
 		amountCents: payment.amountCents,

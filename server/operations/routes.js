@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { authenticate } from '../auth/session.js'
 import { findOwn } from '../customers/findOwn.js'
 import { createdOrRepeated, id, idParams, pageOf, sendCreated } from '../http/fields.js'
 import { newestFirst, pageQuery, toPage } from '../http/paging.js'
@@ -19,13 +20,19 @@ export const operationRoutes = async (app, { bank }) => {
 		'/operations',
 		{
 			config: { checksOwnToken: true },
+			attachValidation: true,
 			schema: {
 				summary: 'Pay. The same key and payment always returns the same operation',
 				body: NewOperation,
 				response: createdOrRepeated(Operation),
 			},
 		},
-		async ({ token, body }, reply) => {
+		async ({ token, body, validationError }, reply) => {
+			if (validationError) {
+				// As on every other route, a bad token is refused before a bad body.
+				await authenticate(bank, token)
+				throw validationError
+			}
 			const { operation, created } = await submit(token, body)
 			return sendCreated(reply, { record: operationView(operation), created })
 		},

@@ -39,6 +39,11 @@ const paymentWith = fieldsFor =>
 					amountCents: amount,
 					feeCents: z.literal(FEE_CENTS, 'Operations carry no fee').optional(),
 					concept: typed(parseConcept).nullish(),
+					payeeId: z.null().optional(),
+					payeeRevision: z
+						.int()
+						.optional()
+						.describe('If given, the payment is refused once the payee has another'),
 					...TARGETS[type],
 					...fieldsFor(type),
 				}),

@@ -96,5 +96,6 @@ export const describePayee = async (bank, books, customer, payee) => {
 			alias: twin.alias,
 		})
 	}
-	return { kind: payee.kind, alias: payee.alias, ...columns }
+	const revision = (payee.revision ?? 0) + (columns.identity === payee.identity ? 0 : 1)
+	return { kind: payee.kind, alias: payee.alias, revision, ...columns }
 }

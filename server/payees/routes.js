@@ -29,6 +29,7 @@ const Payee = z.object({
 	alias: text,
 	destination: text,
 	last4: text,
+	revision: z.int().describe('Rises when the destination changes'),
 	bankName: text.nullable(),
 	holderName: text.nullable().describe('First name and initial. Only an account at this bank has one'),
 	billerId: text.nullable(),
@@ -54,7 +55,7 @@ export const payeeRoutes = async (app, { bank }) => {
 		{
 			schema: {
 				summary: 'Her payees, A to Z',
-				querystring: z.object({ kind: kind.or(z.literal('')).optional() }),
+				querystring: z.object({ kind: kind.optional() }),
 				response: { 200: listOf(Payee) },
 			},
 		},

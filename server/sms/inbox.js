@@ -13,9 +13,15 @@ const REPLY_RETRY_MINUTES = 120
 const MESSAGE_LENGTH = 320
 const REMEMBER_DAYS = 30
 
-/** Her words for the desk, unless she wrote the keyword alone. Six digits may be a PIN, and are hidden. */
+// However they are spaced, six digits may be a PIN or a code, and sixteen a card.
+const SECRET_LENGTHS = [6, 16]
+const hideSecret = run => (SECRET_LENGTHS.includes(run.replace(/\D/g, '').length) ? '••••••' : run)
+
+/** Her words for the desk, unless she wrote the keyword alone. */
 const messageOf = text => {
-	const words = cleanText(text).replace(/(?<!\d)\d{6}(?!\d)/g, '••••••')
+	const words = cleanText(text)
+		.replace(/\d+/g, hideSecret)
+		.replace(/\d([ -]?\d)*/g, hideSecret)
 	const isKeywordAlone = !/\p{L}\P{L}+[\p{L}\p{N}•]/u.test(words)
 	return isKeywordAlone ? undefined : [...words].slice(0, MESSAGE_LENGTH).join('')
 }

@@ -25,6 +25,13 @@ const cancelOpen = async customer => {
 	bodyOf(await customer.post(`/support-requests/${id}/cancel`))
 }
 
+test('a later text adds to her words, and erases none', async () => {
+	const from = randomPhone()
+	for (const text of ['AYUDA me robaron', 'ayuda por favor', 'ayuda por favor', 'AYUDA'])
+		await send(from, text)
+	assert.equal((await requestsFrom(from))[0].message, 'AYUDA me robaron\nayuda por favor')
+})
+
 test('her text opens a callback, and the reply has its reference and its due time in Mexico City', async () => {
 	const customer = await sandbox.customer()
 	await send(`+52 1 ${customer.phone}`, '¡Ayúda!')
@@ -106,6 +113,10 @@ test('her words are kept for the desk, cut short and without what may be a PIN',
 		return (await requestsFrom(phone))[0].message
 	}
 	assert.equal(await kept('¡AYUDA!'), null)
+	assert.equal(
+		await kept('ayuda nip 48 29 15, tarjeta 4111 1111 1111 1111'),
+		'ayuda nip ••••••, tarjeta ••••••',
+	)
 	assert.equal(await kept('ayuda\0 mi NIP 482915\nes de 5512345678'), 'ayuda mi NIP •••••• es de 5512345678')
 	assert.equal([...(await kept(`ayuda ya ${'🙏'.repeat(9000)}`))].length, 320)
 })

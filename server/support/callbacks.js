@@ -5,6 +5,16 @@ import { found } from '../http/refusal.js'
 import { withBooks } from '../ledger/books.js'
 import { amendRequest, ending, insertRequest, lockRequest, recordAction } from './requests.js'
 
+const MOST_MESSAGES = 4
+
+/** Her earlier texts and the new one, a line each. Undefined if that adds nothing, or there are enough. */
+const withWords = (earlier, words) => {
+	const lines = earlier?.split('\n') ?? []
+	return words && !lines.includes(words) && lines.length < MOST_MESSAGES
+		? [...lines, words].join('\n')
+		: undefined
+}
+
 /**
  * Opens a callback for `requester`, which is `{customerId}` or `{unidentifiedPhone}`, or joins the one
  * that is open. Joining adds what is new in `about`, and past the due time it flags the request at
@@ -14,7 +24,14 @@ export const openOrJoinCallback = async ({ db, now }, requester, { channel, idem
 	const open = await lockRequest(db, { ...requester, kind: 'callback', status: 'open' })
 	if (open) {
 		const chasedAt = isLate(open, now) ? now : undefined
-		return { record: await amendRequest(db, open, { ...about, chasedAt }), created: false }
+		return {
+			record: await amendRequest(db, open, {
+				...about,
+				message: withWords(open.message, about.message),
+				chasedAt,
+			}),
+			created: false,
+		}
 	}
 	const record = await insertRequest(db, {
 		...requester,

@@ -133,6 +133,10 @@ export default {
 			'El dinero ya está en esa cuenta. Elige otra',
 			'The money is already in that account. Choose another',
 		],
+		payee_changed: [
+			'El número de este destinatario cambió. Empieza de nuevo',
+			"This payee's number has changed. Start again",
+		],
 		wrong_payee: ['Este destinatario no puede recibir este pago', 'This payee cannot receive this payment'],
 		operation_unavailable: ['Este tipo de pago no está disponible', 'This kind of payment is not available'],
 	},

@@ -26,6 +26,7 @@ export const TransferAmountScreen = ({ route }) => {
 				payment: {
 					type: payee.holderName ? 'transfer_internal' : 'transfer_interbank',
 					payeeId: payee.id,
+					payeeRevision: payee.revision,
 					...fields,
 				},
 				to: { name: payee.alias, detail: bankDetail(payee) },

@@ -120,6 +120,8 @@ create table payees (
 	destination text not null,
 	-- The same for every way of writing one destination.
 	identity text not null,
+	-- Rises when the destination changes, so that a payment can name the one that she reviewed.
+	revision integer not null default 1,
 	bank_name text,
 	account_id uuid references accounts,
 	holder_name text,

@@ -75,6 +75,7 @@ h2 {
 }
 
 .inset {
+	white-space: pre-line;
 	margin-block: 4px;
 	padding: 8px 12px;
 	border-radius: 12px;
