@@ -39,7 +39,6 @@ const paymentWith = fieldsFor =>
 					amountCents: amount,
 					feeCents: z.literal(FEE_CENTS, 'Operations carry no fee').optional(),
 					concept: typed(parseConcept).nullish(),
-					payeeId: z.null().optional(),
 					payeeRevision: z
 						.int()
 						.optional()

@@ -52,7 +52,7 @@ test('a city is found by any part of its name, ignoring case and accents', async
 })
 
 test('half a place, or one off the globe, is refused', async () => {
-	for (const query of ['lat=19', 'lat=&lng=', 'lat=91&lng=0', 'lat=a&lng=b'])
+	for (const query of ['lat=19', 'lat=19&lng=', 'lat=%20&lng=%20', 'lat=91&lng=0', 'lat=a&lng=b'])
 		assert.equal((await rosa.get(`/points?${query}`)).body.field, 'lat', query)
 	for (const query of ['lat=1e-320&lng=-1e-320', 'lat=-19.35&lng=80.838', 'lat=90&lng=180'])
 		assert.equal((await rosa.get(`/points?${query}`)).status, 200, query)

@@ -49,6 +49,7 @@ const CONSTANTS = {
 	originInterbankKey: OUTSIDE_KEY,
 	paidCents: 0,
 	password: EXAMPLE_ADVISOR.secret,
+	payeeRevision: 1,
 	pin: PIN,
 	reference: WATER_REFERENCE,
 	termsVersion: '1',
