@@ -105,9 +105,7 @@ test('after a restart, the payee form waits for the number that the phone does n
 	const payee = await customer.addPayee()
 	await app.signIn(customer)
 	await app.tap('Transfer')
-	await expect
-		.poll(() => page.evaluate(id => localStorage.getItem(`cache:${id}`), customer.id))
-		.toContain(payee.alias)
+	await app.untilKept(customer, payee.alias)
 	const held = new Promise(resolve => page.route('**/payees', resolve))
 	await app.reopen(customer)
 	await app.tab('Payments')

@@ -44,10 +44,8 @@ test('the balances outlive a restart with no data, and the phone keeps no full n
 	const payee = await customer.addPayee()
 	await app.signIn(customer)
 	await app.tap('Transfer')
-	const cache = () => page.evaluate(id => localStorage.getItem(`cache:${id}`), customer.id)
-	await expect.poll(cache).toContain(payee.alias)
-	for (const number of [customer.savings.accountNumber, payee.destination])
-		expect(await cache()).not.toContain(number)
+	const kept = await app.untilKept(customer, payee.alias)
+	for (const number of [customer.savings.accountNumber, payee.destination]) expect(kept).not.toContain(number)
 
 	await page.route('**/*', route =>
 		route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),

@@ -189,9 +189,7 @@ test('the warning of a repeat needs no answer from the bank, and outlives a rest
 	await donate(app, '35')
 	await app.confirm()
 	await app.tap('Done')
-	await expect
-		.poll(() => page.evaluate(id => localStorage.getItem(`cache:${id}`), customer.id))
-		.toContain('recentPayments')
+	await app.untilKept(customer, 'recentPayments')
 	await page.route('**/operations/preview', () => {})
 	await app.reopen(customer)
 	await donate(app, '35')

@@ -44,6 +44,13 @@ export const sessionSteps = (app, sandbox) => {
 			return sandbox.withToken(customer, token)
 		},
 
+		/** Waits until the copy that the phone keeps of her data holds `text`, and returns that copy. */
+		untilKept: async (customer, text) => {
+			const read = () => page.evaluate(id => localStorage.getItem(`cache:${id}`), customer.id)
+			await expect.poll(read).toContain(text)
+			return read()
+		},
+
 		/** Kills the app and starts it again, as far as the bank's screens. */
 		reopen: async customer => {
 			await page.reload()
