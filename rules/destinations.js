@@ -4,7 +4,7 @@ const KEY_WEIGHTS = [3, 7, 1]
 const KINDS_BY_LENGTH = { 11: 'account', 16: 'card', 18: 'key' }
 
 /** The digit that completes the first 17 digits of an interbank key (CLABE). */
-export const keyCheckDigit = digits => {
+const keyCheckDigit = digits => {
 	const sum = [...digits].reduce((total, digit, at) => total + ((digit * KEY_WEIGHTS[at % 3]) % 10), 0)
 	return String((10 - (sum % 10)) % 10)
 }

@@ -27,3 +27,7 @@ export const stepsTo = ({ type, status }, reported) => {
 	}
 	return status === 'pending' && reported !== 'pending' ? [reported] : []
 }
+
+/** What an account has available once a payment is made. Only a move out of a pocket adds to it. */
+export const availableAfter = (availableCents, { direction, amountCents }) =>
+	availableCents + (direction === 'out' ? amountCents : -amountCents)

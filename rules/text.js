@@ -36,9 +36,9 @@ export const parseDigits = text => {
 	return /^\d+$/.test(value) ? { value } : { problem: 'not_digits' }
 }
 
-export const CONCEPT_LENGTH = 40
-export const ALIAS_LENGTH = 40
-export const POCKET_NAME_LENGTH = 30
+const CONCEPT_LENGTH = 40
+const ALIAS_LENGTH = 40
+const POCKET_NAME_LENGTH = 30
 
 export const parseConcept = textParser(CONCEPT_LENGTH, { optional: true })
 export const parseAlias = textParser(ALIAS_LENGTH)

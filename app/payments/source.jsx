@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { spendingProblem } from '../../rules/limits'
 import { formatMoney, parseAmount } from '../../rules/money'
+import { availableAfter } from '../../rules/operations'
 import { accountsQuery, payingAccounts } from '../api/accounts'
 import { ROUTES } from '../routes'
 import { Loaded } from '../shell'
@@ -79,7 +80,7 @@ export const useStartReview = () => {
 	return (account, { payment, to, split, ...rest }) => {
 		const isOut = payment.direction === 'out'
 		const parties = isOut ? { from: to, to: accountParty(account) } : { from: accountParty(account), to }
-		const availableAfterCents = account.availableCents + (isOut ? payment.amountCents : -payment.amountCents)
+		const availableAfterCents = availableAfter(account.availableCents, payment)
 		navigation.navigate(ROUTES.REVIEW, {
 			draft: {
 				...rest,

@@ -13,7 +13,7 @@ import { SIGNED_OUT } from './session.js'
 import { requestSignInCode, signIn } from './signIn.js'
 import { writeAsCustomer } from './writeAsCustomer.js'
 
-export const SignedIn = z.object({ token: text, user: User })
+const SignedIn = z.object({ token: text, user: User })
 
 const newPin = typed(parseNewPin)
 

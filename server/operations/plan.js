@@ -8,10 +8,10 @@ import { TYPES } from './types.js'
 
 /** Judges a loaded request without changing anything. Returns what would happen, or throws the refusal. */
 export const planOperation = ({ config, network }, today, request) => {
-	const { payment, customer } = request
+	const { payment, customer, payee } = request
 	const source = payingAccount(found(request.source, 'sourceAccountId'), 'sourceAccountId')
 	// She may have edited the payee while this request was on its way, or before retrying it.
-	if (request.payee && request.payee.revision !== (payment.payeeRevision ?? request.payee.revision)) {
+	if (payee && payment.payeeRevision !== undefined && payment.payeeRevision !== payee.revision) {
 		throw new Refusal(422, 'payee_changed', "This payee's number has changed", { field: 'payeeId' })
 	}
 	const plan = {

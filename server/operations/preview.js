@@ -1,6 +1,7 @@
 import { addMinutes } from '../../rules/calendar.js'
 import { availableCents, dailyLeftCents, REPEAT_WARNING_MINUTES } from '../../rules/limits.js'
 import { FEE_CENTS } from '../../rules/money.js'
+import { availableAfter } from '../../rules/operations.js'
 import { withBooks } from '../ledger/books.js'
 import { loadRequests } from './load.js'
 import { planOperation } from './plan.js'
@@ -22,11 +23,13 @@ export const previewOperation = async (bank, { token, customer, payment }) => {
 	return withBooks(bank, async books => {
 		const [request] = await loadRequests(books, [{ customer, payment, quote }])
 		const plan = planOperation(bank, books.today, request)
-		const changeCents = payment.direction === 'out' ? plan.amountCents : -plan.amountCents
 		return {
 			amountCents: plan.amountCents,
 			feeCents: FEE_CENTS,
-			availableAfterCents: availableCents(request.source) + changeCents,
+			availableAfterCents: availableAfter(availableCents(request.source), {
+				...payment,
+				amountCents: plan.amountCents,
+			}),
 			dailyLeftCents: dailyLeftCents(customer, books.today),
 			split: plan.details?.split,
 			repeatedAt: (await lastRepeat(books, customer, plan))?.createdAt ?? null,

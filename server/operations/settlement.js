@@ -1,7 +1,7 @@
 import { stepsTo } from '../../rules/operations.js'
 import { toAscii } from '../../rules/text.js'
 import { claimDue } from '../db/claimDue.js'
-import { notFound } from '../http/refusal.js'
+import { findById } from '../db/findById.js'
 import { BANK_ACCOUNTS, withBooks } from '../ledger/books.js'
 import { entryFor } from './types.js'
 
@@ -51,24 +51,17 @@ const STEPS = {
 	},
 }
 
-const readOperation = (db, id) =>
-	db
-		.selectFrom('operations')
-		.selectAll()
-		.where('id', '=', id)
-		.executeTakeFirstOrThrow(() => notFound())
-
 const isOldNews = ({ status }, reported) =>
 	reported === status || reported === 'pending' || (reported === 'completed' && status === 'returned')
 
 /** Applies what a network says of an operation, and returns the operation. Reports may repeat or come late. */
 export const applyReport = (bank, id, { status, reason = null }) =>
 	withBooks(bank, async books => {
-		const { customerId, sourceAccountId } = await readOperation(books.db, id)
+		const { customerId, sourceAccountId } = await findById(books.db, 'operations', id)
 		const [customer] = await books.lockCustomers([customerId])
 		const [account] = await books.lockAccounts([sourceAccountId])
 		// Read again: another report may have held the lock first.
-		const operation = await readOperation(books.db, id)
+		const operation = await findById(books.db, 'operations', id)
 
 		const steps = stepsTo(operation, status)
 		if (!steps.length) {
