@@ -3,7 +3,7 @@ import react from 'eslint-plugin-react'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 
-// Imports point down this list. Folders on one line do not import each other.
+// Imports point down each list. Folders on one line do not import each other.
 const APP_LAYERS = [
 	['navigation'],
 	['screens'],
@@ -15,6 +15,8 @@ const APP_LAYERS = [
 	['theme', 'i18n'],
 ]
 
+const SERVER_LAYERS = [['commands'], ['modes'], ['api'], ['banking'], ['ledger'], ['platform']]
+
 const PHONE_CAPABILITIES = {
 	regex:
 		'^(@react-native-(async-storage|camera-roll|clipboard|community)/|react-native-(biometrics|blob-util|contacts|geolocation|get-random|haptic|keychain|maps|nitro|permissions|share|view-shot|vision-camera))',
@@ -23,7 +25,11 @@ const PHONE_CAPABILITIES = {
 
 const folders = (names, message) => ({ regex: `^(\\./)?(\\.\\./)*(${names.join('|')})(/|$)`, message })
 const NO_SERVER = folders(['server'], 'The app and the server meet only in rules/ and over HTTP.')
-const NO_APP = folders(['app'], NO_SERVER.message)
+const NO_HTTP = {
+	regex: '^(fastify|@fastify/|node:http)',
+	message: 'HTTP stays in server/api/ and server/modes/.',
+}
+const NO_SANDBOX = { regex: '(^|/)sandbox/', message: 'Only the sandbox command wires in the sandbox.' }
 const TESTS = ['**/*.test.{js,jsx}', '**/testing/**']
 
 const restrict = (files, patterns, ignores = []) => ({
@@ -32,24 +38,46 @@ const restrict = (files, patterns, ignores = []) => ({
 	rules: { 'no-restricted-imports': ['error', { patterns }] },
 })
 
-const layerRules = APP_LAYERS.flatMap((layer, depth) =>
-	layer.map(folder => {
-		const above = APP_LAYERS.slice(0, depth + 1)
-			.flat()
-			.filter(name => name !== folder)
-		const barred = folder === 'ui' ? [...above, 'device'] : above
-		return restrict(
-			[`app/${folder}/**`],
-			[
-				NO_SERVER,
-				...(folder === 'device' ? [] : [PHONE_CAPABILITIES]),
-				...(barred.length
-					? [{ regex: `^(\\.\\./)+(${barred.join('|')})(/|$)`, message: 'Imports point down.' }]
-					: []),
-			],
-		)
-	}),
+const notAbove = (layers, folder, more = []) => {
+	const above = layers.slice(0, layers.findIndex(layer => layer.includes(folder)) + 1).flat()
+	const barred = [...above.filter(name => name !== folder), ...more, 'tests', 'bench']
+	return { regex: `^(\\.\\./)+(${barred.join('|')})(/|$)`, message: 'Imports point down.' }
+}
+
+const appRules = APP_LAYERS.flat().map(folder =>
+	restrict(
+		[`app/${folder}/**`],
+		[
+			NO_SERVER,
+			notAbove(APP_LAYERS, folder, folder === 'ui' ? ['device'] : []),
+			...(folder === 'device' ? [] : [PHONE_CAPABILITIES]),
+		],
+	),
 )
+
+const serverRule = (folder, patterns = [], files = `server/${folder}/**`) =>
+	restrict([files], [notAbove(SERVER_LAYERS, folder, ['app', 'web']), ...patterns])
+
+const serverRules = [
+	serverRule('commands', [NO_SANDBOX]),
+	serverRule('commands', [], 'server/commands/sandbox.js'),
+	serverRule('modes', [NO_SANDBOX]),
+	serverRule('api'),
+	...['banking', 'ledger', 'platform'].map(folder => serverRule(folder, [NO_HTTP])),
+	{
+		files: ['server/api/**'],
+		ignores: TESTS,
+		rules: {
+			'no-restricted-properties': [
+				'error',
+				...['selectFrom', 'insertInto', 'updateTable', 'deleteFrom', 'execute'].map(property => ({
+					property,
+					message: 'SQL belongs in server/banking/.',
+				})),
+			],
+		},
+	},
+]
 
 export default [
 	{ ignores: ['dist', 'android', 'ios', 'test-results', '.sandbox'] },
@@ -96,8 +124,8 @@ export default [
 		files: [
 			'web/**/*.{js,jsx}',
 			'app/**/*.web.{js,jsx}',
-			'server/desk/page/**/*.js',
-			'e2e/**/*.js',
+			'desk/**/*.js',
+			'tests/browser/**/*.js',
 			'bench/**/*.js',
 		],
 		languageOptions: { globals: globals.browser },
@@ -106,15 +134,11 @@ export default [
 		files: ['app/**/*.test.{js,jsx}', 'app/testing/**/*.{js,jsx}'],
 		languageOptions: { globals: { ...globals.jest, ...globals.node } },
 	},
-	...layerRules,
+	...appRules,
+	...serverRules,
+	restrict(['desk/**'], [NO_SERVER]),
 	restrict(
 		['rules/**'],
 		[{ regex: '^(?!\\./|lodash/)', message: 'Rules are pure: they import only each other and lodash.' }],
 	),
-	restrict(
-		['server/**'],
-		[NO_APP, folders(['sandbox'], 'Only cli.js wires in the sandbox.')],
-		['server/cli.js', 'server/sandbox/**'],
-	),
-	restrict(['server/cli.js', 'server/sandbox/**'], [NO_APP]),
 ]

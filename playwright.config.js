@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test'
 import { findChromium } from './scripts/chromium.js'
 
 export default defineConfig({
-	testDir: 'e2e',
+	testDir: 'tests/browser',
 	testMatch: '*.spec.js',
 	fullyParallel: true,
 	workers: 2,

@@ -6,13 +6,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
 import { queryClient } from './api/cache'
 import { Root } from './navigation/Root'
-import { PrivacyCover } from './screens/access'
+import { PrivacyCover } from './screens/access/PrivacyCover'
 import { useAway, watchAbsence } from './session/absence'
 import { watchConnectivity } from './session/connectivity'
 import { restoreLanguage } from './session/language'
 import { restoreSession } from './session/session'
 import { QuestionDialog } from './shell/ask'
-import { ErrorBoundary } from './shell/ErrorBoundary'
+import { CrashGuard } from './shell/CrashGuard'
 import { TYPE, useColors, useIsDark } from './theme'
 
 export const App = () => {
@@ -30,13 +30,13 @@ export const App = () => {
 		<GestureHandlerRootView style={[styles.app, { backgroundColor: colors.ground }]}>
 			<SafeAreaProvider>
 				<StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-				<ErrorBoundary>
+				<CrashGuard>
 					<QueryClientProvider client={queryClient}>
 						<Root />
 						{/* A dialog has a window of its own, above the cover. */}
 						{!away && <QuestionDialog />}
 					</QueryClientProvider>
-				</ErrorBoundary>
+				</CrashGuard>
 				<Toaster
 					position="top-center"
 					theme={isDark ? 'dark' : 'light'}

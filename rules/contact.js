@@ -1,4 +1,4 @@
-import { cleanText, textParser } from './text.js'
+import { textParser, tidyText } from './text.js'
 
 const EMAIL_LENGTH = 254
 const ADDRESS_LENGTH = 200
@@ -9,7 +9,7 @@ const EMAIL = /^[\w%+'-]+(\.[\w%+'-]+)*@([a-z\d]([a-z\d-]*[a-z\d])?\.)+[a-z]{2,}
 
 /** Reads an e-mail address, in lower case. It may be left empty. */
 export const parseEmail = text => {
-	const typed = cleanText(text).toLowerCase()
+	const typed = tidyText(text).toLowerCase()
 	if (!typed) return { value: null }
 	if (typed.length > EMAIL_LENGTH) return { problem: 'too_long' }
 	const value = typed.replace(WRAPPED, '')

@@ -1,4 +1,4 @@
-import { cleanText } from './text.js'
+import { tidyText } from './text.js'
 
 /** The fee on every operation. The database refuses any other. */
 export const FEE_CENTS = 0
@@ -15,7 +15,7 @@ const EXTRA_DECIMALS = /^\d*\.\d{3,}$/
 
 /** Reads an amount in pesos as integer cents, without floating point. */
 export const parseAmount = text => {
-	const amount = cleanText(text).normalize('NFKC').replace(CURRENCY, '')
+	const amount = tidyText(text).normalize('NFKC').replace(CURRENCY, '')
 	if (!amount) return { problem: 'amount_required' }
 	if (/^[-−]/.test(amount)) return { problem: 'amount_not_positive' }
 	if (EXTRA_DECIMALS.test(amount)) return { problem: 'amount_ambiguous' }
@@ -31,7 +31,7 @@ export const parseAmount = text => {
 }
 
 /** Cents as Mexico writes them in either language: `-$1,200.50`. */
-export const formatMoney = cents => {
+export const formatPesos = cents => {
 	const digits = String(Math.abs(cents)).padStart(3, '0')
 	const pesos = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ',')
 	return `${cents < 0 ? '-' : ''}$${pesos}.${digits.slice(-2)}`

@@ -6,16 +6,16 @@ const INVISIBLE = /(?![\t-\r\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu
 const SEPARATORS = /[\s.()\-\u2010-\u2015\u2212\u200d]/g
 
 /** Text as it was meant: composed accents, single spaces, nothing invisible. */
-export const cleanText = text => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
+export const tidyText = text => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
 
 /** A number as typed or pasted, without the spaces, dots, dashes and brackets that group it. */
-export const withoutSeparators = text => cleanText(text).normalize('NFKC').replace(SEPARATORS, '')
+export const withoutSeparators = text => tidyText(text).normalize('NFKC').replace(SEPARATORS, '')
 
 /** Text for searching and comparing: lower case, no accents. */
-export const foldText = text => deburr(cleanText(text)).toLowerCase()
+export const foldText = text => deburr(tidyText(text)).toLowerCase()
 
 /** Text for networks that carry printable ASCII only. */
-export const toAscii = text => cleanText(deburr(text).replace(/[^\x20-\x7e]/g, ' '))
+export const toAscii = text => tidyText(deburr(text).replace(/[^\x20-\x7e]/g, ' '))
 
 /**
  * A parser for free text of at most `maxLength` characters. Like every parser in `rules/`, it
@@ -24,7 +24,7 @@ export const toAscii = text => cleanText(deburr(text).replace(/[^\x20-\x7e]/g, '
 export const textParser =
 	(maxLength, { optional = false } = {}) =>
 	text => {
-		const value = cleanText(text)
+		const value = tidyText(text)
 		if (!/[^\s\p{Cf}\p{M}]/u.test(value)) return optional ? { value: null } : { problem: 'required' }
 		return [...value].length > maxLength ? { problem: 'too_long' } : { value }
 	}

@@ -10,7 +10,7 @@ import {
 	parseDestination,
 	parseInterbankKey,
 } from './destinations.js'
-import { formatMoney, MAX_CENTS, parseAmount } from './money.js'
+import { formatPesos, MAX_CENTS, parseAmount } from './money.js'
 import { sortByName } from './order.js'
 import { formatPhone, parseIdentifier, parsePhone } from './phone.js'
 import { parseNewPin } from './pin.js'
@@ -101,7 +101,7 @@ reads('a bill reference', text => parseReference(electricity, text), [
 test('every amount that is written can be read back', () => {
 	const cents = fc.integer({ min: 1, max: MAX_CENTS })
 	fc.assert(
-		fc.property(cents, value => parseAmount(formatMoney(value)).value === value),
+		fc.property(cents, value => parseAmount(formatPesos(value)).value === value),
 		{ seed: 1 },
 	)
 })

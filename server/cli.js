@@ -1,12 +1,15 @@
 #!/usr/bin/env node
 import { Command } from 'commander'
 import { addAuditCommand } from './commands/audit.js'
+import { addSandboxCommand } from './commands/sandbox.js'
+import { addServeCommand } from './commands/serve.js'
 import { addStaffCommand } from './commands/staff.js'
-import { addServeCommand } from './live/command.js'
-import { addSandboxCommand } from './sandbox/command.js'
-import { SetupError } from './setupError.js'
+import { SetupError } from './platform/setupError.js'
+import { VERSION } from './platform/version.js'
 
-const program = new Command('microcredit').description('A mobile bank for microfinance customers in Mexico')
+const program = new Command('microcredit')
+	.description('A mobile bank for microfinance customers in Mexico')
+	.version(VERSION)
 for (const add of [addSandboxCommand, addServeCommand, addAuditCommand, addStaffCommand]) add(program)
 
 try {

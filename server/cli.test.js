@@ -5,10 +5,10 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { after, test } from 'node:test'
 import { sql } from 'kysely'
-import { openEmbedded } from './db/embedded.js'
-import { migrate } from './db/migrate.js'
-import { bodyOf, sandboxClient } from './testing/client.js'
-import { spawnCli, spawnServer } from './testing/process.js'
+import { bodyOf, sandboxClient } from '../tests/support/client.js'
+import { spawnCli, spawnServer } from '../tests/support/process.js'
+import { openEmbedded } from './platform/db/embedded.js'
+import { migrate } from './platform/db/migrate.js'
 
 const data = await mkdtemp(join(tmpdir(), 'microcredit-'))
 after(() => rm(data, { recursive: true }))

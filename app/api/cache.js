@@ -1,13 +1,8 @@
-import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query'
-import throttle from 'lodash/throttle'
-import { storage } from '../device/storage'
+import { QueryClient } from '@tanstack/react-query'
+import pick from 'lodash/pick'
 import { client } from './client'
 
-const SAVE_EVERY_MS = 1000
 const FRESH_MS = 15_000
-
-// Raise this when a kept query changes shape. An older cache is then fetched anew.
-const VERSION = 1
 
 export const queryClient = new QueryClient({
 	defaultOptions: {
@@ -17,22 +12,44 @@ export const queryClient = new QueryClient({
 	},
 })
 
-// A write that went unanswered may have happened all the same, so what the phone holds is in doubt.
+/** What `keepOnPhone` was given for this key, or undefined if the query is not kept. */
+export const keeperOf = queryKey => queryClient.getQueryDefaults(queryKey).meta?.keep
+
+/** A query filter for those that are kept on the phone. */
+export const KEPT_QUERIES = { predicate: ({ queryKey }) => Boolean(keeperOf(queryKey)) }
+
+// A write that went unanswered may have happened all the same, so what the phone holds may be wrong.
 client.observe(({ request: { method, url }, error }) => {
-	if (error?.unanswered && method !== 'get' && url !== '/operations/preview') {
-		queryClient.invalidateQueries({ predicate: query => query.meta?.kept })
-	}
+	if (error?.unanswered && method !== 'get' && url !== '/operations/preview')
+		queryClient.invalidateQueries(KEPT_QUERIES)
 })
 
-/** Options for a query that is kept on the phone, to be read offline. It never expires. */
-export const KEPT = { meta: { kept: true }, gcTime: Infinity }
+/**
+ * Keeps the queries whose key starts with `queryKey` on the phone, to be read offline. They never expire.
+ * That storage is not secret, so only what `keep(data)` returns reaches it.
+ */
+export const keepOnPhone = (queryKey, keep) =>
+	queryClient.setQueryDefaults(queryKey, { gcTime: Infinity, meta: { keep } })
 
-/** Query options for a kept `{items}` list. Its data is the array. */
-export const listQuery = (name, path) => ({
-	...KEPT,
-	queryKey: [name],
-	queryFn: async () => (await client.get(path)).items,
-})
+/** For `keepOnPhone`: these fields of a record, which may be paths. */
+export const fields =
+	(...names) =>
+	record =>
+		pick(record, names)
+
+/** For `keepOnPhone`: what `keep` gives for each item of a paged list's first page. */
+export const firstPageOf =
+	keep =>
+	({ pages: [page] }) => ({
+		pages: [{ items: page.items.map(keep), nextCursor: page.nextCursor }],
+		pageParams: [null],
+	})
+
+/** Query options for an `{items}` list, whose data is the array. The phone keeps `keep(item)` of each. */
+export const listQuery = (name, path, keep) => {
+	keepOnPhone([name], items => items.map(keep))
+	return { queryKey: [name], queryFn: async () => (await client.get(path)).items }
+}
 
 /** Options for `useInfiniteQuery` over a paged list. */
 export const pagedQuery = (queryKey, path, params) => ({
@@ -58,67 +75,16 @@ export const withRecord = record => items =>
 		? items.map(item => (item.id === record.id ? record : item))
 		: [...items, record]
 
-function withoutFullNumbers(field, value) {
-	const isFullNumber =
-		/interbankKey$|^accountNumber$/i.test(field) || (field === 'destination' && this.kind === 'transfer')
-	return isFullNumber ? undefined : value
-}
-
-const firstPageOnly = data => (data?.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data)
-
 /** Lets go of all but the first page of the paged queries whose key starts with `name`. */
 export const keepFirstPage = name => {
-	for (const query of queryClient.getQueryCache().findAll({ queryKey: [name] })) {
-		if (query.state.data) query.setState({ data: firstPageOnly(query.state.data) })
+	for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: [name] })) {
+		if (!(data?.pages.length > 1)) continue
+		const { dataUpdatedAt, isInvalidated } = queryClient.getQueryState(queryKey)
+		queryClient.setQueryData(
+			queryKey,
+			firstPageOf(item => item),
+			{ updatedAt: dataUpdatedAt },
+		)
+		if (isInvalidated) queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' })
 	}
-}
-
-const snapshot = () => {
-	const { queries } = dehydrate(queryClient, {
-		shouldDehydrateQuery: query => query.meta?.kept && query.state.data !== undefined,
-		serializeData: firstPageOnly,
-	})
-	// What comes back lacks its full numbers, so it is stale however young it is.
-	const asRestored = state => ({
-		...state,
-		status: 'success',
-		error: null,
-		fetchFailureReason: null,
-		isInvalidated: true,
-	})
-	return {
-		version: VERSION,
-		queries: queries.map(({ promise: _, ...query }) => ({ ...query, state: asRestored(query.state) })),
-	}
-}
-
-const nameFor = customerId => `cache:${customerId}`
-let stopSaving
-
-/** Loads a customer's kept queries, and keeps them from now on. */
-export const openCache = async customerId => {
-	stopSaving?.()
-	const name = nameFor(customerId)
-	const saved = await storage.read(name).catch(() => null)
-	if (saved?.version === VERSION) hydrate(queryClient, saved, { defaultOptions: { queries: KEPT } })
-
-	// A full disk costs her the offline copy, and nothing else.
-	const save = throttle(
-		() => storage.write(name, snapshot(), withoutFullNumbers).catch(() => {}),
-		SAVE_EVERY_MS,
-	)
-	const unsubscribe = queryClient.getQueryCache().subscribe(({ action, query }) => {
-		if (action?.type === 'success' && query.meta?.kept) save()
-	})
-	stopSaving = () => {
-		unsubscribe()
-		save.cancel()
-	}
-}
-
-/** Forgets all that is cached for a customer, in memory and on the phone. */
-export const wipeCache = customerId => {
-	stopSaving?.()
-	queryClient.clear()
-	return storage.remove(nameFor(customerId))
 }

@@ -1,12 +1,15 @@
-import { listQuery } from './cache'
+import { fields, listQuery } from './cache'
 import { client } from './client'
 
 const HOUR_MS = 3_600_000
-const catalogQuery = name => ({ ...listQuery(name, `/${name}`), staleTime: HOUR_MS })
+const catalogQuery = (name, keep) => ({ ...listQuery(name, `/${name}`, keep), staleTime: HOUR_MS })
 
-export const banksQuery = catalogQuery('banks')
-export const billersQuery = catalogQuery('billers')
-export const carriersQuery = catalogQuery('carriers')
+export const banksQuery = catalogQuery('banks', fields('code', 'name'))
+export const billersQuery = catalogQuery(
+	'billers',
+	fields('id', 'name', 'category', 'referenceRegex', 'amountMode'),
+)
+export const carriersQuery = catalogQuery('carriers', fields('id', 'name', 'amountsCents'))
 
 /** What a reference owes right now. `amountCents` is null where she chooses the amount. */
 export const billQuery = (biller, reference) => ({

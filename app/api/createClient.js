@@ -3,7 +3,7 @@ import axios from 'axios'
 const TIMEOUT_MS = 20_000
 
 /** The one error that a call can fail with. */
-export class ApiError extends Error {
+export class CallError extends Error {
 	/** `body` is the API's `{code, message, field?, ...}`. */
 	constructor(status, { code, message, field, ...details }) {
 		super(message)
@@ -16,14 +16,14 @@ export class ApiError extends Error {
 	}
 }
 
-const noAnswer = () => new ApiError(undefined, { code: 'unreachable', message: 'No answer from the bank' })
+const noAnswer = () => new CallError(undefined, { code: 'unreachable', message: 'No answer from the bank' })
 
 // A carrier's error page or a Wi-Fi sign-in page can arrive with any status.
 const isFromApi = ({ status, data }) =>
 	typeof data === 'object' && data !== null && (status < 300 || typeof data.code === 'string')
 
 /**
- * Makes the API client. Each call resolves to the answer's JSON or rejects with an `ApiError`, and
+ * Makes the API client. Each call resolves to the answer's JSON or rejects with an `CallError`, and
  * takes axios options last. `observe(listener)` hears `{request, error?, bankTime?, signedIn}` after every call.
  */
 export const createClient = options => {
@@ -40,7 +40,7 @@ export const createClient = options => {
 
 		const answered = response && isFromApi(response)
 		const error = answered
-			? response.status >= 300 && new ApiError(response.status, response.data)
+			? response.status >= 300 && new CallError(response.status, response.data)
 			: noAnswer()
 		const bankTime = answered && Number(response.headers['bank-time'])
 		for (const listener of listeners) listener({ request, error, bankTime, signedIn: Boolean(sentWith) })

@@ -1,20 +1,26 @@
-import { KEPT, listQuery, pagedQuery, updateList, withRecord } from './cache'
+import { fields, firstPageOf, keepOnPhone, listQuery, pagedQuery, updateList, withRecord } from './cache'
 import { client } from './client'
 
-export const directDebitsQuery = listQuery('directDebits', '/direct-debits')
+export const directDebitsQuery = listQuery(
+	'directDebits',
+	'/direct-debits',
+	fields('id', 'accountId', 'creditorName', 'reference', 'maxCents', 'startDate', 'status', 'createdAt'),
+)
+
+keepOnPhone(
+	['charges'],
+	firstPageOf(fields('id', 'amountCents', 'status', 'reason', 'movementId', 'createdAt')),
+)
 
 /** What a creditor has charged, or tried to. */
-export const chargesQuery = id => ({
-	...KEPT,
-	...pagedQuery(['charges', id], `/direct-debits/${id}/charges`),
-})
+export const chargesQuery = id => pagedQuery(['charges', id], `/direct-debits/${id}/charges`)
 
 const remember = debit => {
 	updateList('directDebits', withRecord(debit))
 	return debit
 }
 
-export const addDirectDebit = fields => client.post('/direct-debits', fields).then(remember)
+export const addDirectDebit = debit => client.post('/direct-debits', debit).then(remember)
 
 /** `action` is suspend, cancel or resume, which alone takes the PIN. */
 export const changeDirectDebit = (id, action, pin) =>

@@ -1,13 +1,15 @@
-import { KEPT, pagedQuery, queryClient, refresh } from './cache'
+import { firstPageOf, keepOnPhone, pagedQuery, queryClient, refresh } from './cache'
 import { client } from './client'
-import { addRecentPayment, amendRecentPayment } from './recentPayments'
+import { addRecentPayment, amendRecentPayment, keptOperation } from './recentPayments'
 
 const FOLLOW_MS = 3000
 
 /** Refetches all that a payment changes. */
 const refreshMoney = () => refresh('accounts', 'movements', 'loan', 'pockets', 'operations', 'bill')
 
-export const operationsQuery = { ...pagedQuery(['operations'], '/operations'), ...KEPT }
+keepOnPhone(['operations'], firstPageOf(keptOperation))
+
+export const operationsQuery = pagedQuery(['operations'], '/operations')
 
 /** One operation, followed for as long as it is pending. */
 export const operationQuery = (id, followMs = FOLLOW_MS) => ({

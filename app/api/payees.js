@@ -1,9 +1,25 @@
 import { sortByName } from '../../rules/order'
-import { listQuery, updateList, withRecord } from './cache'
+import { fields, listQuery, updateList, withRecord } from './cache'
 import { client } from './client'
 
+const KEPT_FIELDS = [
+	'id',
+	'kind',
+	'alias',
+	'last4',
+	'revision',
+	'bankName',
+	'holderName',
+	'billerId',
+	'carrier',
+]
+
+// A transfer's destination is a full account or card number.
+const keptPayee = payee =>
+	fields(...KEPT_FIELDS, ...(payee.kind === 'transfer' ? [] : ['destination']))(payee)
+
 /** Her payees of every kind, A to Z. */
-export const payeesQuery = listQuery('payees', '/payees')
+export const payeesQuery = listQuery('payees', '/payees', keptPayee)
 
 const remember = payee => {
 	updateList('payees', payees => sortByName(withRecord(payee)(payees), 'alias'))

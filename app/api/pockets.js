@@ -1,10 +1,14 @@
-import { listQuery, refresh, updateList, withRecord } from './cache'
+import { fields, listQuery, refresh, updateList, withRecord } from './cache'
 import { client } from './client'
 
-export const pocketsQuery = listQuery('pockets', '/pockets')
+export const pocketsQuery = listQuery(
+	'pockets',
+	'/pockets',
+	fields('id', 'accountId', 'name', 'goalCents', 'targetDate', 'balanceCents', 'status'),
+)
 
-export const createPocket = async fields => {
-	const pocket = await client.post('/pockets', fields)
+export const createPocket = async form => {
+	const pocket = await client.post('/pockets', form)
 	updateList('pockets', withRecord(pocket))
 	return pocket
 }

@@ -3,13 +3,29 @@ import isEqual from 'lodash/isEqual'
 import omit from 'lodash/omit'
 import { MINUTE_MS } from '../../rules/calendar'
 import { REPEAT_WARNING_MINUTES } from '../../rules/limits'
-import { KEPT, queryClient } from './cache'
+import { fields, keepOnPhone, queryClient } from './cache'
 import { bankNow } from './client'
 
 const MOST_KEPT = 20
 
+/** What the phone keeps of an operation. Where she was is left out. */
+// prettier-ignore
+export const keptOperation = fields(
+	'id', 'type', 'sourceAccountId', 'payeeId', 'recipient', 'amountCents', 'feeCents', 'concept',
+	'reference', 'trackingKey', 'status', 'reason', 'createdAt', 'settledAt', 'loanAccountId', 'split',
+	'billerId', 'phone', 'carrier', 'pocketId', 'direction',
+)
+
+keepOnPhone(['recentPayments'], recent =>
+	recent.map(({ payment, operation, seenStatus }) => ({
+		payment,
+		operation: keptOperation(operation),
+		seenStatus,
+	})),
+)
+
 /** What this phone has paid lately, newest first: `{payment, operation, seenStatus}`. It needs no data. */
-export const recentPaymentsQuery = { ...KEPT, queryKey: ['recentPayments'], queryFn: skipToken }
+export const recentPaymentsQuery = { queryKey: ['recentPayments'], queryFn: skipToken }
 
 const isYoung = ({ operation }) =>
 	bankNow() - Date.parse(operation.createdAt) < REPEAT_WARNING_MINUTES * MINUTE_MS

@@ -1,4 +1,4 @@
-import { formatMoney } from '../../rules/money'
+import { formatPesos } from '../../rules/money'
 import { i18n } from '.'
 import { formatTime } from './dates'
 
@@ -10,7 +10,7 @@ export const errorMessage = error => {
 		replace: {
 			...details,
 			time: details.lockedUntil && formatTime(details.lockedUntil),
-			left: formatMoney(details.leftCents ?? 0),
+			left: formatPesos(details.leftCents ?? 0),
 		},
 	})
 }

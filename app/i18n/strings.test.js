@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import solidIcons from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json'
 import get from 'lodash/get'
+import { MOVEMENT_KINDS } from '../../rules/movementKinds'
 import { i18n } from '.'
 import { formatDate } from './dates'
 import { errorMessage } from './errors'
@@ -33,9 +35,17 @@ test('every string that the app names exists', () => {
 	expect(named.filter(key => !get(STRINGS, key) && !get(STRINGS, `${key}_other`))).toEqual([])
 })
 
+test.each(Object.entries(MOVEMENT_KINDS))(
+	'%s has its name in both languages, and an icon that exists',
+	(kind, { icon }) => {
+		expect(STRINGS.types[kind]).toEqual([expect.stringMatching(/\w/), expect.stringMatching(/\w/)])
+		expect(solidIcons).toHaveProperty(icon)
+	},
+)
+
 test('every refusal that a customer can meet is translated', () => {
 	const forCustomers = sourcesIn('../../server').filter(
-		({ file }) => !/^(core|desk|live|networks|sandbox|sms)\//.test(file),
+		({ file }) => !/(^|\/)(core|desk|gateways|modes|connectors|sms)\/|^banking\/accounts\/cash/.test(file),
 	)
 	const codes = captures(forCustomers, /(?:Refusal\(\s*\d+,|refuse\()\s*'(\w+)'/g)
 	expect(codes.length).toBeGreaterThan(20)

@@ -1,12 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { ROUTES } from '../routes'
-import { HelpScreen } from '../screens/help'
 import { useColors, useIsDark } from '../theme'
 
 const Stack = createNativeStackNavigator()
 
-/** A stack of `screens`, by route name. Every stack has Help, so that she can always reach a person. */
+/** A stack of `screens`, by route name. */
 export const Navigator = ({ screens, ...container }) => {
 	const base = useIsDark() ? DarkTheme : DefaultTheme
 	const theme = { ...base, colors: { ...base.colors, background: useColors().ground } }
@@ -14,7 +12,7 @@ export const Navigator = ({ screens, ...container }) => {
 	return (
 		<NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...container}>
 			<Stack.Navigator screenOptions={{ headerShown: false }}>
-				{Object.entries({ ...screens, [ROUTES.HELP]: HelpScreen }).map(([name, screen]) => (
+				{Object.entries(screens).map(([name, screen]) => (
 					<Stack.Screen key={name} name={name} component={screen} />
 				))}
 			</Stack.Navigator>

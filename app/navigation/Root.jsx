@@ -2,18 +2,17 @@ import { useEffect, useState } from 'react'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { toast } from 'sonner-native'
 import { PayerProvider } from '../payments/PayerProvider'
-import { GATE_SCREENS } from '../screens/access'
 import { useSession } from '../session/session'
 import { dismissQuestion } from '../shell/ask'
-import { bankNavigation } from '../shell/navigation'
-import { BANK_SCREENS } from './bankScreens'
+import { signedInNavigation } from '../shell/navigation'
 import { Navigator } from './Navigator'
+import { GATE_SCREENS, SIGNED_IN_SCREENS } from './screens'
 
-const Bank = ({ customerId }) => {
+const SignedIn = ({ customerId }) => {
 	const [ready, setReady] = useState(false)
 	return (
 		<PayerProvider customerId={customerId} ready={ready}>
-			<Navigator ref={bankNavigation} screens={BANK_SCREENS} onReady={() => setReady(true)} />
+			<Navigator ref={signedInNavigation} screens={SIGNED_IN_SCREENS} onReady={() => setReady(true)} />
 		</PayerProvider>
 	)
 }
@@ -27,8 +26,8 @@ const dismissOverlays = (session, before) => {
 }
 
 /**
- * The bank, and the gate that leads there. The bank is not mounted before she is first let in. After
- * that a lock only hides it, so that she comes back to her screen and to what she had typed.
+ * Her screens, and the gate that leads there. They are not mounted before she is first let in. After
+ * that a lock only hides them, so that she comes back to her screen and to what she had typed.
  */
 export const Root = () => {
 	const status = useSession(session => session.status)
@@ -40,7 +39,7 @@ export const Root = () => {
 		<>
 			{customerId && (
 				<View aria-hidden={hidden} collapsable={false} style={[styles.layer, hidden && styles.hidden]}>
-					<Bank key={customerId} customerId={customerId} />
+					<SignedIn key={customerId} customerId={customerId} />
 				</View>
 			)}
 			{GATE_SCREENS[status] && (

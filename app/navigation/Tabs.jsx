@@ -1,24 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ROUTES } from '../routes'
-import { HelpScreen } from '../screens/help'
-import { HomeScreen } from '../screens/home/HomeScreen'
-import { PaymentsScreen } from '../screens/home/PaymentsScreen'
-import { ProfileScreen } from '../screens/profile'
 import { SPACE, useColors } from '../theme'
 import { Icon, Text, Touchable } from '../ui'
 
 const Tab = createBottomTabNavigator()
 
-const TABS = [
-	{ route: ROUTES.HOME_TAB, name: 'home', icon: 'house', screen: HomeScreen },
-	{ route: ROUTES.PAYMENTS_TAB, name: 'payments', icon: 'arrow-right-arrow-left', screen: PaymentsScreen },
-	{ route: ROUTES.HELP_TAB, name: 'help', icon: 'headset', screen: HelpScreen },
-	{ route: ROUTES.PROFILE_TAB, name: 'profile', icon: 'user', screen: ProfileScreen },
-]
-
-const TabBar = ({ state, navigation, insets }) => {
+const TabBar = ({ tabs, state, navigation, insets }) => {
 	const { t } = useTranslation()
 	const colors = useColors()
 	return (
@@ -29,7 +17,7 @@ const TabBar = ({ state, navigation, insets }) => {
 				{ backgroundColor: colors.ground, borderColor: colors.line, paddingBottom: insets.bottom },
 			]}
 		>
-			{TABS.map(({ route, name, icon }, at) => {
+			{tabs.map(({ route, name, icon }, at) => {
 				const selected = at === state.index
 				const tone = selected ? 'accent' : 'muted'
 				return (
@@ -53,9 +41,10 @@ const TabBar = ({ state, navigation, insets }) => {
 	)
 }
 
-export const Tabs = () => (
-	<Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-		{TABS.map(({ route, screen }) => (
+/** Makes the screen that holds `tabs`, each `{route, name, icon, screen}`. */
+export const createTabs = tabs => () => (
+	<Tab.Navigator tabBar={props => <TabBar tabs={tabs} {...props} />} screenOptions={{ headerShown: false }}>
+		{tabs.map(({ route, screen }) => (
 			<Tab.Screen key={route} name={route} component={screen} />
 		))}
 	</Tab.Navigator>

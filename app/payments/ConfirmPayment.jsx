@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { needsPin } from '../../rules/operations'
+import { needsPin } from '../../rules/operationTypes'
 import { recentLocation, warmLocation } from '../device/location'
 import { useOnline } from '../session/connectivity'
 import { ErrorNotice, PinEntry, WriteButton } from '../shell'

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../rules/money'
+import { formatPesos } from '../../rules/money'
 import { Fact } from '../ui'
 
 /** Who pays whom and what for, the same on the review and the receipt. */
@@ -21,13 +21,13 @@ export const SplitFacts = ({ split }) => {
 		<>
 			<Fact
 				label={t('payment.toArrears')}
-				value={split.toArrearsCents > 0 && formatMoney(split.toArrearsCents)}
+				value={split.toArrearsCents > 0 && formatPesos(split.toArrearsCents)}
 			/>
 			<Fact
 				label={t('payment.toInstallment')}
-				value={split.toInstallmentCents > 0 && formatMoney(split.toInstallmentCents)}
+				value={split.toInstallmentCents > 0 && formatPesos(split.toInstallmentCents)}
 			/>
-			<Fact label={t('payment.remaining')} value={formatMoney(split.remainingCents)} />
+			<Fact label={t('payment.remaining')} value={formatPesos(split.remainingCents)} />
 		</>
 	)
 }

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../rules/money'
+import { formatPesos } from '../../rules/money'
 import { operationQuery } from '../api/operations'
 import { needsAttention, recentPaymentsQuery } from '../api/recentPayments'
 import { ROUTES } from '../routes'
@@ -19,7 +19,7 @@ const OperationReminder = ({ operation }) => {
 	return (
 		<Row
 			{...STATUS_LOOKS[status]}
-			title={`${t(`receipt.status.${status}`)}: ${formatMoney(amountCents)}`}
+			title={`${t(`receipt.status.${status}`)}: ${formatPesos(amountCents)}`}
 			detail={recipientOf(operation).name}
 			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id })}
 		/>
@@ -40,7 +40,7 @@ export const PaymentReminders = () => {
 				<Row
 					icon="triangle-exclamation"
 					tone="warning"
-					title={`${t('unconfirmed.title')}: ${formatMoney(intent.payment.amountCents)}`}
+					title={`${t('unconfirmed.title')}: ${formatPesos(intent.payment.amountCents)}`}
 					detail={t('unconfirmed.reminder')}
 					onPress={() => navigation.navigate(ROUTES.UNCONFIRMED)}
 				/>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { FEE_CENTS, formatMoney } from '../../rules/money'
+import { FEE_CENTS, formatPesos } from '../../rules/money'
 import { Badge, Card, Fact, HeroAmount, Stack } from '../ui'
 import { PartyFacts, SplitFacts } from './PaymentFacts'
 
@@ -28,11 +28,11 @@ export const PaymentSummary = ({ intent, figures }) => {
 				</Card>
 			)}
 			<Card>
-				<Fact label={t('payment.fee')} value={formatMoney(feeCents)} />
-				<Fact strong label={t('payment.total')} value={formatMoney(amountCents + feeCents)} />
+				<Fact label={t('payment.fee')} value={formatPesos(feeCents)} />
+				<Fact strong label={t('payment.total')} value={formatPesos(amountCents + feeCents)} />
 				<Fact
 					label={t('payment.availableAfter')}
-					value={availableAfterCents >= 0 && formatMoney(availableAfterCents)}
+					value={availableAfterCents >= 0 && formatPesos(availableAfterCents)}
 				/>
 			</Card>
 		</Stack>

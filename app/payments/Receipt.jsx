@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { formatMoney } from '../../rules/money'
+import { formatPesos } from '../../rules/money'
 import { formatDateTime } from '../i18n/dates'
 import { SPACE, useColors } from '../theme'
 import { Badge, Card, Divider, Fact, HeroAmount, Notice, Stack, Text } from '../ui'
@@ -30,7 +30,7 @@ export const Receipt = ({ ref, receipt }) => {
 			<Card>
 				<PartyFacts {...receipt} />
 				{split && status === 'completed' && <SplitFacts split={split} />}
-				<Fact label={t('payment.fee')} value={formatMoney(feeCents)} tone="success" />
+				<Fact label={t('payment.fee')} value={formatPesos(feeCents)} tone="success" />
 				<Divider />
 				<Fact label={t('receipt.when')} value={formatDateTime(createdAt)} />
 				<Fact label={t('receipt.reference')} value={reference} />

@@ -54,7 +54,7 @@ export const ReviewScreen = ({ navigation, route }) => {
 		<Page
 			title={t('review.title')}
 			subtitle={intent.step && t('payment.step', { step: intent.step })}
-			news={refusal?.code ?? repeatedAt}
+			scrollToTopOn={refusal?.code ?? repeatedAt}
 			footer={footer}
 		>
 			{refusal && <PaymentRefusal error={refusal} />}

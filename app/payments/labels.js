@@ -1,22 +1,13 @@
+import mapValues from 'lodash/mapValues'
 import { maskNumber } from '../../rules/destinations'
-import { formatMoney } from '../../rules/money'
+import { formatPesos } from '../../rules/money'
+import { MOVEMENT_KINDS } from '../../rules/movementKinds'
 import { formatPhone } from '../../rules/phone'
 import { i18n } from '../i18n'
 
 // A party is who pays or is paid, as the review and the receipt show it: `{name, detail?}`.
 
-export const TYPE_ICONS = {
-	transfer_internal: 'paper-plane',
-	transfer_interbank: 'paper-plane',
-	credit_payment: 'hand-holding-dollar',
-	bill: 'file-invoice-dollar',
-	airtime: 'mobile-screen',
-	donation: 'heart',
-	pocket_move: 'piggy-bank',
-	deposit: 'arrow-down',
-	direct_debit: 'repeat',
-	return: 'rotate-left',
-}
+export const TYPE_ICONS = mapValues(MOVEMENT_KINDS, 'icon')
 
 export const STATUS_LOOKS = {
 	pending: { tone: 'warning', icon: 'clock' },
@@ -63,4 +54,4 @@ export const recipientOf = ({ type, recipient, phone }) => {
 }
 
 /** A fixed amount as an option of `Chips`. Whole pesos go without their cents. */
-export const amountOption = cents => ({ value: cents, label: formatMoney(cents).replace(/\.00$/, '') })
+export const amountOption = cents => ({ value: cents, label: formatPesos(cents).replace(/\.00$/, '') })

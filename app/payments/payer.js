@@ -122,7 +122,7 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 		return lookUp(intent)
 	}
 
-	const pay = async (intent, extras, chargeSheKnewOf) => {
+	const pay = async (intent, extras, lastChargeAtConfirm) => {
 		await load()
 		if (lastEnd?.key === intent.key) return lastEnd.outcome
 		const { open, unconfirmed } = store.getState()
@@ -133,7 +133,7 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 			if (outcome.unconfirmed) return outcome
 		}
 		// She confirmed without knowing that the last one went through, so this may well be it again.
-		return lastCharge === chargeSheKnewOf ? send(intent, extras) : lastCharge
+		return lastCharge === lastChargeAtConfirm ? send(intent, extras) : lastCharge
 	}
 
 	// One attempt at a time, so that a double tap is one request and a void never meets a half-saved one.
@@ -153,9 +153,9 @@ export const createPayer = ({ calls, vault, onOperation }) => {
 		 */
 		pay: (intent, extras) => {
 			if (attempt?.key === intent.key) return attempt.outcome
-			const chargeSheKnewOf = lastCharge
+			const lastChargeAtConfirm = lastCharge
 			const outcome = Promise.allSettled([attempt?.outcome])
-				.then(() => pay(intent, extras, chargeSheKnewOf))
+				.then(() => pay(intent, extras, lastChargeAtConfirm))
 				.finally(() => attempt?.outcome === outcome && (attempt = undefined))
 			attempt = { key: intent.key, outcome }
 			return outcome

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/createClient'
+import { CallError } from '../api/createClient'
 import { createPayer } from './payer'
 
 const intentWith = key => ({ key, payment: { type: 'donation', amountCents: 100_00 } })
@@ -6,7 +6,7 @@ const [FIRST, SECOND] = ['first', 'second'].map(intentWith)
 const PIN = { pin: '482915' }
 
 const operationOf = ({ key }) => ({ id: `operation of ${key}`, idempotencyKey: key })
-const answer = (status, code, details) => new ApiError(status, { code, message: code, ...details })
+const answer = (status, code, details) => new CallError(status, { code, message: code, ...details })
 const TIMEOUT = answer(undefined, 'unreachable')
 const WRONG_PIN = answer(403, 'wrong_pin')
 const noFunds = ({ key }) => answer(422, 'insufficient_funds', { idempotencyKey: key })

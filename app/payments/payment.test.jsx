@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import * as Keychain from 'react-native-keychain'
 import { queryClient } from '../api/cache'
-import { fill, PIN, signIn, tap } from '../testing/app'
+import { fill, PIN, signIn, tap, typePin } from '../testing/app'
 import { FIXTURES, standIn } from '../testing/standIn'
 
 const sentKeys = () => standIn.received('POST /operations').map(({ body }) => body.idempotencyKey)
@@ -23,7 +23,7 @@ const reviewTransfer = async () => {
 
 const confirm = async (button = 'Confirm') => {
 	await tap(button)
-	await fill('PIN', PIN)
+	await typePin(PIN)
 }
 
 test('the payment is in the keychain before it leaves, and the PIN never is', async () => {
@@ -87,7 +87,7 @@ test('a retry sends the same key, and a lock-out in between does not settle it',
 	await screen.findByText(/Retrying is safe/)
 	await confirm('Retry')
 	await screen.findByText(/Too many wrong PINs/)
-	await fill('PIN', PIN)
+	await typePin(PIN)
 
 	await screen.findByText('Completed')
 	expect(sentKeys()).toEqual(Array(3).fill(sentKeys()[0]))

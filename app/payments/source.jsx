@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { spendingProblem } from '../../rules/limits'
-import { formatMoney, parseAmount } from '../../rules/money'
+import { formatPesos, parseAmount } from '../../rules/money'
 import { availableAfter } from '../../rules/operations'
 import { accountsQuery, payingAccounts } from '../api/accounts'
 import { ROUTES } from '../routes'
@@ -32,7 +32,7 @@ export const SourceField = ({ source, label }) => {
 	const option = account => ({
 		value: account.id,
 		label: withLast4(productName(account.productName), account.maskedNumber),
-		detail: t('payment.available', { amount: formatMoney(account.availableCents) }),
+		detail: t('payment.available', { amount: formatPesos(account.availableCents) }),
 	})
 
 	return (

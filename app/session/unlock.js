@@ -1,10 +1,10 @@
 import { PIN_TRIES } from '../../rules/pin'
 import { accountsQuery } from '../api/accounts'
 import { verifyPin } from '../api/auth'
-import { KEPT, queryClient } from '../api/cache'
+import { queryClient } from '../api/cache'
 import { bankNow } from '../api/client'
-import { ApiError } from '../api/createClient'
-import { withinPatience } from '../api/withinPatience'
+import { CallError } from '../api/createClient'
+import { withTimeout } from '../api/withTimeout'
 import { connectivity } from './connectivity'
 import { hashPin, pinMatches } from './pinHash'
 import { amendSignIn, heldSignIn, lockSession, noteOnSignIn, openSession, signOut } from './session'
@@ -18,21 +18,20 @@ export const lockoutLeftMs = lockout => {
 
 /** The bank's answer, or undefined if none comes in time. It rejects if the bank says no. */
 const ifInTime = answer =>
-	withinPatience(answer, connectivity.getState().online ? undefined : 0).catch(error => {
+	withTimeout(answer, connectivity.getState().online ? undefined : 0).catch(error => {
 		if (!error.unanswered) throw error
 	})
 
-const openOnBanksWord = async (pin, { user, accounts }) => {
+const openWithServerAnswer = async (pin, { user, accounts }) => {
 	const signIn = heldSignIn()
 	if (!signIn) return
-	queryClient.setQueryDefaults(accountsQuery.queryKey, KEPT)
 	queryClient.setQueryData(accountsQuery.queryKey, accounts)
 	noteOnSignIn({ user, lockout: null, misses: 0 })
 	await openSession()
 	if (!signIn.pinHash) noteOnSignIn({ pinHash: await hashPin(pin) })
 }
 
-const openOnPhonesWord = async pin => {
+const openWithSavedPinHash = async pin => {
 	const signIn = heldSignIn()
 	if (!signIn) return
 	const misses = signIn.misses + 1
@@ -44,7 +43,7 @@ const openOnPhonesWord = async pin => {
 		return openSession()
 	}
 	if (misses >= PIN_TRIES) return signOut({ reason: 'misses' })
-	throw new ApiError(403, { code: 'wrong_pin_offline', field: 'pin', attemptsLeft: PIN_TRIES - misses })
+	throw new CallError(403, { code: 'wrong_pin_offline', field: 'pin', attemptsLeft: PIN_TRIES - misses })
 }
 
 /**
@@ -55,11 +54,11 @@ export const unlockWithPin = async pin => {
 	const { pinHash, lockout } = heldSignIn()
 	const answer = verifyPin(pin)
 	const verdict = await (pinHash && !lockoutLeftMs(lockout) ? ifInTime(answer) : answer)
-	if (verdict) return openOnBanksWord(pin, verdict)
+	if (verdict) return openWithServerAnswer(pin, verdict)
 
 	// The bank's word is final, however late it comes.
 	answer.catch(error => error.status === 423 && lockSession())
-	await openOnPhonesWord(pin)
+	await openWithSavedPinHash(pin)
 }
 
 /** Unlocks if `recognise()` resolves to true, she has chosen biometrics, and she is not locked out. */

@@ -2,7 +2,7 @@ import { createNavigationContainerRef, useNavigation } from '@react-navigation/n
 import { ROUTES } from '../routes'
 
 /** The signed-in navigator, for code that runs outside a screen. */
-export const bankNavigation = createNavigationContainerRef()
+export const signedInNavigation = createNavigationContainerRef()
 
 /** Returns `openHelp({operationId?, topic?})`. Help is a screen of every navigator. */
 export const useOpenHelp = () => {

@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query'
 import { act, cleanupAsync, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
 import { toast } from 'sonner-native'
-import { queryClient, wipeCache } from '../api/cache'
+import { queryClient } from '../api/cache'
+import { wipeCache } from '../api/savedCache'
 import { App } from '../App'
 import { storage } from '../device/storage'
 import { useAway } from '../session/absence'
@@ -36,6 +37,7 @@ afterAll(standIn.stop)
 export const tap = async name => userEvent.press(await screen.findByRole('button', { name }))
 export const fill = async (label, text) =>
 	void fireEvent.changeText(await screen.findByLabelText(label), text)
+export const typePin = pin => fill('PIN', pin)
 
 /** Starts the whole app, in English, against the stand-in. */
 export const startApp = async () => {
@@ -49,7 +51,7 @@ export const signIn = async () => {
 	await fill('Phone or customer number', '55 5010 0001')
 	await tap('Continue')
 	await fill('Code', '135790')
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	await screen.findByText('Available balance')
 }
 

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native'
-import { formatMoney } from '../../rules/money'
+import { formatPesos } from '../../rules/money'
 import { SPACE, TYPE } from '../theme'
 import { Stack, Text } from './primitives'
 
@@ -7,7 +7,7 @@ const DIGIT_WIDTH = 0.68
 
 /** The one large amount of a screen. It shrinks to fit rather than break across lines. */
 export const HeroAmount = ({ label, cents, tone, children }) => {
-	const amount = formatMoney(cents)
+	const amount = formatPesos(cents)
 	const room = Math.min(useWindowDimensions().width, 390) - 2 * SPACE.xl
 	const fontSize = Math.min(TYPE.hero.fontSize, room / (amount.length * DIGIT_WIDTH))
 

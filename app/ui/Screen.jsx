@@ -29,11 +29,14 @@ const Header = ({ title, subtitle, onBack, action }) => {
 /**
  * The frame of every screen: a header, content that scrolls, and a `footer` pinned above the keyboard.
  * With `list` the content does its own scrolling. `inTabs` leaves the bottom edge to the tab bar.
- * Whenever `news` changes, the content goes back to its top, where she will see it.
+ * Whenever `scrollToTopOn` changes, the content goes back to its top, where she will see it.
  */
-export const Screen = ({ banner, footer, refresh, list, inTabs, news, children, ...header }) => {
+export const Screen = ({ banner, footer, refresh, list, inTabs, scrollToTopOn, children, ...header }) => {
 	const scroll = useRef()
-	useEffect(() => void (news && scroll.current?.scrollTo({ y: 0, animated: false })), [news])
+	useEffect(
+		() => void (scrollToTopOn && scroll.current?.scrollTo({ y: 0, animated: false })),
+		[scrollToTopOn],
+	)
 	const insets = useSafeAreaInsets()
 	const colors = useColors()
 	const frame = {

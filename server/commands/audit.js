@@ -1,7 +1,7 @@
-import { hasSchema } from '../db/migrate.js'
 import { audit } from '../ledger/audit.js'
-import { createLog } from '../log.js'
-import { SetupError } from '../setupError.js'
+import { hasSchema } from '../platform/db/migrate.js'
+import { createLog } from '../platform/log.js'
+import { SetupError } from '../platform/setupError.js'
 import { withDatabaseOptions, withExistingDatabase } from './database.js'
 
 export const addAuditCommand = program =>

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { resolve } from 'node:path'
-import { reachPostgres } from '../db/postgres.js'
-import { SetupError } from '../setupError.js'
+import { reachPostgres } from '../platform/db/postgres.js'
+import { SetupError } from '../platform/setupError.js'
 
 const DEFAULT_FOLDER = '.sandbox'
 
@@ -15,7 +15,7 @@ export const withDatabaseOptions = command =>
 export const openDatabase = async ({ data = DEFAULT_FOLDER, databaseUrl }, log) => {
 	if (databaseUrl) return reachPostgres(databaseUrl, log)
 	// Loaded on demand: live mode has no use for the embedded engine.
-	const { openEmbedded } = await import('../db/embedded.js')
+	const { openEmbedded } = await import('../platform/db/embedded.js')
 	return openEmbedded(resolve(data))
 }
 

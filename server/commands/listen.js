@@ -1,4 +1,4 @@
-import { SetupError } from '../setupError.js'
+import { SetupError } from '../platform/setupError.js'
 
 const explain = (error, { host, port }) => {
 	if (error.code === 'EADDRINUSE') return new SetupError(`Port ${port} is in use. Choose another.`)

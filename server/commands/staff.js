@@ -1,8 +1,8 @@
 import { Option } from 'commander'
-import { hasSchema, migrateSchema } from '../db/migrate.js'
-import { createLog } from '../log.js'
-import { SetupError } from '../setupError.js'
-import { addStaff, STAFF_ROLES } from '../staff/credentials.js'
+import { addStaff, STAFF_ROLES } from '../banking/staff/credentials.js'
+import { hasSchema, migrateSchema } from '../platform/db/migrate.js'
+import { createLog } from '../platform/log.js'
+import { SetupError } from '../platform/setupError.js'
 import { withDatabaseOptions, withExistingDatabase } from './database.js'
 
 export const addStaffCommand = program =>

@@ -1,10 +1,13 @@
+import groupBy from 'lodash/groupBy.js'
 import { v7 as timeOrderedId } from 'uuid'
 import { bankDate } from '../../rules/calendar.js'
 import { outgoingCentsOn } from '../../rules/limits.js'
-import { inTransaction } from '../db/kysely.js'
-import { unlessRefused } from '../http/refusal.js'
-import { LOCKS } from './locks.js'
-import { writeChanges } from './tables.js'
+import { MOVEMENT_KINDS } from '../../rules/movementKinds.js'
+import { inTransaction } from '../platform/db/kysely.js'
+import { planWithIndexes } from '../platform/db/prepared.js'
+import { HeldRows } from './heldRows.js'
+import { CONTENTS, LOCKS } from './locks.js'
+import { assertWritten, writeChanges } from './tables.js'
 
 /** The bank's own accounts. They only gain entries, and have no balance row for payments to queue on. */
 export const BANK_ACCOUNTS = {
@@ -15,15 +18,20 @@ export const BANK_ACCOUNTS = {
 	settlement: { name: 'settlement' },
 }
 
+const assertCents = cents => {
+	if (!Number.isSafeInteger(cents)) throw new Error(`Not a whole number of cents: ${cents}`)
+}
+
 /**
  * One transaction's view of the bank, and the only code that changes a balance. Rows are locked,
  * changed in memory, so that each decision sees those before it, and written together at the end.
  *
- * Lock customers first and accounts second, one call for each: a fixed order cannot deadlock. An
- * account's lock also covers its pockets and installments.
+ * Lock customers, then accounts, one call for each, and then read the pockets and installments that
+ * those accounts' locks cover. Any other order throws, as does changing a row that was not got this way.
  */
 class Books {
 	#changes = {}
+	#held = new HeldRows()
 
 	constructor(db, clock) {
 		this.db = db
@@ -37,37 +45,76 @@ class Books {
 	}
 
 	#write(table, record) {
+		if (!this.#changes) throw new Error('These books are closed')
 		;(this.#changes[table] ??= new Set()).add(record)
 	}
 
-	async #lock(lock, ...values) {
-		const rows = await lock(this.db, ...values)
+	#insert(table, record) {
+		assertWritten(table, record)
+		this.#write(table, record)
+	}
+
+	#change(table, view, changes) {
+		assertWritten(table, changes)
+		this.#write(table, Object.assign(this.#held.writable(table, view), changes))
+	}
+
+	#adjust(table, view, field, cents) {
+		assertCents(cents)
+		this.#change(table, view, { [field]: view[field] + cents })
+	}
+
+	async #lock(table, ids, lock) {
+		this.#held.enter(table, ids)
+		const rows = await lock()
 		// Read after any wait for the lock, so that changes to one row never go back in time.
 		this.#readClock()
-		return rows
+		return rows.map(row => this.#held.add(table, row))
 	}
 
 	lockCustomers(ids) {
-		return this.#lock(LOCKS.customers, ids)
+		return this.#lock('customers', ids, () => LOCKS.customers(this.db, ids))
 	}
 
 	/** Locks the customers who hold these tokens. */
 	lockSignedIn(tokenHashes) {
-		return this.#lock(LOCKS.signedIn, tokenHashes, this.now)
+		return this.#lock('customers', undefined, () => LOCKS.signedIn(this.db, tokenHashes, this.now))
 	}
 
 	/** As `lockSignedIn`, reading only what a payment needs. */
 	lockPayers(tokenHashes) {
-		return this.#lock(LOCKS.payers, tokenHashes, this.now)
+		return this.#lock('customers', undefined, () => LOCKS.payers(this.db, tokenHashes, this.now))
 	}
 
 	lockAccounts(ids) {
-		return this.#lock(LOCKS.accounts, ids)
+		return this.#lock('accounts', ids, () => LOCKS.accounts(this.db, ids))
 	}
 
-	/** Changes a customer's PIN counter. */
+	/** Takes in an account that this transaction inserted. No other can see it yet, so it counts as locked. */
+	holdNewAccount(account) {
+		return this.#held.add('accounts', account)
+	}
+
+	// One whose account is not locked comes back as a plain row, which can be read but not changed.
+	async #readContents(table, accountField, ids) {
+		if (!ids.length) return []
+		this.#held.enter('contents')
+		const rows = await CONTENTS[table](this.db, ids)
+		return rows.map(row => (this.#held.has(row[accountField]) ? this.#held.add(table, row) : row))
+	}
+
+	readPockets(ids) {
+		return this.#readContents('pockets', 'accountId', ids)
+	}
+
+	/** The installments of some loans, oldest first, by loan account id. */
+	async readSchedules(loanAccountIds) {
+		return groupBy(await this.#readContents('installments', 'loanAccountId', loanAccountIds), 'loanAccountId')
+	}
+
+	/** Changes a customer's PIN counter or her count for the day. */
 	amend(customer, changes) {
-		this.#write('customers', Object.assign(customer, changes))
+		this.#change('customers', customer, changes)
 	}
 
 	/** Counts money toward a day's limit, or stops counting it if negative. Past days no longer matter. */
@@ -76,83 +123,99 @@ class Books {
 		this.amend(customer, { outgoingCents: outgoingCentsOn(customer, date) + cents, outgoingDate: date })
 	}
 
-	#adjust(account, field, cents) {
-		account[field] += cents
-		this.#write('accounts', account)
-	}
-
 	/**
-	 * Moves money between two accounts, each a locked account or one of `BANK_ACCOUNTS`. The entry
-	 * takes `kind` and optionally `debitLabel`, `creditLabel`, `concept`, `reference` and `operationId`.
+	 * Moves money between two accounts, each a locked account or one of `BANK_ACCOUNTS`. The entry takes
+	 * a `kind` from `MOVEMENT_KINDS`, and optionally `debitLabel`, `creditLabel`, `concept`, `reference`
+	 * and `operationId`.
 	 */
 	post(from, to, amountCents, entry) {
-		if (from.id) this.#adjust(from, 'balanceCents', -amountCents)
-		if (to.id) this.#adjust(to, 'balanceCents', amountCents)
+		if (!MOVEMENT_KINDS[entry.kind]) throw new Error(`This kind of movement has no label: ${entry.kind}`)
+		if (from !== BANK_ACCOUNTS[from.name]) this.#adjust('accounts', from, 'balanceCents', -amountCents)
+		if (to !== BANK_ACCOUNTS[to.name]) this.#adjust('accounts', to, 'balanceCents', amountCents)
 		const id = timeOrderedId()
-		this.#write('entries', {
+		this.#insert('entries', {
+			...entry,
 			id,
 			debitAccountId: from.id,
 			creditAccountId: to.id,
 			bankAccount: from.name ?? to.name,
 			amountCents,
 			postedAt: this.now,
-			...entry,
 		})
 		return id
 	}
 
 	/** Sets money aside for a pending operation, or releases it if negative. */
 	hold(account, cents) {
-		this.#adjust(account, 'heldCents', cents)
+		this.#adjust('accounts', account, 'heldCents', cents)
 	}
 
 	/** Moves money into a pocket, or out of it if negative. */
 	fillPocket(account, pocket, cents) {
-		this.#adjust(account, 'pocketedCents', cents)
-		pocket.balanceCents += cents
-		this.#write('pockets', pocket)
+		if (pocket.accountId !== account.id) throw new Error(`Pocket ${pocket.id} is another account's`)
+		this.#adjust('accounts', account, 'pocketedCents', cents)
+		this.#adjust('pockets', pocket, 'balanceCents', cents)
 	}
 
 	closePocket(account, pocket) {
 		this.fillPocket(account, pocket, -pocket.balanceCents)
-		pocket.status = 'closed'
+		this.#change('pockets', pocket, { status: 'closed' })
 	}
 
 	payInstallment(installment, cents) {
-		installment.paidCents += cents
-		this.#write('installments', installment)
+		this.#adjust('installments', installment, 'paidCents', cents)
 	}
 
 	addOperation(operation) {
-		this.#write('operations', operation)
+		this.#insert('operations', operation)
 	}
 
-	/** Ends a key in a refusal, which every later copy of the request gets too. */
+	/** Ends an idempotency key in a refusal, which every later copy of the request gets too. */
 	closeKey(customer, idempotencyKey, { fingerprint, refusal }) {
-		this.#write('closedKeys', {
-			customerId: customer.id,
-			idempotencyKey,
-			fingerprint,
-			refusal,
-			closedAt: this.now,
-		})
+		const { id: customerId } = this.#held.writable('customers', customer)
+		this.#insert('closedKeys', { customerId, idempotencyKey, fingerprint, refusal, closedAt: this.now })
 	}
 
-	flush() {
-		return writeChanges(this.db, this.#changes)
+	/** Writes the changes. None can follow. */
+	close() {
+		const changes = this.#changes
+		this.#changes = undefined
+		return writeChanges(this.db, changes)
 	}
 }
 
-/**
- * Runs `work(books)` in a transaction and writes its changes. A refusal that `work` throws undoes
- * them. One that it returns is thrown after the commit, which is how a wrong PIN stays counted.
- */
-export const withBooks = async (bank, work) =>
-	unlessRefused(
-		await inTransaction(bank.db, async db => {
-			const books = new Books(db, bank.clock)
-			const outcome = await work(books)
-			await books.flush()
-			return outcome
-		}),
-	)
+class RefusalAfterCommit extends Error {}
+
+/** Ends the work of `withBooks` with a refusal, but keeps what it has done: a wrong PIN stays counted. */
+export const commitThenRefuse = refusal => {
+	throw new RefusalAfterCommit('commitThenRefuse was called outside withBooks', { cause: refusal })
+}
+
+const outcomeOf = async (work, books) => {
+	try {
+		const value = await work(books)
+		if (value instanceof Error) throw new Error('Throw a refusal, or call commitThenRefuse', { cause: value })
+		return { value }
+	} catch (error) {
+		if (error instanceof RefusalAfterCommit) return { refusal: error.cause }
+		throw error
+	}
+}
+
+// A second set of books in one transaction would hold a second copy of its rows.
+const withOpenBooks = new WeakSet()
+
+/** Runs `work(books)` in a transaction, and writes its changes. Whatever it throws undoes them. */
+export const withBooks = async (context, work) => {
+	const { value, refusal } = await inTransaction(context.db, async db => {
+		if (withOpenBooks.has(db)) throw new Error('The books of this transaction are already open')
+		await planWithIndexes(db)
+		withOpenBooks.add(db)
+		const books = new Books(db, context.clock)
+		const outcome = await outcomeOf(work, books).finally(() => withOpenBooks.delete(db))
+		await books.close()
+		return outcome
+	})
+	if (refusal) throw refusal
+	return value
+}

@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { deposit } from '../accounts/open.js'
-import { startTestSandbox } from '../testing/sandbox.js'
-import { BANK_ACCOUNTS, withBooks } from './books.js'
+import { startTestSandbox } from '../../tests/support/sandbox.js'
+import { deposit } from '../banking/accounts/open.js'
+import { findById } from '../platform/db/findById.js'
+import { notFound } from '../platform/refusal.js'
+import { BANK_ACCOUNTS, commitThenRefuse, withBooks } from './books.js'
 
 const sandbox = await startTestSandbox()
-const { bank } = sandbox
+const { context } = sandbox
 
 test('a write that breaks a constraint fails with that error, and undoes its whole transaction', async () => {
 	const customer = await sandbox.customer()
 	const take = cents =>
-		withBooks(bank, async books => {
+		withBooks(context, async books => {
 			const [account] = await books.lockAccounts([customer.savings.id])
 			await books.db
 				.updateTable('accounts')
@@ -34,9 +36,95 @@ test('a write that breaks a constraint fails with that error, and undoes its who
 test('text that looks like array syntax is stored as it is', async () => {
 	const customer = await sandbox.customer({ savingsCents: 0 })
 	const texts = ['NULL', '', ' a, b ', '{"x"}', '\\', '\\"', 'line\nbreak', 'ñ 🌱', null]
-	await withBooks(bank, async books => {
+	await withBooks(context, async books => {
 		const [account] = await books.lockAccounts([customer.savings.id])
 		for (const reference of texts) deposit(books, account, { amountCents: 1, reference })
 	})
 	assert.deepEqual((await customer.movements()).map(({ reference }) => reference).reverse(), texts)
+})
+
+const CHARGE = { kind: 'direct_debit' }
+const lockSavings = async (books, customer) => (await books.lockAccounts([customer.savings.id]))[0]
+
+test('an account that is locked twice is one object, so two debits cannot hide each other', async () => {
+	const customer = await sandbox.customer()
+	const takeBoth = (...amounts) =>
+		withBooks(context, async books => {
+			for (const cents of amounts)
+				books.post(await lockSavings(books, customer), BANK_ACCOUNTS.cash, cents, CHARGE)
+		})
+	await assert.rejects(takeBoth(500_00, 700_00), { constraint: 'available_not_negative' })
+	await takeBoth(500_00, 300_00)
+	assert.equal((await customer.account()).balanceCents, 200_00)
+})
+
+test('misuse throws, and stores nothing', async () => {
+	const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
+	const { id: pocketId } = (
+		await customer.post('/pockets', { accountId: customer.savings.id, name: 'Renta' })
+	).body
+	const stale = await withBooks(context, books => lockSavings(books, customer))
+	const charge = (books, account, cents = 1, entry = CHARGE) =>
+		books.post(account, BANK_ACCOUNTS.cash, cents, entry)
+
+	const MISUSES = [
+		[/not locked/, books => charge(books, stale)],
+		[/not locked/, (books, account) => charge(books, { ...account })],
+		[/not locked/, (books, account) => books.post(account, { name: 'cash' }, 1, CHARGE)],
+		[
+			/not locked/,
+			async books =>
+				books.payInstallment((await books.readSchedules([customer.credit.id]))[customer.credit.id][0], 1),
+		],
+		[
+			/not locked/,
+			async (books, account) => books.fillPocket(account, await findById(books.db, 'pockets', pocketId), 1),
+		],
+		[/out of order/, books => books.lockAccounts([customer.credit.id])],
+		[/out of order/, books => books.lockCustomers([crypto.randomUUID()])],
+		[/out of order/, books => books.lockSignedIn(['a hash'])],
+		[/Only the books/, (books, account) => (account.status = 'blocked')],
+		[/Only the books/, (books, account) => (account.balanceCents += 1)],
+		[/do not write phone/, (books, account, holder) => books.amend(holder, { phone: '5550100000' })],
+		[/do not write note/, (books, account) => charge(books, account, 1, { ...CHARGE, note: 'lost' })],
+		[/has no label/, (books, account) => charge(books, account, 1, { kind: 'unheard_of' })],
+		[/whole number/, (books, account) => charge(books, account, 0.5)],
+		[/already open/, books => withBooks({ ...context, db: books.db }, () => {})],
+		[/Throw a refusal/, () => notFound()],
+	]
+	for (const [message, misuse] of MISUSES) {
+		const work = async books => {
+			const [holder] = await books.lockCustomers([customer.id])
+			const account = await lockSavings(books, customer)
+			charge(books, account)
+			return misuse(books, account, holder)
+		}
+		await assert.rejects(withBooks(context, work), message, String(misuse))
+	}
+	assert.equal((await customer.account()).balanceCents, 1000_00)
+})
+
+test('books that are closed take no more changes', async () => {
+	const customer = await sandbox.customer()
+	const { books, account } = await withBooks(context, async books => ({
+		books,
+		account: await lockSavings(books, customer),
+	}))
+	assert.throws(() => books.hold(account, 1), /closed/)
+})
+
+test('a thrown refusal undoes the work, and commitThenRefuse keeps it', async () => {
+	const customer = await sandbox.customer()
+	const refusal = notFound()
+	const chargeAnd = refuse =>
+		withBooks(context, async books => {
+			books.post(await lockSavings(books, customer), BANK_ACCOUNTS.cash, 100_00, CHARGE)
+			await refuse(refusal)
+		})
+	await assert.rejects(
+		chargeAnd(error => Promise.reject(error)),
+		refusal,
+	)
+	await assert.rejects(chargeAnd(commitThenRefuse), refusal)
+	assert.equal((await customer.account()).balanceCents, 900_00)
 })

@@ -1,5 +1,5 @@
 import { CompiledQuery } from 'kysely'
-import { columnList, prepared } from '../db/prepared.js'
+import { columnList, prepared } from '../platform/db/prepared.js'
 
 // prettier-ignore
 const PAYER_FIELDS = [
@@ -30,4 +30,13 @@ export const LOCKS = {
 	signedIn: wholeRows('customers', BY_TOKEN),
 	payers: someFields(PAYER_FIELDS, 'customers', BY_TOKEN),
 	accounts: someFields(ACCOUNT_FIELDS, 'accounts', BY_ID),
+}
+
+const reading = statement => async (db, ids) =>
+	(await db.executeQuery(CompiledQuery.raw(statement, [ids]))).rows
+
+/** Each is `(db, ids) → rows`, for what an account's lock covers. */
+export const CONTENTS = {
+	pockets: reading('select * from pockets where id = any($1)'),
+	installments: reading('select * from installments where loan_account_id = any($1) order by number'),
 }

@@ -1,7 +1,6 @@
-import { bulkInsert, bulkUpdate, writeTogether } from '../db/bulk.js'
+import { bulkInsert, bulkUpdate, writeTogether } from '../platform/db/bulk.js'
 
-/** Writes each kind of change that the books gather. */
-export const writeChanges = writeTogether({
+const WRITERS = {
 	customers: bulkUpdate('customers', {
 		failedPinCount: 'integer',
 		lockedUntil: 'timestamptz',
@@ -42,6 +41,7 @@ export const writeChanges = writeTogether({
 		reference: 'text',
 		trackingKey: 'text',
 		status: 'text',
+		reason: 'text',
 		limitDate: 'date',
 		latitude: 'float8',
 		longitude: 'float8',
@@ -56,4 +56,14 @@ export const writeChanges = writeTogether({
 		refusal: 'jsonb',
 		closedAt: 'timestamptz',
 	}),
-})
+}
+
+/** Writes each kind of change that the books gather. */
+export const writeChanges = writeTogether(WRITERS)
+
+/** Throws if `record` has a field that `writeChanges` would silently leave out of `table`. */
+export const assertWritten = (table, record) => {
+	for (const field in record) {
+		if (!WRITERS[table].columns[field]) throw new Error(`The books do not write ${field} of ${table}`)
+	}
+}

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { formatMoney } from '../../rules/money'
+import { formatPesos } from '../../rules/money'
 import { stepsTo } from '../../rules/operations'
 import { control } from './sandboxApi'
 
@@ -8,7 +8,7 @@ const REPORTS = { completed: 'Complete', rejected: 'Reject', returned: 'Return' 
 const OperationControls = ({ operation }) => (
 	<div className="controls">
 		<small>
-			{formatMoney(operation.amountCents)} to {operation.recipient.name}: {operation.status}
+			{formatPesos(operation.amountCents)} to {operation.recipient.name}: {operation.status}
 		</small>
 		{Object.entries(REPORTS)
 			.filter(([status]) => stepsTo(operation, status).length === 1)

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { EXAMPLE_CORE } from '../../server/sandbox/examples/staff'
+import { EXAMPLE_CORE } from '../../server/modes/sandbox/examples/staff'
 
 const POLL_MS = 1000
 

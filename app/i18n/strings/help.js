@@ -102,7 +102,7 @@ export default {
 		],
 		past: ['Solicitudes anteriores', 'Past requests'],
 
-		doubt: {
+		attempt: {
 			drafted: {
 				title: [
 					'Presiona Enviar. Los 30 minutos empiezan cuando nos llegue',

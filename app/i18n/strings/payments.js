@@ -1,3 +1,6 @@
+import mapValues from 'lodash/mapValues.js'
+import { MOVEMENT_KINDS } from '../../../rules/movementKinds.js'
+
 export default {
 	actions: {
 		transfer: ['Transferir', 'Transfer'],
@@ -11,20 +14,7 @@ export default {
 		directDebit: ['Domiciliación', 'Direct debit'],
 		payroll: ['Portabilidad de nómina', 'Payroll portability'],
 	},
-	types: {
-		transfer_internal: ['Transferencia', 'Transfer'],
-		transfer_interbank: ['Transferencia a otro banco', 'Interbank transfer'],
-		credit_payment: ['Pago de crédito', 'Credit payment'],
-		bill: ['Pago de servicio', 'Bill payment'],
-		airtime: ['Tiempo aire', 'Airtime'],
-		donation: ['Donativo', 'Donation'],
-		pocket_move: ['Movimiento de apartado', 'Pocket move'],
-		deposit: ['Depósito', 'Deposit'],
-		direct_debit: ['Domiciliación', 'Direct debit'],
-		return: ['Devolución', 'Returned transfer'],
-		disbursement: ['Crédito otorgado', 'Loan granted'],
-		interest: ['Intereses', 'Interest'],
-	},
+	types: mapValues(MOVEMENT_KINDS, 'label'),
 	payment: {
 		from: ['Desde', 'From'],
 		to: ['Para', 'To'],

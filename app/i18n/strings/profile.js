@@ -1,5 +1,6 @@
 export default {
 	profile: {
+		version: ['Versión {{version}}', 'Version {{version}}'],
 		customerNumber: ['Número de cliente {{number}}', 'Customer number {{number}}'],
 		contact: ['Datos de contacto', 'Contact details'],
 		phone: ['Celular', 'Mobile number'],

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { secureStore } from '../../device/secureStore'
-import { fill, killApp, PIN, restartApp, signIn, startApp, tap } from '../../testing/app'
+import { fill, killApp, PIN, restartApp, signIn, startApp, tap, typePin } from '../../testing/app'
 import { sensor } from '../../testing/mocks/biometrics'
 import { standIn } from '../../testing/standIn'
 
@@ -16,7 +16,7 @@ const signInWithSensor = async () => {
 	await fill('Phone or customer number', '55 5010 0001')
 	await tap('Continue')
 	await fill('Code', '135790')
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	await screen.findByText(OFFER)
 }
 
@@ -38,7 +38,7 @@ test('they are offered after sign-in, and if she declines the lock never prompts
 	await signInWithSensor()
 	await tap('Not now')
 	await restartApp()
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	await atHome()
 	expect(sensor.simplePrompt).not.toHaveBeenCalled()
 	expect(screen.queryByText(OFFER)).toBeNull()

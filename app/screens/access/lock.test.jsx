@@ -4,7 +4,7 @@ import { AppState, BackHandler, Platform } from 'react-native'
 import * as Keychain from 'react-native-keychain'
 import { secureStore } from '../../device/secureStore'
 import { storage } from '../../device/storage'
-import { fill, killApp, PIN, restartApp, signIn, startApp, tap } from '../../testing/app'
+import { killApp, PIN, restartApp, signIn, startApp, tap, typePin } from '../../testing/app'
 import { FIXTURES, standIn } from '../../testing/standIn'
 
 const { user } = FIXTURES['POST /auth/verify']
@@ -29,7 +29,7 @@ const leaveFor = async minutes => {
 }
 
 const missOffline = async attemptsLeft => {
-	await fill('PIN', WRONG_PIN)
+	await typePin(WRONG_PIN)
 	await screen.findByText(`Wrong PIN. Tries left before you are signed out: ${attemptsLeft}`)
 }
 
@@ -93,7 +93,7 @@ test("Android's back button leaves the lock screen for the launcher, not for the
 
 	await act(async () => [...handlers].reverse().some(handler => handler()))
 	expect(BackHandler.exitApp).toHaveBeenCalledTimes(1)
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	expect(await screen.findByText('Beto')).toBeOnTheScreen()
 	platform.restore()
 })
@@ -104,7 +104,7 @@ test('on patchy data the phone lets her in while the bank is still silent, and t
 	let answer
 	standIn.on('POST /auth/unlock', () => new Promise(resolve => (answer = resolve)))
 	await restartApp()
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	await atHome()
 
 	answer([423, { code: 'pin_reset_required', message: 'Reset' }])
@@ -119,7 +119,7 @@ test('offline misses outlive a restart, and a right PIN clears them', async () =
 	await missOffline(4)
 	await restartApp()
 	await missOffline(3)
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	await atHome()
 	await restartApp()
 	await missOffline(4)
@@ -130,7 +130,7 @@ test('the phone gives no verdict on a try that it cannot count', async () => {
 	standIn.on('POST /auth/unlock', dropConnection)
 	await restartApp()
 	Keychain.setGenericPassword.mockRejectedValueOnce(new Error('Keystore unavailable'))
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	expect(await screen.findByText('Something went wrong. Try again')).toBeOnTheScreen()
 })
 
@@ -141,7 +141,7 @@ test('five offline misses wipe the token and the cache, and keep an unconfirmed 
 	standIn.on('POST /auth/unlock', dropConnection)
 	await restartApp()
 	for (const attemptsLeft of [4, 3, 2, 1]) await missOffline(attemptsLeft)
-	await fill('PIN', WRONG_PIN)
+	await typePin(WRONG_PIN)
 
 	await screen.findByText('Five wrong PINs with no connection')
 	await waitFor(async () =>
@@ -155,12 +155,12 @@ test('a remembered lock-out refuses the right PIN offline', async () => {
 	const lockedUntil = new Date(Date.now() + 30 * 60_000).toISOString()
 	standIn.on('POST /auth/unlock', () => [423, { code: 'locked', message: 'Locked', lockedUntil }])
 	await restartApp()
-	await fill('PIN', WRONG_PIN)
+	await typePin(WRONG_PIN)
 	await screen.findByText(/Too many wrong PINs/)
 
 	standIn.on('POST /auth/unlock', dropConnection)
 	await restartApp()
-	await fill('PIN', PIN)
+	await typePin(PIN)
 	await screen.findByText('No connection; try again when online')
 	expect(screen.getByText(/Too many wrong PINs/)).toBeOnTheScreen()
 	expect(screen.queryByText('Available balance')).toBeNull()

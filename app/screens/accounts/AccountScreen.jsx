@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { accountsQuery, movementsQuery } from '../../api/accounts'
 import { details, productName, TYPE_ICONS } from '../../payments'
 import { ROUTES } from '../../routes'
@@ -24,7 +24,7 @@ const MovementRow = ({ movement }) => {
 			tone={incoming ? 'success' : 'accent'}
 			title={counterparty ? productName(counterparty) : t(`types.${kind}`)}
 			detail={kind === 'return' ? details(t('types.return'), concept) : (concept ?? t(`types.${kind}`))}
-			value={`${incoming ? '+' : ''}${formatMoney(amountCents)}`}
+			value={`${incoming ? '+' : ''}${formatPesos(amountCents)}`}
 			valueTone={incoming ? 'success' : 'text'}
 			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId, movement })}
 		/>

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { copyText } from '../../device/clipboard'
 import { Button, Card, Fact, HeroAmount, Stack, Text } from '../../ui'
 
@@ -51,9 +51,9 @@ export const AccountSummary = ({ account }) => {
 					value={account.maskedNumber}
 					detail={status !== 'active' && t(`accounts.status.${status}`)}
 				/>
-				<Fact label={t('accounts.balance')} value={formatMoney(balanceCents)} />
-				<Fact label={t('accounts.pocketed')} value={pocketedCents > 0 && formatMoney(pocketedCents)} />
-				<Fact label={t('accounts.held')} value={heldCents > 0 && formatMoney(heldCents)} />
+				<Fact label={t('accounts.balance')} value={formatPesos(balanceCents)} />
+				<Fact label={t('accounts.pocketed')} value={pocketedCents > 0 && formatPesos(pocketedCents)} />
+				<Fact label={t('accounts.held')} value={heldCents > 0 && formatPesos(heldCents)} />
 				<InterbankKey value={account.interbankKey} />
 			</Card>
 		</>

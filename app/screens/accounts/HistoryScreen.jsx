@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { operationsQuery } from '../../api/operations'
 import { details, recipientOf, STATUS_LOOKS, TYPE_ICONS } from '../../payments'
 import { ROUTES } from '../../routes'
@@ -19,7 +19,7 @@ const OperationRow = ({ operation }) => {
 			{...(isDone ? { icon: TYPE_ICONS[type] } : STATUS_LOOKS[status])}
 			title={recipientOf(operation).name}
 			detail={details(t(`types.${type}`), !isDone && t(`receipt.status.${status}`))}
-			value={formatMoney(amountCents)}
+			value={formatPesos(amountCents)}
 			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id, operation })}
 		/>
 	)

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { addDays } from '../../../rules/calendar'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { loanQuery } from '../../api/accounts'
 import { formatWeekday } from '../../i18n/dates'
 import { useMoneyActions } from '../../payments'
@@ -33,16 +33,16 @@ const LoanSummary = ({ loan }) => {
 				{nextDueDate && (
 					<Fact
 						label={t('credit.nextInstallment')}
-						value={formatMoney(loan.nextDueCents)}
+						value={formatPesos(loan.nextDueCents)}
 						detail={formatWeekday(nextDueDate)}
 					/>
 				)}
 				<Fact
 					label={t('credit.arrears')}
-					value={formatMoney(arrearsCents)}
+					value={formatPesos(arrearsCents)}
 					tone={arrearsCents ? 'warning' : 'text'}
 				/>
-				<Fact label={t('credit.principal')} value={formatMoney(loan.outstandingCents)} />
+				<Fact label={t('credit.principal')} value={formatPesos(loan.outstandingCents)} />
 			</Card>
 			{loan.group && <GroupPicture name={loan.groupName} group={loan.group} />}
 		</>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { Card, Fact, IconDisc, Inline, Section, Text } from '../../ui'
 
 const MOST_DRAWN = 60
@@ -22,8 +22,8 @@ export const GroupPicture = ({ name, group: { memberCount, paidCount, paidCents,
 						/>
 					))}
 				</Inline>
-				<Fact label={t('credit.groupCollected')} value={formatMoney(paidCents)} />
-				<Fact label={t('credit.groupDue')} value={formatMoney(dueCents)} />
+				<Fact label={t('credit.groupCollected')} value={formatPesos(paidCents)} />
+				<Fact label={t('credit.groupDue')} value={formatPesos(dueCents)} />
 			</Card>
 		</Section>
 	)

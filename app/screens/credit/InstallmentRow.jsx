@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { formatDate } from '../../i18n/dates'
 import { details } from '../../payments'
 import { Row } from '../../ui'
@@ -13,13 +13,13 @@ const LOOKS = {
 export const InstallmentRow = ({ installment: { number, dueDate, amountCents, paidCents, status } }) => {
 	const { t } = useTranslation()
 	const left =
-		status !== 'paid' && paidCents > 0 && t('credit.left', { amount: formatMoney(amountCents - paidCents) })
+		status !== 'paid' && paidCents > 0 && t('credit.left', { amount: formatPesos(amountCents - paidCents) })
 	return (
 		<Row
 			{...LOOKS[status]}
 			title={formatDate(dueDate)}
 			detail={details(t('credit.number', { number }), t(`credit.status.${status}`), left)}
-			value={formatMoney(amountCents)}
+			value={formatPesos(amountCents)}
 		/>
 	)
 }

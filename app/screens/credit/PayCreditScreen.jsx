@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { splitPayment } from '../../../rules/loans'
-import { formatMoney, parseAmount } from '../../../rules/money'
+import { formatPesos, parseAmount } from '../../../rules/money'
 import { formatWeekday } from '../../i18n/dates'
 import {
 	accountParty,
@@ -20,13 +20,13 @@ const amountOptions = (t, { nextDueCents, nextDueDate, totalDueCents, arrearsCen
 			value: 'next',
 			label: t('credit.nextInstallment'),
 			detail: formatWeekday(nextDueDate),
-			amount: formatMoney(nextDueCents),
+			amount: formatPesos(nextDueCents),
 		},
 		{
 			value: 'total',
 			label: t('credit.totalDue'),
-			detail: arrearsCents > 0 && t('credit.includesArrears', { amount: formatMoney(arrearsCents) }),
-			amount: formatMoney(totalDueCents),
+			detail: arrearsCents > 0 && t('credit.includesArrears', { amount: formatPesos(arrearsCents) }),
+			amount: formatPesos(totalDueCents),
 		},
 		{ value: 'other', label: t('payment.otherAmount') },
 	].filter(Boolean)
@@ -72,7 +72,7 @@ const PayLoan = ({ source, account, loanChoice }) => {
 				<AmountField
 					autoFocus
 					label={t('payment.amount')}
-					hint={t('credit.capHint', { amount: formatMoney(loan.totalDueCents) })}
+					hint={t('credit.capHint', { amount: formatPesos(loan.totalDueCents) })}
 					{...amount}
 				/>
 			)}

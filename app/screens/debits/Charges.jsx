@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { chargesQuery } from '../../api/directDebits'
 import { formatDate } from '../../i18n/dates'
 import { details } from '../../payments'
@@ -13,7 +13,7 @@ const ChargeRow = ({ charge: { status, reason, amountCents, createdAt } }) => {
 		<Row
 			title={t(`debits.charge.${status}`)}
 			detail={details(formatDate(createdAt), t(reason ? `debits.rejections.${reason}` : 'debits.noFee'))}
-			value={formatMoney(reason ? amountCents : -amountCents)}
+			value={formatPesos(reason ? amountCents : -amountCents)}
 			valueTone={reason ? 'muted' : 'text'}
 		/>
 	)

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { accountsQuery } from '../../api/accounts'
 import { directDebitsQuery } from '../../api/directDebits'
 import { formatDate } from '../../i18n/dates'
@@ -22,7 +22,7 @@ const Authorization = ({ debit }) => {
 				<Badge {...DEBIT_LOOKS[debit.status]} label={t(`debits.status.${debit.status}`)} />
 			</Inline>
 			<Fact label={t('debits.reference')} value={debit.reference} />
-			<Fact label={t('debits.maximum')} value={formatMoney(debit.maxCents)} />
+			<Fact label={t('debits.maximum')} value={formatPesos(debit.maxCents)} />
 			<Fact label={t('debits.startDate')} value={formatDate(debit.startDate)} />
 			<Fact label={t('debits.account')} value={from?.name} detail={from?.detail} />
 		</Card>

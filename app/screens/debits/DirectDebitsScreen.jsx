@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { DEBIT_STATUSES } from '../../../rules/directDebits'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { directDebitsQuery } from '../../api/directDebits'
 import { details, TYPE_ICONS } from '../../payments'
 import { ROUTES } from '../../routes'
@@ -18,7 +18,7 @@ export const DirectDebitsScreen = ({ navigation }) => {
 		<Row
 			{...DEBIT_LOOKS[debit.status]}
 			title={debit.creditorName}
-			detail={details(debit.reference, t('debits.upTo', { amount: formatMoney(debit.maxCents) }))}
+			detail={details(debit.reference, t('debits.upTo', { amount: formatPesos(debit.maxCents) }))}
 			onPress={() => navigation.navigate(ROUTES.DIRECT_DEBIT, { id: debit.id })}
 		/>
 	)

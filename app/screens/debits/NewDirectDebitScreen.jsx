@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { bankDate } from '../../../rules/calendar'
 import { parseCreditorName, parseDebitReference, parseStartDate } from '../../../rules/directDebits'
-import { formatMoney, parseAmount } from '../../../rules/money'
+import { formatPesos, parseAmount } from '../../../rules/money'
 import { billersQuery } from '../../api/catalog'
 import { bankNow } from '../../api/client'
 import { addDirectDebit } from '../../api/directDebits'
@@ -39,7 +39,7 @@ export const NewDirectDebitScreen = ({ navigation }) => {
 		},
 	})
 	useLeaveGuard(form)
-	const prompt = ({ maxCents }) => t('debits.pinPrompt', { amount: formatMoney(maxCents) })
+	const prompt = ({ maxCents }) => t('debits.pinPrompt', { amount: formatPesos(maxCents) })
 
 	return (
 		<Page

@@ -12,9 +12,9 @@ const SLOWLY = { pollMs: 30_000, tickMs: 5000 }
 export const CallbackReminder = () => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { request, stage, doubt } = useCallbackStatus(SLOWLY)
+	const { request, stage, attempt } = useCallbackStatus(SLOWLY)
 	const isOpen = request?.status === 'open'
-	if (!isOpen && doubt !== 'missing') return null
+	if (!isOpen && attempt !== 'missing') return null
 
 	const row = isOpen
 		? {
@@ -22,7 +22,7 @@ export const CallbackReminder = () => {
 				title: t(`help.reminder.${stage === 'late' ? 'late' : 'due'}`, { time: formatTime(request.dueBy) }),
 				detail: stage === 'tried' && t('help.triedAt', { time: formatTime(request.lastTriedAt) }),
 			}
-		: { icon: 'triangle-exclamation', tone: 'warning', title: t('help.doubt.missing.title') }
+		: { icon: 'triangle-exclamation', tone: 'warning', title: t('help.attempt.missing.title') }
 	return (
 		<RowGroup>
 			<Row {...row} onPress={() => navigation.navigate(ROUTES.HELP_TAB)} />

@@ -1,5 +1,5 @@
 import { requestCallback } from '../../api/support'
-import { withinPatience } from '../../api/withinPatience'
+import { withTimeout } from '../../api/withTimeout'
 import { config } from '../../config'
 import { canText, draftText } from '../../device/phoneApps'
 import { newKey } from '../../device/random'
@@ -33,7 +33,7 @@ export const askForCallback = async ({ reachable, knownOpen, inAppOnly, about })
 	const registering = reachable ? register(bySms ? 'sms' : 'app', about) : Promise.resolve('notMade')
 	if (!bySms) return registering
 
-	const outcome = await withinPatience(registering)
+	const outcome = await withTimeout(registering)
 	if (outcome === 'joined' || (knownOpen && outcome !== 'opened')) return 'joined'
 	const drafted = await draftText(...HELP_TEXT)
 	return drafted && outcome !== 'opened' ? 'drafted' : registering

@@ -1,2 +1,2 @@
 export { CallbackReminder } from './CallbackReminder'
-export { HelpScreen } from './HelpScreen'
+export { GetHelpScreen } from './GetHelpScreen'

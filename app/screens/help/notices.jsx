@@ -21,13 +21,13 @@ export const CallbackPromise = ({ way }) => {
 }
 
 /** What is known after a tap that led to no request that the bank is known to hold. */
-export const DoubtNotice = ({ doubt }) => {
+export const AttemptNotice = ({ attempt }) => {
 	const { t } = useTranslation()
 	return (
 		<Notice
-			{...(doubt === 'drafted' ? { icon: 'comment-sms' } : { tone: 'warning' })}
-			title={t(`help.doubt.${doubt}.title`)}
-			message={t(`help.doubt.${doubt}.message`, NUMBERS)}
+			{...(attempt === 'drafted' ? { icon: 'comment-sms' } : { tone: 'warning' })}
+			title={t(`help.attempt.${attempt}.title`)}
+			message={t(`help.attempt.${attempt}.message`, NUMBERS)}
 		/>
 	)
 }

@@ -3,29 +3,30 @@ import { skipToken, useQuery } from '@tanstack/react-query'
 import { useEffect, useReducer } from 'react'
 import { MINUTE_MS } from '../../../rules/calendar'
 import { CALLBACK_MINUTES, callbackStage } from '../../../rules/help'
-import { KEPT, queryClient } from '../../api/cache'
-import { doubtLatestCallback, latestCallbackQuery } from '../../api/support'
+import { fields, keepOnPhone, queryClient } from '../../api/cache'
+import { markLatestCallbackStale, latestCallbackQuery } from '../../api/support'
 import { useSession } from '../../session/session'
 
 // How long a request that ended, or a tap that led to none, is still worth her attention.
-const NEWS_MS = CALLBACK_MINUTES * MINUTE_MS
+const RECENT_MS = CALLBACK_MINUTES * MINUTE_MS
 
 // Kept on the phone, since a cheap one may end the app while she is in the SMS app.
-const attemptQuery = { ...KEPT, queryKey: ['callbackAttempt'], queryFn: skipToken }
+const attemptQuery = { queryKey: ['callbackAttempt'], queryFn: skipToken }
+keepOnPhone(attemptQuery.queryKey, fields('outcome', 'at'))
 
 /** Notes the outcome of a tap. Unless the bank is known to hold her request, it is read again when it can be. */
 export const noteAttempt = outcome => {
 	const isHeld = outcome === 'opened' || outcome === 'joined'
 	queryClient.setQueryData(attemptQuery.queryKey, isHeld ? {} : { outcome, at: Date.now() })
-	if (!isHeld) doubtLatestCallback()
+	if (!isHeld) markLatestCallbackStale()
 }
 
 /** What became of her last tap: its outcome until the bank is read again, then `missing` or nothing. */
-const doubtAbout = (attempt, { data, dataUpdatedAt }) => {
-	if (!attempt?.outcome || Math.abs(Date.now() - attempt.at) > NEWS_MS) return undefined
-	if (dataUpdatedAt <= attempt.at) return attempt.outcome
+const unresolvedOutcome = (lastTap, { data, dataUpdatedAt }) => {
+	if (!lastTap?.outcome || Math.abs(Date.now() - lastTap.at) > RECENT_MS) return undefined
+	if (dataUpdatedAt <= lastTap.at) return lastTap.outcome
 	const { request, clockOffsetMs } = data
-	const arrived = request && (!request.endedAt || Date.parse(request.endedAt) > attempt.at + clockOffsetMs)
+	const arrived = request && (!request.endedAt || Date.parse(request.endedAt) > lastTap.at + clockOffsetMs)
 	return arrived ? undefined : 'missing'
 }
 
@@ -39,18 +40,19 @@ const useTicks = everyMs => {
 }
 
 /**
- * Where her callback stands. While one is open or in doubt, and only while this screen is in front, the
+ * Where her callback stands. While one is open or unconfirmed, and only while this screen is in front, the
  * bank is asked again every `pollMs` and the time is read again every `tickMs`.
  *
  * - `request`, `stage`: the open request, or one that has just ended
  * - `now`: the time by the bank's clock
- * - `doubt`: `drafted`, `unconfirmed`, `notMade` or `missing`, after a tap that led to no known request
+ * - `attempt`: `drafted`, `unconfirmed`, `notMade` or `missing`, after a tap that led to no known request
  */
 export const useCallbackStatus = ({ pollMs, tickMs }) => {
 	const hasToken = useSession(session => Boolean(session.user))
 	const inFront = useIsFocused()
-	const attempt = useQuery(attemptQuery).data
-	const isUnsettled = state => state.data?.request?.status === 'open' || Boolean(doubtAbout(attempt, state))
+	const lastTap = useQuery(attemptQuery).data
+	const isUnsettled = state =>
+		state.data?.request?.status === 'open' || Boolean(unresolvedOutcome(lastTap, state))
 	const query = useQuery({
 		...latestCallbackQuery,
 		enabled: hasToken && inFront,
@@ -60,8 +62,8 @@ export const useCallbackStatus = ({ pollMs, tickMs }) => {
 
 	const latest = query.data?.request
 	const now = Date.now() + (query.data?.clockOffsetMs ?? 0)
-	const doubt = doubtAbout(attempt, query)
-	const isNews = latest && (!latest.endedAt || (!doubt && now - Date.parse(latest.endedAt) < NEWS_MS))
-	const request = isNews ? latest : undefined
-	return { query, hasToken, now, doubt, request, stage: request && callbackStage(request, now) }
+	const attempt = unresolvedOutcome(lastTap, query)
+	const isRecent = latest && (!latest.endedAt || (!attempt && now - Date.parse(latest.endedAt) < RECENT_MS))
+	const request = isRecent ? latest : undefined
+	return { query, hasToken, now, attempt, request, stage: request && callbackStage(request, now) }
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { formatWeekday } from '../../i18n/dates'
 import { details, productName } from '../../payments'
 import { ROUTES } from '../../routes'
@@ -23,7 +23,7 @@ const LoanBadges = ({ loan: { nextDueDate, arrearsCents, totalDueCents } }) => {
 				<Badge
 					tone="warning"
 					icon="triangle-exclamation"
-					label={t('credit.inArrears', { amount: formatMoney(arrearsCents) })}
+					label={t('credit.inArrears', { amount: formatPesos(arrearsCents) })}
 				/>
 			)}
 			{totalDueCents === 0 && <Badge tone="success" icon="check" label={t('credit.paidOff')} />}
@@ -38,7 +38,7 @@ export const AccountCard = ({ account }) => {
 	const { id, type, status, loan, insurance } = account
 	const cents = type === 'savings' ? account.availableCents : loan?.nextDueCents || undefined
 	const about = insurance
-		? t('accounts.coverage', { amount: formatMoney(insurance.coverageCents) })
+		? t('accounts.coverage', { amount: formatPesos(insurance.coverageCents) })
 		: loan?.groupName
 
 	return (
@@ -46,7 +46,7 @@ export const AccountCard = ({ account }) => {
 			icon={LOOKS[type].icon}
 			title={productName(account.productName)}
 			detail={details(about ?? account.maskedNumber, status !== 'active' && t(`accounts.status.${status}`))}
-			value={cents !== undefined && formatMoney(cents)}
+			value={cents !== undefined && formatPesos(cents)}
 			onPress={() => navigation.navigate(LOOKS[type].route, { accountId: id })}
 		>
 			{loan && <LoanBadges loan={loan} />}

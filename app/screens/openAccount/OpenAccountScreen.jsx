@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { DAILY_LIMIT_CENTS } from '../../../rules/limits'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { heldOffer, SAVINGS_OFFER } from '../../../rules/savingsOffer'
 import { accountsQuery } from '../../api/accounts'
 import { openSavingsAccount } from '../../api/savingsOffer'
@@ -59,7 +59,7 @@ export const OpenAccountScreen = ({ navigation }) => {
 								key={term}
 								icon={icon}
 								title={t(`opening.terms.${term}.title`)}
-								detail={t(`opening.terms.${term}.detail`, { limit: formatMoney(DAILY_LIMIT_CENTS) })}
+								detail={t(`opening.terms.${term}.detail`, { limit: formatPesos(DAILY_LIMIT_CENTS) })}
 							/>
 						))}
 					</RowGroup>

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { accountsQuery } from '../../api/accounts'
 import { amountWithin, ContinueFooter, useStartReview } from '../../payments'
 import { ROUTES } from '../../routes'
@@ -33,7 +33,7 @@ export const PocketMoveScreen = ({ route }) => {
 			<AmountField
 				autoFocus
 				label={t('payment.amount')}
-				hint={t('payment.available', { amount: formatMoney(fundsCents) })}
+				hint={t('payment.available', { amount: formatPesos(fundsCents) })}
 				{...form.text('amountCents')}
 			/>
 		</Page>

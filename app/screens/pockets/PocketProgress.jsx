@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { formatDate } from '../../i18n/dates'
 import { details } from '../../payments'
 import { ProgressBar, Stack, Text } from '../../ui'
@@ -14,8 +14,8 @@ export const PocketProgress = ({ pocket: { balanceCents, goalCents, targetDate }
 	const words = details(
 		goalCents &&
 			t(reached ? 'pockets.reached' : 'pockets.toGo', {
-				left: formatMoney(goalCents - balanceCents),
-				goal: formatMoney(goalCents),
+				left: formatPesos(goalCents - balanceCents),
+				goal: formatPesos(goalCents),
 			}),
 		targetDate && t('pockets.by', { date: formatDate(targetDate) }),
 	)

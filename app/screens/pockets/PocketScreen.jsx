@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { closePocket, pocketsQuery } from '../../api/pockets'
 import { useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
@@ -27,7 +27,7 @@ export const PocketScreen = ({ navigation, route }) => {
 
 	const confirmClose = async () => {
 		const message = pocket.balanceCents
-			? t('pockets.closeMessage', { amount: formatMoney(pocket.balanceCents) })
+			? t('pockets.closeMessage', { amount: formatPesos(pocket.balanceCents) })
 			: undefined
 		if (
 			await ask({

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { pocketsQuery } from '../../api/pockets'
 import { TYPE_ICONS } from '../../payments'
 import { ROUTES } from '../../routes'
@@ -17,7 +17,7 @@ export const PocketsScreen = ({ navigation }) => {
 			key={pocket.id}
 			icon={TYPE_ICONS.pocket_move}
 			title={pocket.name}
-			value={formatMoney(pocket.balanceCents)}
+			value={formatPesos(pocket.balanceCents)}
 			onPress={() => navigation.navigate(ROUTES.POCKET, { pocketId: pocket.id })}
 		>
 			{hasTarget(pocket) && <PocketProgress pocket={pocket} />}

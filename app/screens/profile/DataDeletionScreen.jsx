@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import sumBy from 'lodash/sumBy'
 import { useTranslation } from 'react-i18next'
-import { formatMoney } from '../../../rules/money'
+import { formatPesos } from '../../../rules/money'
 import { accountsQuery } from '../../api/accounts'
 import { errorMessage } from '../../i18n/errors'
 import { askForDeletion } from '../../session/profile'
@@ -33,7 +33,7 @@ export const DataDeletionScreen = () => {
 	const query = useQuery(accountsQuery)
 	const deletion = useMutation({ mutationFn: askForDeletion })
 	const savingsCents = savingsIn(query.data ?? [])
-	const warning = savingsCents > 0 && t('deletion.savingsLeft', { amount: formatMoney(savingsCents) })
+	const warning = savingsCents > 0 && t('deletion.savingsLeft', { amount: formatPesos(savingsCents) })
 
 	const confirm = async () => {
 		const question = {

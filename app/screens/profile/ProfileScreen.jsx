@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Switch, View } from 'react-native'
 import { formatPhone } from '../../../rules/phone'
+import { config } from '../../config'
 import { hasBiometrics } from '../../device/biometrics'
 import { ROUTES } from '../../routes'
 import { chooseLanguage } from '../../session/language'
@@ -94,6 +95,9 @@ export const ProfileScreen = ({ navigation }) => {
 			</RowGroup>
 
 			<Button kind="danger" label={t('signIn.signOut')} onPress={confirmSignOut} />
+			<Text variant="small" tone="muted" align="center">
+				{t('profile.version', { version: config.version })}
+			</Text>
 		</Page>
 	)
 }

@@ -1,0 +1,60 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/query-persist-client-core'
+import { dehydrate, QueryClient } from '@tanstack/react-query'
+import { config } from '../config'
+import { storage } from '../device/storage'
+import { keeperOf, KEPT_QUERIES, queryClient } from './cache'
+
+const nameFor = customerId => `cache:${customerId}`
+
+// By way of a client of its own, so that nothing is saved but each query's kept data and its time.
+const keptPart = saved => {
+	const kept = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })
+	for (const { queryKey, state } of saved.clientState.queries)
+		kept.setQueryData(queryKey, keeperOf(queryKey)(state.data), { updatedAt: state.dataUpdatedAt })
+	return { ...saved, clientState: dehydrate(kept) }
+}
+
+let stopSaving
+
+/** Loads a customer's kept queries, and keeps them from now on. Another version's are dropped. */
+export const openCache = async customerId => {
+	stopSaving?.()
+	let isOpen = true
+	const persister = createAsyncStoragePersister({
+		key: nameFor(customerId),
+		storage: {
+			getItem: storage.read,
+			// The persister's last write can come a second late, and must not bring back what was wiped.
+			setItem: (name, value) => isOpen && storage.write(name, value),
+			removeItem: storage.remove,
+		},
+		serialize: keptPart,
+		deserialize: saved => saved,
+	})
+	const options = { queryClient, persister, buster: config.version }
+
+	// A failing disk costs her the offline copy, and nothing else.
+	await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {})
+	// What comes back lacks some fields, so it is stale however young it is.
+	queryClient.invalidateQueries({ ...KEPT_QUERIES, refetchType: 'none' })
+
+	const unsubscribe = persistQueryClientSubscribe({
+		...options,
+		dehydrateOptions: {
+			shouldDehydrateQuery: query => KEPT_QUERIES.predicate(query) && query.state.data !== undefined,
+			shouldDehydrateMutation: () => false,
+		},
+	})
+	stopSaving = () => {
+		isOpen = false
+		unsubscribe()
+	}
+}
+
+/** Forgets all that is cached for a customer, in memory and on the phone. */
+export const wipeCache = customerId => {
+	stopSaving?.()
+	queryClient.clear()
+	return storage.remove(nameFor(customerId))
+}

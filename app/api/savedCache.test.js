@@ -1,0 +1,52 @@
+import { waitFor } from '@testing-library/react-native'
+import { storage } from '../device/storage'
+import { FIXTURES } from '../testing/standIn'
+import { accountsQuery } from './accounts'
+import { queryClient } from './cache'
+import { operationsQuery, rememberOperation } from './operations'
+import { openCache, wipeCache } from './savedCache'
+
+const savedText = async () => JSON.stringify(await storage.read('cache:her'))
+const untilSaved = text => waitFor(async () => expect(await savedText()).toContain(text))
+const { items: accounts } = FIXTURES['GET /accounts']
+
+beforeEach(() => openCache('her'))
+afterEach(() => wipeCache('her'))
+
+test('only the fields that a query names reach plain storage: no place, no full number, nothing new', async () => {
+	const operation = {
+		...FIXTURES['POST /operations'],
+		latitude: 19.4326,
+		longitude: -99.1332,
+		added: 'later',
+	}
+	rememberOperation(operation, { type: operation.type })
+	queryClient.setQueryData(operationsQuery.queryKey, { pages: [{ items: [operation] }], pageParams: [null] })
+	queryClient.setQueryData(accountsQuery.queryKey, accounts)
+	await untilSaved(accounts[0].maskedNumber)
+
+	expect(await savedText()).toContain(operation.reference)
+	for (const secret of ['19.4326', '99.1332', 'later', accounts[0].interbankKey])
+		expect(await savedText()).not.toContain(secret)
+})
+
+test('what was kept comes back with its time, and is stale', async () => {
+	queryClient.setQueryData(accountsQuery.queryKey, accounts, { updatedAt: 1000 })
+	await untilSaved(accounts[0].maskedNumber)
+	const saved = await storage.read('cache:her')
+	await wipeCache('her')
+	await storage.write('cache:her', saved)
+
+	await openCache('her')
+	expect(queryClient.getQueryState(accountsQuery.queryKey)).toMatchObject({
+		dataUpdatedAt: 1000,
+		isInvalidated: true,
+	})
+})
+
+test('a save that was waiting its turn does not bring back a wiped cache', async () => {
+	queryClient.setQueryData(accountsQuery.queryKey, accounts)
+	await wipeCache('her')
+	await new Promise(resolve => setTimeout(resolve, 1500))
+	expect(await storage.read('cache:her')).toBeNull()
+})

@@ -1,0 +1,14 @@
+import { ROUTES } from '../routes'
+import '../testing/mocks/biometrics'
+import { GATE_SCREENS, SIGNED_IN_SCREENS, TABS } from './screens'
+
+const stacks = [SIGNED_IN_SCREENS, ...Object.values(GATE_SCREENS)]
+
+test('every route has a screen, and every screen a route', () => {
+	const registered = [...stacks.flatMap(Object.keys), ...TABS.map(({ route }) => route)]
+	expect(new Set(registered)).toEqual(new Set(Object.values(ROUTES)))
+})
+
+test('every stack has Help', () => {
+	for (const stack of stacks) expect(stack).toHaveProperty(ROUTES.HELP)
+})

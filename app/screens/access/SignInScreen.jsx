@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next'
+import { parseIdentifier } from '../../../rules/phone'
+import { requestCode } from '../../api/auth'
+import { formatDate } from '../../i18n/dates'
+import { ROUTES } from '../../routes'
+import { useSession } from '../../session/session'
+import { FormFooter, Page, useForm, useOpenHelp } from '../../shell'
+import { Button, Notice, Text, TextField } from '../../ui'
+import { Brand } from './Brand'
+
+const FAREWELL_TONES = { ended: 'warning', misses: 'warning', deletion: 'success' }
+
+const Farewell = ({ reason, dueBy }) => {
+	const { t } = useTranslation()
+	return (
+		<Notice
+			tone={FAREWELL_TONES[reason]}
+			title={t(`farewell.${reason}.title`)}
+			message={t(`farewell.${reason}.message`, { date: dueBy && formatDate(dueBy) })}
+		/>
+	)
+}
+
+export const SignInScreen = ({ navigation }) => {
+	const { t } = useTranslation()
+	const openHelp = useOpenHelp()
+	const farewell = useSession(session => session.farewell)
+	const form = useForm({
+		fields: { identifier: parseIdentifier },
+		onSubmit: async ({ identifier }) =>
+			navigation.navigate(ROUTES.SIGN_IN_CODE, { identifier, ...(await requestCode(identifier)) }),
+	})
+
+	const footer = (
+		<>
+			<FormFooter form={form} label={t('common.continue')} />
+			<Button kind="plain" icon="headset" label={t('common.getHelp')} onPress={openHelp} />
+		</>
+	)
+
+	return (
+		<Page title={farewell && t('common.appName')} footer={footer}>
+			{farewell ? (
+				<Farewell {...farewell} />
+			) : (
+				<Brand>
+					<Text tone="muted" align="center">
+						{t('signIn.promise')}
+					</Text>
+				</Brand>
+			)}
+			<TextField
+				label={t('signIn.identifier')}
+
+				inputMode="tel"
+				autoComplete="tel"
+				{...form.text('identifier')}
+			/>
+		</Page>
+	)
+}

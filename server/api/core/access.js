@@ -1,0 +1,48 @@
+import { z } from 'zod'
+import { issueActivationCode } from '../../banking/access/activation.js'
+import { setFrozen } from '../../banking/access/session.js'
+import { once } from '../../banking/core/once.js'
+import { id } from '../../platform/identifiers.js'
+import { found, Refusal } from '../../platform/refusal.js'
+import { idParams, instant, text } from '../http/fields.js'
+import { customerView } from './customers.js'
+import { keyedCall } from './declare.js'
+import { Customer } from './schemas.js'
+
+export const accessRoutes = async (app, { context }) => {
+	app.post(
+		'/customers/:id/activation-code',
+		{
+			schema: {
+				summary:
+					'Issue the code for a first or forgotten PIN, to hand over in person. It ends any earlier one',
+				params: idParams,
+				body: z.strictObject({ idempotencyKey: id.optional() }).nullish(),
+				response: { 201: z.object({ code: text, expiresAt: instant }) },
+			},
+		},
+		async ({ routeOptions, params, body }, reply) => {
+			const idempotencyKey = body?.idempotencyKey ?? crypto.randomUUID()
+			let activation
+			await once(context, keyedCall({ routeOptions, params, body: { idempotencyKey } }), async books => {
+				const customer = found((await books.lockCustomers([params.id]))[0])
+				activation = await issueActivationCode(context, books.db, customer.id)
+				return customer.id
+			})
+			// Only its hash is kept, so a repeat cannot be told the code. It does leave the code working.
+			if (!activation)
+				throw new Refusal(409, 'code_already_issued', 'This code was shown once. Use a new key for another')
+			return reply.code(201).send(activation)
+		},
+	)
+
+	const setAccess = (action, summary, frozen) =>
+		app.post(
+			`/customers/:id/${action}`,
+			{ schema: { summary, params: idParams, response: { 200: Customer } } },
+			async ({ params }) => customerView(await setFrozen(context.db, params.id, frozen)),
+		)
+
+	setAccess('freeze', 'Sign her out and refuse her sign-in', true)
+	setAccess('unfreeze', 'Let her sign in again', false)
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod'
+import { loadCatalog, removeFromCatalog } from '../../banking/catalog/store.js'
+import { slug } from '../../platform/identifiers.js'
+import { CATALOG_LOADS } from './catalogLoads.js'
+
+export const catalogRoutes = async (app, { context }) => {
+	for (const [table, body] of Object.entries(CATALOG_LOADS)) {
+		app.post(
+			`/${table}`,
+			{
+				schema: {
+					summary: `Add ${table}, replacing those with the same id`,
+					body,
+					response: { 200: z.object({ loaded: z.int() }) },
+				},
+			},
+			async ({ body: { items } }) => {
+				await loadCatalog(context.db, table, items)
+				return { loaded: items.length }
+			},
+		)
+	}
+
+	app.delete(
+		'/points/:id',
+		{
+			schema: {
+				summary: 'Remove a branch or an ATM, if it is there',
+				params: z.object({ id: slug }),
+				response: { 200: z.object({ id: slug }) },
+			},
+		},
+		async ({ params }) => {
+			await removeFromCatalog(context.db, 'points', params.id)
+			return params
+		},
+	)
+}

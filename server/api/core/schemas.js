@@ -1,0 +1,57 @@
+import { z } from 'zod'
+import { parseAddress, parseEmail } from '../../../rules/contact.js'
+import { MAX_CENTS } from '../../../rules/money.js'
+import { parsePhone } from '../../../rules/phone.js'
+import { textParser } from '../../../rules/text.js'
+import { id } from '../../platform/identifiers.js'
+import { amount, cents, date, text, typed } from '../http/fields.js'
+import { Account } from '../schemas/accounts.js'
+import { User } from '../schemas/customers.js'
+import { NewLoan } from '../schemas/loans.js'
+
+const MOST_AT_ENROLMENT = 10
+
+/** The body of a call that makes a record. Strict, so that a misspelt field is refused, not dropped. */
+export const keyed = fields => z.strictObject({ idempotencyKey: id, ...fields })
+
+export const customerNumber = z.string().regex(/^\d{8}$/, 'A customer number has 8 digits')
+
+const productName = typed(textParser(60)).optional()
+
+export const NewAccount = z.discriminatedUnion('type', [
+	z.strictObject({
+		type: z.literal('savings'),
+		productName,
+		balanceCents: cents.min(0).max(MAX_CENTS).default(0),
+	}),
+	z.strictObject({
+		type: z.literal('insurance'),
+		productName,
+		insurance: z.strictObject({ coverageCents: amount, validUntil: date }),
+	}),
+])
+
+// Two of a real bank's groups can share a name, so the core system must tell them apart.
+export const NewCoreLoan = NewLoan.strict().refine(loan => loan.kind !== 'group' || loan.groupId, {
+	message: "A group loan needs its group's id",
+	path: ['groupId'],
+})
+
+export const NewCustomer = keyed({
+	customerNumber: customerNumber.optional().describe('Without it, the bank draws one'),
+	name: typed(textParser(100)),
+	phone: typed(parsePhone),
+	email: typed(parseEmail).nullish(),
+	address: typed(parseAddress).nullish(),
+	accounts: z.array(NewAccount).max(MOST_AT_ENROLMENT).default([]),
+	loans: z.array(NewCoreLoan).max(MOST_AT_ENROLMENT).default([]),
+})
+
+export const CoreAccount = Account.extend({ accountNumber: text })
+
+export const Customer = User.omit({ biometricEnabled: true }).extend({
+	hasPin: z.boolean(),
+	frozen: z.boolean(),
+})
+
+export const CustomerWithAccounts = Customer.extend({ accounts: z.array(CoreAccount) })

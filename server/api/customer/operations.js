@@ -1,0 +1,102 @@
+import { z } from 'zod'
+import { authenticate } from '../../banking/access/session.js'
+import { findOwn } from '../../banking/customers/findOwn.js'
+import { findByKey, voidKey } from '../../banking/operations/keys.js'
+import { previewOperation } from '../../banking/operations/preview.js'
+import { createSubmit } from '../../banking/operations/submit.js'
+import { operationView } from '../../banking/operations/view.js'
+import { pageQuery, readPage } from '../../platform/db/paging.js'
+import { id } from '../../platform/identifiers.js'
+import { createdOrRepeated, idParams, pageOf, sendCreated } from '../http/fields.js'
+import { NewOperation, Operation, Payment, Preview } from '../schemas/operations.js'
+
+const keyParams = z.object({ key: id })
+
+export const operationRoutes = async (app, { context }) => {
+	const submit = createSubmit(context)
+
+	app.post(
+		'/operations',
+		{
+			config: { checksOwnToken: true },
+			attachValidation: true,
+			schema: {
+				summary: 'Pay. The same key and payment always returns the same operation',
+				body: NewOperation,
+				response: createdOrRepeated(Operation),
+			},
+		},
+		async ({ token, body, validationError }, reply) => {
+			if (validationError) {
+				// As on every other route, a bad token is refused before a bad body.
+				await authenticate(context, token)
+				throw validationError
+			}
+			const { operation, created } = await submit(token, body)
+			return sendCreated(reply, { record: operationView(operation), created })
+		},
+	)
+
+	app.post(
+		'/operations/preview',
+		{
+			schema: {
+				summary: 'What a payment would do, or why it would be refused',
+				body: Payment,
+				response: { 200: Preview },
+			},
+		},
+		({ token, customer, body }) => previewOperation(context, { token, customer, payment: body }),
+	)
+
+	app.get(
+		'/operations',
+		{
+			schema: {
+				summary: 'Her operations, newest first',
+				querystring: pageQuery,
+				response: { 200: pageOf(Operation) },
+			},
+		},
+		({ customer, query }) =>
+			readPage(context.db, 'operations', {
+				match: { customerId: customer.id },
+				page: query,
+				view: operationView,
+			}),
+	)
+
+	app.get(
+		'/operations/:id',
+		{ schema: { summary: 'One operation', params: idParams, response: { 200: Operation } } },
+		async ({ customer, params }) =>
+			operationView(await findOwn(context.db, 'operations', customer, params.id)),
+	)
+
+	app.get(
+		'/operations/by-key/:key',
+		{
+			schema: {
+				summary: 'The operation that a key made. A 404 proves nothing: the request may still be on its way',
+				params: keyParams,
+				response: { 200: Operation },
+			},
+		},
+		async ({ customer, params }) => operationView(await findByKey(context.db, customer, params.key)),
+	)
+
+	app.post(
+		'/operations/by-key/:key/void',
+		{
+			schema: {
+				summary: 'Make sure that a key never charges, or learn that it already has',
+				params: keyParams,
+				response: { 200: z.object({ voided: z.boolean(), operation: Operation.optional() }) },
+			},
+		},
+		async ({ customer, params }) => {
+			const operation = await voidKey(context, customer, params.key)
+			return operation ? { voided: false, operation: operationView(operation) } : { voided: true }
+		},
+	)
+}

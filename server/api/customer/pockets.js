@@ -1,0 +1,68 @@
+import { z } from 'zod'
+import { parsePocketName } from '../../../rules/text.js'
+import { createAsCustomer } from '../../banking/access/writeAsCustomer.js'
+import { closePocket } from '../../banking/pockets/close.js'
+import { describePocket, openPockets } from '../../banking/pockets/describe.js'
+import { id } from '../../platform/identifiers.js'
+import { callerOf } from '../http/caller.js'
+import {
+	amount,
+	cents,
+	createdOrRepeated,
+	date,
+	idParams,
+	listOf,
+	sendCreated,
+	text,
+	typed,
+} from '../http/fields.js'
+
+const Pocket = z.object({
+	id,
+	accountId: id,
+	name: text,
+	goalCents: cents.nullable(),
+	targetDate: date.nullable(),
+	balanceCents: cents,
+	status: z.enum(['open', 'closed']),
+})
+
+const NewPocket = z.object({
+	idempotencyKey: id.optional(),
+	accountId: id,
+	name: typed(parsePocketName),
+	goalCents: amount.nullish(),
+	targetDate: date.nullish(),
+})
+
+export const pocketRoutes = async (app, { context }) => {
+	app.get(
+		'/pockets',
+		{ schema: { summary: 'Her open pockets', response: { 200: listOf(Pocket) } } },
+		async ({ customer }) => ({ items: await openPockets(context.db, customer) }),
+	)
+
+	app.post(
+		'/pockets',
+		{ schema: { summary: 'Create a pocket', body: NewPocket, response: createdOrRepeated(Pocket) } },
+		async (request, reply) =>
+			sendCreated(
+				reply,
+				await createAsCustomer(context, callerOf(request), 'pockets', (books, customer) =>
+					describePocket(books, customer, request.body),
+				),
+			),
+	)
+
+	app.post(
+		'/pockets/:id/close',
+		{
+			schema: {
+				summary: 'Close a pocket, returning its balance to the account',
+				params: idParams,
+				response: { 200: Pocket },
+			},
+		},
+		request => closePocket(context, callerOf(request), request.params.id),
+	)
+}

@@ -1,0 +1,53 @@
+import { authenticate } from '../../banking/access/session.js'
+import { bearerToken } from '../http/caller.js'
+import { openingRoutes } from './accountOpening.js'
+import { accountRoutes } from './accounts.js'
+import { catalogRoutes } from './catalog.js'
+import { debitRoutes } from './debits.js'
+import { loanRoutes } from './loans.js'
+import { operationRoutes } from './operations.js'
+import { payeeRoutes } from './payees.js'
+import { payrollRoutes } from './payroll.js'
+import { pocketRoutes } from './pockets.js'
+import { pointRoutes } from './points.js'
+import { profileRoutes } from './profile.js'
+import { sessionRoutes } from './session.js'
+import { supportRoutes } from './support.js'
+
+const ROUTES = [
+	accountRoutes,
+	catalogRoutes,
+	debitRoutes,
+	loanRoutes,
+	openingRoutes,
+	operationRoutes,
+	payeeRoutes,
+	payrollRoutes,
+	pocketRoutes,
+	pointRoutes,
+	profileRoutes,
+	sessionRoutes,
+	supportRoutes,
+]
+
+// What no schema has checked must not reach a handler: every write looks for a `pin` in the body.
+const dropBody = async request => {
+	request.body = undefined
+}
+
+/** Every route that needs a customer's token. Each gets `request.token` and `request.customer`. */
+export const customerRoutes = async (app, { context }) => {
+	app.decorateRequest('token')
+	app.decorateRequest('customer')
+	app.addHook('onRoute', route => {
+		route.schema.security = [{ customer: [] }]
+		if (!route.schema.body) route.preValidation = [route.preValidation ?? [], dropBody].flat()
+	})
+	app.addHook('onRequest', async request => {
+		request.token = bearerToken(request)
+		// A payment's token is checked in its batch, under the lock, which saves it a query.
+		if (!request.routeOptions.config.checksOwnToken)
+			request.customer = await authenticate(context, request.token)
+	})
+	for (const routes of ROUTES) app.register(routes, { context })
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod'
+import { changePin } from '../../banking/access/changePin.js'
+import { endSession } from '../../banking/access/session.js'
+import { writeAsCustomer } from '../../banking/access/writeAsCustomer.js'
+import { listAccounts } from '../../banking/accounts/list.js'
+import { callerOf } from '../http/caller.js'
+import { newPin, pin } from '../http/fields.js'
+import { Account } from '../schemas/accounts.js'
+import { User } from '../schemas/customers.js'
+
+export const sessionRoutes = async (app, { context }) => {
+	app.post(
+		'/auth/unlock',
+		{
+			schema: {
+				summary: 'Check the PIN for this token. The answer has what Home shows, which saves a round trip',
+				body: z.object({ pin }),
+				response: { 200: z.object({ user: User, accounts: z.array(Account) }) },
+			},
+		},
+		async request => {
+			const user = await writeAsCustomer(context, callerOf(request), (books, customer) => customer)
+			return { user, accounts: await listAccounts(context, user.id) }
+		},
+	)
+
+	app.post(
+		'/auth/pin',
+		{
+			schema: {
+				summary: 'Change the PIN',
+				body: z.object({ pin, newPin }),
+				response: { 200: z.object({}) },
+			},
+		},
+		async request => {
+			await changePin(context, callerOf(request), request.body.newPin)
+			return {}
+		},
+	)
+
+	app.post(
+		'/auth/sign-out',
+		{ schema: { summary: 'End this token', response: { 200: z.object({}) } } },
+		async ({ token }) => {
+			await endSession(context, token)
+			return {}
+		},
+	)
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod'
+import { isCalendarDate } from '../../../rules/calendar.js'
+import { MAX_CENTS } from '../../../rules/money.js'
+import { parseCode, parseNewPin, parsePin } from '../../../rules/pin.js'
+import { PROBLEMS } from '../../../rules/problems.js'
+import { id } from '../../platform/identifiers.js'
+
+const problemOf = problem => ({ message: PROBLEMS[problem], params: { problem } })
+
+/** Text as a person typed it, before any rule has read it. */
+export const typedText = z.string().max(500)
+
+/** A field that a person types, read by the same parser from `rules/` as in the app. */
+export const typed = parse =>
+	typedText.transform((text, context) => {
+		const { value, problem } = parse(text)
+		if (!problem) return value
+		context.addIssue({ code: 'custom', ...problemOf(problem) })
+		return z.NEVER
+	})
+
+export const idParams = z.object({ id })
+
+export const amount = z
+	.int()
+	.refine(value => value > 0, problemOf('amount_not_positive'))
+	.refine(value => value <= MAX_CENTS, problemOf('amount_too_large'))
+	.meta({ minimum: 1, maximum: MAX_CENTS })
+
+export const date = z
+	.string()
+	.refine(isCalendarDate, 'Expected a date as YYYY-MM-DD')
+	.meta({ format: 'date' })
+export const pin = typed(parsePin)
+export const newPin = typed(parseNewPin)
+export const code = typed(parseCode)
+
+// For answers.
+export const cents = z.int()
+export const instant = z.date()
+export const text = z.string()
+export const listOf = item => z.object({ items: z.array(item) })
+export const pageOf = item => listOf(item).extend({ nextCursor: text.nullable() })
+
+/** The answers of a call that creates a record, or returns it when repeated. */
+export const createdOrRepeated = record => ({ 200: record, 201: record })
+
+/** Sends `{record, created}` with the status that `createdOrRepeated` declares. */
+export const sendCreated = (reply, { record, created }) => reply.code(created ? 201 : 200).send(record)
+
+export const RefusalBody = z.looseObject({ code: text, message: text, field: text.optional() })

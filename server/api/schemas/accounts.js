@@ -1,0 +1,37 @@
+import { z } from 'zod'
+import { id } from '../../platform/identifiers.js'
+import { cents, date, instant, text } from '../http/fields.js'
+import { LoanPosition } from './loans.js'
+
+export const Account = z.object({
+	id,
+	userId: id,
+	type: z.enum(['savings', 'credit', 'insurance']),
+	productName: text,
+	maskedNumber: text,
+	interbankKey: text.nullable(),
+	currency: z.literal('MXN'),
+	availableCents: cents,
+	balanceCents: cents.describe(
+		'Posted balance. On a credit account, the principal owed, as a negative number',
+	),
+	pocketedCents: cents,
+	heldCents: cents,
+	status: z.enum(['active', 'blocked', 'closed']),
+	openedAt: instant,
+	loan: LoanPosition.nullish(),
+	insurance: z.object({ coverageCents: cents, validUntil: date }).nullable(),
+})
+
+export const Movement = z.object({
+	id,
+	accountId: id,
+	postedAt: instant,
+	amountCents: cents.describe('Positive for money in, negative for money out'),
+	description: text,
+	operationId: id.nullable(),
+	kind: text.describe('An operation type, or deposit, direct_debit, return, disbursement or interest'),
+	counterparty: text.nullable(),
+	concept: text.nullable(),
+	reference: text.nullable(),
+})

@@ -1,0 +1,21 @@
+import { Refusal } from '../../platform/refusal.js'
+import { hashPin, peppered, pinCheckFor } from '../../platform/secrets.js'
+import { writeAsCustomer } from './writeAsCustomer.js'
+
+/** Replaces her PIN, for signing in and on this token at once. She has no other token. */
+export const changePin = async (context, caller, newPin) => {
+	const { token, pin } = caller
+	if (newPin === pin) {
+		throw new Refusal(422, 'pin_unchanged', 'Choose a PIN other than your current one', { field: 'newPin' })
+	}
+	const changes = {
+		pinHash: await hashPin(context.config, newPin),
+		tokenPinCheck: pinCheckFor(context.config, token, newPin),
+		lastPinChange: peppered(context.config, `pin-change:${token}:${pin}:${newPin}`),
+	}
+	const save = (books, { id }) =>
+		books.db.updateTable('customers').set(changes).where('id', '=', id).execute()
+	// A second copy carries the PIN that the first one replaced, and must not count as a wrong try.
+	const currentPin = customer => (customer.lastPinChange === changes.lastPinChange ? newPin : pin)
+	await writeAsCustomer(context, caller, save, currentPin)
+}

@@ -1,0 +1,37 @@
+import { addDays, startOfBankDate } from '../../../rules/calendar.js'
+import { MOVEMENT_KINDS } from '../../../rules/movementKinds.js'
+import { newestFirst, toPage } from '../../platform/db/paging.js'
+
+const SIDES = { in: 'creditAccountId', out: 'debitAccountId' }
+
+const movementView = accountId => entry => {
+	const incoming = entry.creditAccountId === accountId
+	const counterparty = incoming ? entry.creditLabel : entry.debitLabel
+	return {
+		...entry,
+		accountId,
+		amountCents: incoming ? entry.amountCents : -entry.amountCents,
+		counterparty,
+		description: counterparty ?? MOVEMENT_KINDS[entry.kind].label[0],
+		// The operation behind an incoming transfer is the sender's, and stays hers.
+		operationId: incoming && entry.kind === 'transfer_internal' ? null : entry.operationId,
+	}
+}
+
+/** One page of an account's movements. Each direction has its own index; together they are merged. */
+export const listMovements = async (db, accountId, { from, to, direction, ...page }) => {
+	const side = column => {
+		let query = db.selectFrom('entries').selectAll().where(column, '=', accountId)
+		if (from) query = query.where('postedAt', '>=', startOfBankDate(from))
+		if (to) query = query.where('postedAt', '<', startOfBankDate(addDays(to, 1)))
+		return newestFirst(query, 'postedAt', page)
+	}
+	const both = () => {
+		const [credits, debits] = Object.values(SIDES).map(column =>
+			db.selectFrom(side(column).as('side')).selectAll(),
+		)
+		return newestFirst(credits.unionAll(debits), 'postedAt', { limit: page.limit })
+	}
+	const entries = await (direction ? side(SIDES[direction]) : both()).execute()
+	return toPage(entries, 'postedAt', page, movementView(accountId))
+}

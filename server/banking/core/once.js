@@ -1,0 +1,39 @@
+import { withBooks } from '../../ledger/books.js'
+import { Refusal } from '../../platform/refusal.js'
+import { digest } from '../../platform/secrets.js'
+
+/**
+ * Runs `create(books)`, which returns the id of what it made, once for the call's
+ * `idempotencyKey`. Answers `{id, created}`. A copy that arrives meanwhile waits on the key's row,
+ * before it holds any other lock. A refusal undoes everything, and leaves the key unused.
+ */
+export const once = (context, { idempotencyKey, call }, create) =>
+	withBooks(context, async books => {
+		const fingerprint = digest(JSON.stringify(call))
+		const claimed = await books.db
+			.insertInto('coreCalls')
+			.values({ idempotencyKey, fingerprint, createdAt: books.now })
+			.onConflict(conflict => conflict.doNothing())
+			.returning('idempotencyKey')
+			.executeTakeFirst()
+
+		if (claimed) {
+			const recordId = await create(books)
+			await books.db
+				.updateTable('coreCalls')
+				.set({ recordId })
+				.where('idempotencyKey', '=', idempotencyKey)
+				.execute()
+			return { id: recordId, created: true }
+		}
+
+		const earlier = await books.db
+			.selectFrom('coreCalls')
+			.selectAll()
+			.where('idempotencyKey', '=', idempotencyKey)
+			.executeTakeFirstOrThrow()
+		if (earlier.fingerprint === fingerprint) return { id: earlier.recordId, created: false }
+		throw new Refusal(422, 'key_reused', 'This key was used for a different request', {
+			field: 'idempotencyKey',
+		})
+	})

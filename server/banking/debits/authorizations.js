@@ -1,0 +1,57 @@
+import { sql } from 'kysely'
+import { parseStartDate, referenceKey } from '../../../rules/directDebits.js'
+import { nameKey } from '../../../rules/order.js'
+import { Refusal, valueOf } from '../../platform/refusal.js'
+import { payingAccount } from '../accounts/open.js'
+import { findOwn } from '../customers/findOwn.js'
+
+const MOST_STANDING = 50
+const MOST_LISTED = 100
+
+/** Her direct debits, newest first. Every one that stands comes ahead of the latest cancelled ones. */
+export const listDebits = (db, customer) =>
+	db
+		.selectFrom('directDebits')
+		.selectAll()
+		.where('customerId', '=', customer.id)
+		.orderBy(sql`status = 'cancelled'`)
+		.orderBy('createdAt', 'desc')
+		.limit(MOST_LISTED)
+		.execute()
+
+const refuseDuplicate = (debits, { creditorKey, referenceKey }) => {
+	const isSame = debit => debit.creditorKey === creditorKey && debit.referenceKey === referenceKey
+	if (!debits.some(debit => debit.status === 'active' && isSame(debit))) return
+	throw new Refusal(
+		409,
+		'duplicate_direct_debit',
+		'You already have an active direct debit for this creditor and reference',
+		{ field: 'reference' },
+	)
+}
+
+/** The columns of a new direct debit. The caller holds her lock, which covers her direct debits. */
+export const describeDebit = async (books, customer, wanted) => {
+	const { accountId, creditorName, reference, maxCents } = wanted
+	payingAccount(await findOwn(books.db, 'accounts', customer, accountId, 'accountId'), 'accountId')
+	const startDate = valueOf(parseStartDate(wanted.startDate, books.today), 'startDate')
+	const keys = { creditorKey: nameKey(creditorName), referenceKey: referenceKey(reference) }
+
+	const debits = await listDebits(books.db, customer)
+	refuseDuplicate(debits, keys)
+	if (debits.filter(({ status }) => status !== 'cancelled').length >= MOST_STANDING)
+		throw new Refusal(422, 'too_many_direct_debits', 'Cancel a direct debit before you add another')
+	return { accountId, creditorName, reference, ...keys, maxCents, startDate, status: 'active' }
+}
+
+/** Suspends, resumes or cancels one of her direct debits. Cancelling is final. */
+export const setDebitStatus = async (books, customer, id, status) => {
+	const debit = await findOwn(books.db, 'directDebits', customer, id)
+	if (debit.status === status) return debit
+	if (debit.status === 'cancelled')
+		throw new Refusal(409, 'direct_debit_cancelled', 'This direct debit was cancelled. Add a new one')
+	if (status === 'active') refuseDuplicate(await listDebits(books.db, customer), debit)
+
+	await books.db.updateTable('directDebits').set({ status }).where('id', '=', id).execute()
+	return { ...debit, status }
+}

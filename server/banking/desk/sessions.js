@@ -1,0 +1,37 @@
+import { addMinutes } from '../../../rules/calendar.js'
+import { Refusal, unauthorized } from '../../platform/refusal.js'
+import { digest, randomSecret } from '../../platform/secrets.js'
+import { findStaff } from '../staff/credentials.js'
+
+const SHIFT_MINUTES = 12 * 60
+
+/**
+ * Exchanges an advisor's password for a token that lasts one shift, so that the page never keeps the
+ * password. Passwords are 256 random bits, which is why wrong ones need no counter.
+ */
+export const signInAdvisor = async ({ db, clock }, { username, password }) => {
+	const advisor = await findStaff(db, 'advisor', password.trim())
+	if (advisor?.username !== username.trim().toLowerCase()) {
+		throw new Refusal(401, 'wrong_password', 'That username or password is wrong')
+	}
+	const [token, now] = [randomSecret(), clock.now()]
+	await db.deleteFrom('deskSessions').where('expiresAt', '<=', now).execute()
+	await db
+		.insertInto('deskSessions')
+		.values({ tokenHash: digest(token), advisorId: advisor.id, expiresAt: addMinutes(now, SHIFT_MINUTES) })
+		.execute()
+	return { token, advisor }
+}
+
+/** The advisor who holds a desk token. Throws a 401 if nobody does. */
+export const authenticateAdvisor = ({ db, clock }, token) =>
+	db
+		.selectFrom('deskSessions')
+		.innerJoin('staff', 'staff.id', 'deskSessions.advisorId')
+		.select(['staff.id', 'staff.name'])
+		.where('tokenHash', '=', digest(token))
+		.where('expiresAt', '>', clock.now())
+		.executeTakeFirstOrThrow(unauthorized)
+
+export const signOutAdvisor = ({ db }, token) =>
+	db.deleteFrom('deskSessions').where('tokenHash', '=', digest(token)).execute()

@@ -1,0 +1,127 @@
+import { v7 as timeOrderedId } from 'uuid'
+import { FEE_CENTS } from '../../../rules/money.js'
+import { needsPin } from '../../../rules/operationTypes.js'
+import { withBooks } from '../../ledger/books.js'
+import { Refusal, unauthorized } from '../../platform/refusal.js'
+import { digest, randomDigits } from '../../platform/secrets.js'
+import { accessRefusal, offeredPin } from '../access/pinCheck.js'
+import { fingerprintOf } from './fingerprint.js'
+import { loadRequests } from './load.js'
+import { nextAttempt } from './pending.js'
+import { planOperation } from './plan.js'
+
+/** Letters and digits, at most 30, and as unique as the id. */
+const trackingKeyOf = id =>
+	`MC${BigInt(`0x${id.replaceAll('-', '')}`)
+		.toString(36)
+		.toUpperCase()}`
+
+/** Today, unless a server whose clock is ahead has already started her next day's count. */
+const limitDateFor = ({ outgoingDate }, today) => (outgoingDate > today ? outgoingDate : today)
+
+const record = (books, { payment, customer, source }, plan, fingerprint) => {
+	const id = timeOrderedId()
+	const operation = {
+		id,
+		customerId: customer.id,
+		idempotencyKey: payment.idempotencyKey,
+		fingerprint,
+		type: plan.type,
+		sourceAccountId: source.id,
+		payeeId: payment.payeeId ?? null,
+		recipient: plan.recipient,
+		destination: plan.destination,
+		details: plan.details,
+		amountCents: plan.amountCents,
+		feeCents: FEE_CENTS,
+		concept: payment.concept ?? null,
+		reference: plan.reference ?? randomDigits(7),
+		trackingKey: plan.type === 'transfer_interbank' ? trackingKeyOf(id) : null,
+		status: plan.complete ? 'completed' : 'pending',
+		reason: null,
+		limitDate: plan.outsideLimit ? null : limitDateFor(customer, books.today),
+		latitude: payment.latitude ?? null,
+		longitude: payment.longitude ?? null,
+		createdAt: books.now,
+		settledAt: plan.complete ? books.now : null,
+		nextAttemptAt: plan.complete ? null : nextAttempt(books.now),
+	}
+
+	books.addOperation(operation)
+	if (operation.limitDate) books.countOutgoing(customer, operation.limitDate, operation.amountCents)
+	if (plan.complete) plan.complete(books, operation)
+	else books.hold(source, operation.amountCents)
+	return operation
+}
+
+/** Gives an unused key its ending: an operation, or a refusal that is final. */
+const endKey = (context, books, request, fingerprint) => {
+	try {
+		return {
+			fingerprint,
+			operation: record(books, request, planOperation(context, books.today, request), fingerprint),
+		}
+	} catch (error) {
+		if (!(error instanceof Refusal)) throw error
+		const ending = { fingerprint, refusal: { status: error.status, body: error.body } }
+		books.closeKey(request.customer, request.payment.idempotencyKey, ending)
+		return ending
+	}
+}
+
+// A refusal that ended its key names it, which tells the app that no other copy can charge her.
+const answerFrom = ({ operation, refusal }, { idempotencyKey }, created) =>
+	operation
+		? { operation, created }
+		: new Refusal(refusal.status, refusal.body.code, refusal.body.message, {
+				...refusal.body,
+				idempotencyKey,
+			})
+
+const decide = (context, books, request, { fingerprint, offered }, endedInBatch) => {
+	const { payment, customer } = request
+	const key = customer.id + payment.idempotencyKey
+
+	const earlier = request.ending ?? endedInBatch.get(key)
+	if (earlier) {
+		if (!earlier.fingerprint || earlier.fingerprint === fingerprint)
+			return answerFrom(earlier, payment, false)
+		return new Refusal(422, 'key_reused', 'This key belongs to another payment', { field: 'idempotencyKey' })
+	}
+
+	const denied = accessRefusal(books, customer, offered)
+	if (denied) return denied
+
+	const ending = endKey(context, books, request, fingerprint)
+	endedInBatch.set(key, ending)
+	return answerFrom(ending, payment, true)
+}
+
+/** The hashes that judge a submission. They are made before any lock, which others may be waiting for. */
+const hashesOf = (config, { token, payment }) => ({
+	tokenHash: digest(token),
+	fingerprint: fingerprintOf(payment),
+	offered: offeredPin(config, token, needsPin(payment.type) ? payment.pin : undefined),
+})
+
+/**
+ * The write path: load, decide and write a batch of `{token, payment, quote?}` in one transaction.
+ * Answers, in order and after the commit, `{operation, created}` or a refusal for each.
+ */
+export const decideBatch = (context, submissions) =>
+	withBooks(context, async books => {
+		const hashes = submissions.map(submission => hashesOf(context.config, submission))
+		const tokenHashes = hashes.map(({ tokenHash }) => tokenHash)
+		const payers = new Map((await books.lockPayers(tokenHashes)).map(payer => [payer.tokenHash, payer]))
+		const signedIn = submissions
+			.map(({ payment, quote }, at) => ({ at, payment, quote, customer: payers.get(tokenHashes[at]) }))
+			.filter(({ customer }) => customer)
+		const requests = await loadRequests(books, signedIn)
+
+		const answers = []
+		const endedInBatch = new Map()
+		signedIn.forEach(({ at }, position) => {
+			answers[at] = decide(context, books, requests[position], hashes[at], endedInBatch)
+		})
+		return submissions.map((submission, at) => answers[at] ?? unauthorized())
+	})

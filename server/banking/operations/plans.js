@@ -1,0 +1,144 @@
+import { parseReference } from '../../../rules/bills.js'
+import { AIRTIME_LIMIT_CENTS } from '../../../rules/limits.js'
+import { allocatePayment, loanPosition, splitPayment } from '../../../rules/loans.js'
+import { shortName } from '../../../rules/names.js'
+import { BANK_ACCOUNTS } from '../../ledger/books.js'
+import { found, Refusal, ruleRefusal, unlessRefused, valueOf } from '../../platform/refusal.js'
+import { isActiveSavings } from '../accounts/open.js'
+import { unknownBiller, unknownCarrier } from '../catalog/store.js'
+
+/** The ledger entry for an operation's money leaving her account. */
+export const entryFor = operation => ({
+	kind: operation.type,
+	debitLabel: operation.recipient.name,
+	concept: operation.concept,
+	reference: operation.reference,
+	operationId: operation.id,
+})
+
+const refuse = (code, message, field, extra) => new Refusal(422, code, message, { field, ...extra })
+
+const payeeOfKind = (payee, kind) => {
+	if (found(payee, 'payeeId').kind === kind) return payee
+	throw refuse('wrong_payee', 'This payee cannot receive this kind of payment', 'payeeId')
+}
+
+const transfer = ({ payment, customer, source, payee, payeeAccount }) => {
+	const { alias, bankName, holderName, destination } = payeeOfKind(payee, 'transfer')
+	const recipient = { name: alias, bankName, holderName, last4: destination.slice(-4) }
+	if (!payeeAccount) {
+		if (payment.type === 'transfer_interbank') return { recipient, destination }
+		throw refuse('wrong_payee', 'This payee is at another bank', 'payeeId')
+	}
+
+	if (payeeAccount === source)
+		throw refuse('same_account', 'Choose an account other than the one that pays', 'payeeId')
+	if (!isActiveSavings(payeeAccount))
+		throw refuse('account_cannot_receive', 'This account cannot receive transfers', 'payeeId')
+	return {
+		type: 'transfer_internal',
+		recipient,
+		destination: payeeAccount.id,
+		outsideLimit: payeeAccount.customerId === customer.id,
+		complete: (books, operation) =>
+			books.post(source, payeeAccount, operation.amountCents, {
+				creditLabel: shortName(customer.name),
+				...entryFor(operation),
+			}),
+	}
+}
+
+const creditPayment = ({ payment, source, loanAccount, installments }, { today }) => {
+	const position = loanPosition(found(loanAccount && installments, 'loanAccountId'), today)
+	const { amountCents, ...split } = splitPayment(position, payment.amountCents)
+	if (amountCents === 0) throw ruleRefusal('nothing_due', 'loanAccountId')
+	return {
+		amountCents,
+		recipient: { name: loanAccount.productName, last4: loanAccount.accountNumber.slice(-4) },
+		destination: loanAccount.id,
+		details: { loanAccountId: loanAccount.id, split },
+		complete: (books, operation) => {
+			books.post(source, loanAccount, amountCents, {
+				...entryFor(operation),
+				creditLabel: source.productName,
+			})
+			for (const { installment, cents, interestCents } of allocatePayment(installments, amountCents)) {
+				books.payInstallment(installment, cents)
+				if (interestCents)
+					books.post(loanAccount, BANK_ACCOUNTS.interest, interestCents, { kind: 'interest' })
+			}
+		},
+	}
+}
+
+const bill = ({ payment, payee, biller, quote }) => {
+	if (payment.payeeId) payeeOfKind(payee, 'biller')
+	if (!biller) throw unknownBiller()
+	const reference = valueOf(parseReference(biller, payee?.destination ?? payment.reference), 'reference')
+
+	if (biller.amountMode === 'fixed_from_biller') {
+		const { amountCents } = quote?.reference === reference ? unlessRefused(quote.answer) : {}
+		if (amountCents !== payment.amountCents) {
+			throw refuse('bill_amount_changed', "The bill's amount has changed", 'amountCents', { amountCents })
+		}
+	}
+	return {
+		recipient: { name: biller.name },
+		destination: `${biller.id}:${reference}`,
+		reference,
+		details: { billerId: biller.id },
+	}
+}
+
+const airtime = ({ payment, payee, carrier }) => {
+	if (payment.amountCents > AIRTIME_LIMIT_CENTS) throw ruleRefusal('airtime_limit', 'amountCents')
+	const phone = payment.payeeId ? payeeOfKind(payee, 'airtime').destination : payment.phone
+	if (!carrier) throw unknownCarrier()
+	if (!carrier.amountsCents.includes(payment.amountCents)) {
+		throw refuse('amount_not_sold', 'This carrier does not sell that amount', 'amountCents')
+	}
+	return { recipient: { name: carrier.name }, destination: phone, details: { phone, carrier: carrier.id } }
+}
+
+const donation = ({ source }, { config }) => ({
+	recipient: { name: config.foundationName },
+	destination: BANK_ACCOUNTS.foundation.name,
+	complete: (books, operation) =>
+		books.post(source, BANK_ACCOUNTS.foundation, operation.amountCents, entryFor(operation)),
+})
+
+const pocketMove = ({ payment, source, pocket }) => {
+	const { direction, amountCents } = payment
+	if (found(pocket, 'pocketId').accountId !== source.id) {
+		throw refuse('wrong_account', 'This pocket belongs to another of your accounts', 'sourceAccountId')
+	}
+	if (pocket.status !== 'open') throw refuse('pocket_closed', 'This pocket is closed', 'pocketId')
+	return {
+		recipient: { name: pocket.name },
+		destination: `${pocket.id}:${direction}`,
+		details: { pocketId: pocket.id, direction },
+		outsideLimit: true,
+		...(direction === 'out' && { fundsCents: pocket.balanceCents }),
+		complete: books => books.fillPocket(source, pocket, direction === 'in' ? amountCents : -amountCents),
+	}
+}
+
+/**
+ * What is particular to each type. Given a loaded request, each throws a refusal or returns:
+ *
+ * - `recipient`, for the receipt, and `destination`, equal for any two payments to one recipient
+ * - `complete(books, operation)`, unless the operation waits for a network
+ * - where they differ from the usual: `type`, `amountCents`, `fundsCents`, `outsideLimit`,
+ *   `reference` and `details`
+ *
+ * None changes anything until `complete` is called.
+ */
+export const PLANS = {
+	transfer_internal: transfer,
+	transfer_interbank: transfer,
+	credit_payment: creditPayment,
+	bill,
+	airtime,
+	donation,
+	pocket_move: pocketMove,
+}

@@ -1,0 +1,30 @@
+import { nameKey } from '../../../rules/order.js'
+import { Refusal, ruleRefusal } from '../../platform/refusal.js'
+import { payingAccount } from '../accounts/open.js'
+import { findOwn } from '../customers/findOwn.js'
+
+const MOST_OPEN_POCKETS = 50
+
+/** Her open pockets, oldest first. */
+export const openPockets = (db, customer) =>
+	db
+		.selectFrom('pockets')
+		.selectAll()
+		.where('customerId', '=', customer.id)
+		.where('status', '=', 'open')
+		.orderBy('createdAt')
+		.execute()
+
+/** The columns of a new pocket. Throws the refusal if she cannot have it. */
+export const describePocket = async (books, customer, { accountId, name, goalCents, targetDate }) => {
+	payingAccount(await findOwn(books.db, 'accounts', customer, accountId, 'accountId'), 'accountId')
+	if (targetDate && targetDate < books.today) throw ruleRefusal('date_past', 'targetDate')
+
+	const open = await openPockets(books.db, customer)
+	if (open.some(pocket => pocket.accountId === accountId && pocket.nameKey === nameKey(name))) {
+		throw new Refusal(409, 'duplicate_pocket', 'You already have a pocket with this name', { field: 'name' })
+	}
+	if (open.length >= MOST_OPEN_POCKETS)
+		throw new Refusal(422, 'too_many_pockets', 'Close a pocket before you add another')
+	return { accountId, name, nameKey: nameKey(name), goalCents, targetDate, status: 'open' }
+}

@@ -1,0 +1,37 @@
+import { forgetOldCodes } from '../banking/access/codes.js'
+import { sweepPending } from '../banking/operations/pending.js'
+import { forgetOldTexts } from '../banking/sms/inbox.js'
+import { sweepTexts } from '../banking/sms/outbox.js'
+import { createBackground } from '../platform/background.js'
+
+const SWEEP_MS = 1000
+const HOUSEKEEPING_MS = 10 * 60_000
+
+/**
+ * All that the server's code depends on, passed to it as `context`. Live mode and the sandbox differ
+ * only in what they hand in here.
+ *
+ * - `db`: Kysely on PostgreSQL
+ * - `clock`: `{now()}`, the only source of time
+ * - `config`: `{bankCode, bankName, foundationName, pinPepper}`
+ * - `network`: the payment networks; see `operations/settlement.js`
+ * - `smsGateway`: `{send({id, phone, body})}`, which rejects unless the gateway took the text
+ * - `log`: pino
+ */
+export const createContext = ({ db, clock, config, network, smsGateway, log }) => ({
+	db,
+	clock,
+	config,
+	network,
+	smsGateway,
+	log,
+	background: createBackground(log),
+})
+
+/** Starts the sweeps that finish what a request, or a process that died, left undone. */
+export const startSweeps = context => {
+	context.background.every('sweep of pending operations', SWEEP_MS, () => sweepPending(context))
+	context.background.every('sweep of unsent texts', SWEEP_MS, () => sweepTexts(context))
+	context.background.every('sweep of old codes', HOUSEKEEPING_MS, () => forgetOldCodes(context))
+	context.background.every('sweep of old texts', HOUSEKEEPING_MS, () => forgetOldTexts(context))
+}

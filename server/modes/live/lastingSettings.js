@@ -1,0 +1,19 @@
+import { digest, peppered } from '../../platform/secrets.js'
+import { SetupError } from '../../platform/setupError.js'
+
+/**
+ * Records the pepper and the bank code at the first start, and refuses others later. With another
+ * pepper every right PIN would count as wrong, and lock its customer out.
+ */
+export const holdLastingSettings = async ({ db, config }) => {
+	const fingerprints = { BANK_CODE: digest(config.bankCode), PIN_PEPPER: peppered(config, 'lasting setting') }
+	await db
+		.insertInto('lastingSettings')
+		.values(Object.entries(fingerprints).map(([name, fingerprint]) => ({ name, fingerprint })))
+		.onConflict(conflict => conflict.doNothing())
+		.execute()
+
+	const stored = await db.selectFrom('lastingSettings').selectAll().execute()
+	const changed = stored.find(({ name, fingerprint }) => fingerprint !== fingerprints[name])
+	if (changed) throw new SetupError(`${changed.name} is not the one that this database was started with.`)
+}

@@ -1,0 +1,74 @@
+import { buildApp } from '../../api/app.js'
+import { inboundSmsRoutes } from '../../api/gateways/inboundSms.js'
+import { switchNoticeRoutes } from '../../api/gateways/switchNotices.js'
+import { createKannelGateway } from '../../platform/connectors/kannel.js'
+import { createSwitchNetwork, NO_NETWORK } from '../../platform/connectors/switch.js'
+import { migrate } from '../../platform/db/migrate.js'
+import { createContext, startSweeps } from '../context.js'
+import { addAccessLog } from './accessLog.js'
+import { holdLastingSettings } from './lastingSettings.js'
+import { addRateLimits } from './rateLimits.js'
+import { readinessRoutes } from './readiness.js'
+import { addSecurityHeaders } from './securityHeaders.js'
+
+/** The part of the settings that becomes `context.config`. */
+export const configOf = settings => ({
+	bankCode: settings.BANK_CODE,
+	bankName: settings.BANK_NAME,
+	foundationName: settings.FOUNDATION_NAME,
+	pinPepper: settings.PIN_PEPPER,
+})
+
+const liveContext = ({ db, log, settings }) =>
+	createContext({
+		db,
+		log,
+		clock: { now: () => new Date() },
+		config: configOf(settings),
+		network: settings.SWITCH_URL
+			? createSwitchNetwork({
+					url: settings.SWITCH_URL,
+					token: settings.SWITCH_TOKEN,
+					types: settings.SWITCH_TYPES,
+				})
+			: NO_NETWORK,
+		smsGateway: createKannelGateway({
+			url: settings.KANNEL_URL,
+			username: settings.KANNEL_USERNAME,
+			password: settings.KANNEL_PASSWORD,
+			shortCode: settings.SMS_SHORT_CODE,
+		}),
+	})
+
+const guardWith = settings => app => {
+	addSecurityHeaders(app)
+	addAccessLog(app)
+	return addRateLimits(app, {
+		perAddress: settings.RATE_LIMIT_PER_ADDRESS,
+		perCustomer: settings.RATE_LIMIT_PER_CUSTOMER,
+		signIn: settings.RATE_LIMIT_SIGN_IN,
+	})
+}
+
+/** The live bank on `db`, ready to listen. Closing the app closes the database. */
+export const buildLive = async ({ db, log, settings, tls }) => {
+	await migrate(db, 'live')
+	const context = liveContext({ db, log, settings })
+	await holdLastingSettings(context)
+
+	const app = await buildApp(context, {
+		guard: guardWith(settings),
+		https: tls,
+		trustProxy: settings.TLS_PROXY_ADDRESSES,
+	})
+	app.register(readinessRoutes, { context })
+	app.register(inboundSmsRoutes, { context, secret: settings.KANNEL_INBOUND_SECRET })
+	if (settings.SWITCH_URL)
+		app.register(switchNoticeRoutes, { context, secret: settings.SWITCH_NOTICE_SECRET })
+	app.addHook('onClose', async () => {
+		await context.background.stop()
+		await db.destroy()
+	})
+	startSweeps(context)
+	return { app, context }
+}

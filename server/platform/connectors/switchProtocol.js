@@ -1,0 +1,14 @@
+import { createHmac } from 'node:crypto'
+import { z } from 'zod'
+import { MAX_CENTS } from '../../../rules/money.js'
+import { OPERATION_STATUSES } from '../../../rules/operations.js'
+import { id, slug } from '../identifiers.js'
+
+/** What the switch says of an order, in an answer or in a notice. */
+export const Report = z.object({ id, status: z.enum(OPERATION_STATUSES), reason: slug.nullish() })
+
+export const Bill = z.object({ amountCents: z.int().min(0).max(MAX_CENTS) })
+
+/** The signature of a notice: over its time, in seconds, and the exact bytes of its body. */
+export const signatureOf = (secret, timestamp, body) =>
+	createHmac('sha256', secret).update(`${timestamp}.`).update(body).digest('hex')

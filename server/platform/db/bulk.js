@@ -1,0 +1,64 @@
+import snakeCase from 'lodash/snakeCase.js'
+import { prepared } from './prepared.js'
+
+// Rows travel as one array for each column, so a statement's text is the same for one row or hundreds.
+// `columns` maps each record field to its SQL type.
+
+// No value of these types holds a character that JSON and PostgreSQL escape differently, so JSON can
+// write their arrays, several times faster than the driver does.
+const PLAIN_TYPES = new Set(['uuid', 'integer', 'bigint', 'float8', 'date', 'timestamptz'])
+
+const arrayOf = (type, values) =>
+	PLAIN_TYPES.has(type) ? `{${JSON.stringify(values).slice(1, -1)}}` : values
+
+const bulkWriter = (columns, statementFrom) => {
+	const fields = Object.keys(columns)
+	return {
+		columns,
+		text: nextParameter => {
+			const arrays = fields.map(field => `${nextParameter()}::${columns[field]}[]`)
+			return statementFrom(`unnest(${arrays.join(', ')}) as r(${fields.map(snakeCase).join(', ')})`)
+		},
+		values: records =>
+			fields.map(field =>
+				arrayOf(
+					columns[field],
+					records.map(record => record[field] ?? null),
+				),
+			),
+	}
+}
+
+/** A writer that inserts records. */
+export const bulkInsert = (table, columns) => {
+	const names = Object.keys(columns).map(snakeCase).join(', ')
+	return bulkWriter(columns, rows => `insert into ${table} (${names}) select * from ${rows}`)
+}
+
+/** A writer that updates records by id. */
+export const bulkUpdate = (table, columns) => {
+	const sets = Object.keys(columns)
+		.map(snakeCase)
+		.map(name => `${name} = r.${name}`)
+	return bulkWriter(
+		{ id: 'uuid', ...columns },
+		rows => `update ${table} t set ${sets.join(', ')} from ${rows} where t.id = r.id`,
+	)
+}
+
+const joined = writers => {
+	let parameters = 0
+	const parts = writers.map((writer, at) => `s${at} as (${writer.text(() => `$${++parameters}`)})`)
+	return prepared(`with ${parts.join(', ')} select 1`, { isUnread: true })
+}
+
+/** Makes `write(db, changes)`, which stores a set of records under each writer's name in one round trip. */
+export const writeTogether = writers => {
+	const statements = {}
+	return async (db, changes) => {
+		const used = Object.keys(writers).filter(name => changes[name])
+		if (!used.length) return
+		const run = (statements[used] ??= joined(used.map(name => writers[name])))
+		await run(db, ...used.flatMap(name => writers[name].values([...changes[name]])))
+	}
+}

@@ -1,0 +1,16 @@
+import { CamelCasePlugin, Kysely } from 'kysely'
+
+const [INT8, DATE, NUMERIC] = [20, 1082, 1700]
+
+/** Cents and counts come back as numbers, and calendar dates stay `YYYY-MM-DD`. */
+export const TYPE_PARSERS = { [INT8]: Number, [NUMERIC]: Number, [DATE]: String }
+
+/** The query builder over a PostgreSQL dialect. */
+export const kyselyOn = dialect =>
+	new Kysely({
+		dialect,
+		plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+	})
+
+/** Runs `work` in a transaction: the caller's, if `db` already is one. */
+export const inTransaction = (db, work) => (db.isTransaction ? work(db) : db.transaction().execute(work))

@@ -1,0 +1,37 @@
+import { sql } from 'kysely'
+import { z } from 'zod'
+
+// A cursor is the instant and id of the last row served, so every page costs the same.
+const CURSOR = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
+
+/** The query fields of a paged list. */
+export const pageQuery = z.object({
+	cursor: z.string().regex(CURSOR, 'Expected the nextCursor of an earlier page').optional(),
+	limit: z.coerce.number().int().min(1).max(100).default(30),
+})
+
+/** Narrows a query to one page, newest first, plus one row that shows whether more follow. */
+export const newestFirst = (query, column, { cursor, limit }) => {
+	const page = query
+		.orderBy(column, 'desc')
+		.orderBy('id', 'desc')
+		.limit(limit + 1)
+	if (!cursor) return page
+	const [ms, id] = cursor.split('_')
+	return page.where(sql`(${sql.ref(column)}, id) < (${new Date(+ms)}, ${id})`)
+}
+
+/** Turns the rows of `newestFirst` into `{items, nextCursor}`. */
+export const toPage = (rows, column, { limit }, view) => {
+	const last = rows.length > limit && rows[limit - 1]
+	return { items: rows.slice(0, limit).map(view), nextCursor: last ? `${+last[column]}_${last.id}` : null }
+}
+
+/** One page of the rows of `table` that have the values in `match`, newest first `by` a column. */
+export const readPage = async (db, table, { match, by = 'createdAt', page, view = row => row }) => {
+	const matching = db
+		.selectFrom(table)
+		.selectAll()
+		.where(row => row.and(match))
+	return toPage(await newestFirst(matching, by, page).execute(), by, page, view)
+}

@@ -1,0 +1,110 @@
+import { BORROWER, MEMBER } from '../../server/modes/sandbox/examples/people.js'
+import { expect, test } from './support/test.js'
+
+const signInOwing = async (app, sandbox) =>
+	app.signIn(await sandbox.enrol({ loan: await sandbox.groupLoan() }))
+
+const reviewAmount = async (app, amount) => {
+	await app.choose('Another amount')
+	await app.fill('Amount', amount)
+	await app.tap('Continue')
+}
+
+test('acceptance check 6: paying 250.00 clears 100.00 of arrears and leaves 150.00 of the installment', async ({
+	app,
+	sandbox,
+}) => {
+	await signInOwing(app, sandbox)
+	await app.tap(/Group loan/)
+	await expect(app.fact('Arrears', '$100.00')).toBeVisible()
+	await app.tap(/^Pay$/)
+	await reviewAmount(app, '250')
+
+	const expectSplit = async () => {
+		await expect(app.fact('To arrears', '$100.00')).toBeVisible()
+		await expect(app.fact('To the installment', '$150.00')).toBeVisible()
+		await expect(app.fact('Still due afterwards', '$150.00')).toBeVisible()
+	}
+	await expectSplit()
+	await app.confirm()
+	await expect(app.text('Completed')).toBeVisible()
+	await expectSplit()
+
+	await app.tap('Done')
+	await app.tap(/Group loan/)
+	await expect(app.fact('Arrears', '$0.00')).toBeVisible()
+	await expect(app.fact('Next installment', '$150.00')).toBeVisible()
+})
+
+test('her weekly payment takes three taps and the PIN, with the total due preselected', async ({
+	app,
+	sandbox,
+}) => {
+	const customer = await signInOwing(app, sandbox)
+	await app.tap('Pay credit')
+	await expect(app.option('Total due')).toBeChecked()
+	await app.tap('Continue')
+	await app.confirm()
+	await expect(app.fact('Credit payment', '$400.00')).toBeVisible()
+	await expect(app.text('Completed')).toBeVisible()
+	expect(app.taps).toBe(3)
+	expect((await customer.account()).availableCents).toBe(600_00)
+})
+
+test('an amount over the total due is capped before the funds check and the review', async ({
+	app,
+	sandbox,
+}) => {
+	await signInOwing(app, sandbox)
+	await app.tap('Pay credit')
+	await reviewAmount(app, '5,000')
+	await expect(app.fact('Total', '$400.00')).toBeVisible()
+})
+
+test('a group loan shows its week and the group, and names no other member', async ({ app }) => {
+	await app.signIn(MEMBER)
+	await app.tap(/Group loan/)
+	await expect(app.text(/^Week \d+ of 16$/)).toBeVisible()
+	await expect(app.text(/^\d+ of 12 have paid$/)).toBeVisible()
+	await expect(app.text('Rosa')).toHaveCount(0)
+})
+
+test('an individual loan shows its installment and no group', async ({ app }) => {
+	await app.signIn(BORROWER)
+	await app.tap(/Individual loan/)
+	await expect(app.fact('Type', 'Individual')).toBeVisible()
+	await expect(app.fact('Principal outstanding', '$10,000.00')).toBeVisible()
+	await expect(app.text('have paid')).toHaveCount(0)
+})
+
+test('with no loan there is nothing to pay', async ({ app, sandbox }) => {
+	await app.signIn(await sandbox.enrol())
+	await app.tap('Pay credit')
+	await expect(app.text('You have no loan payment due')).toBeVisible()
+})
+
+test('she is never charged more than the review shows, even if the loan changes meanwhile', async ({
+	app,
+	sandbox,
+}) => {
+	const customer = await signInOwing(app, sandbox)
+	const payElsewhere = amountCents =>
+		customer.pay({ type: 'credit_payment', loanAccountId: customer.credit.id, amountCents })
+	await app.tap('Pay credit')
+	await expect(app.option('Total due')).toContainText('$400.00')
+	await payElsewhere(350_00)
+	await app.tap('Continue')
+	await expect(app.fact('Total', '$50.00')).toBeVisible()
+	await payElsewhere(50_00)
+	await app.confirm()
+	await expect(app.text('Completed')).toBeVisible()
+	await expect(app.fact('Credit payment', '$50.00')).toBeVisible()
+})
+
+test('on a small screen, too little money is said beside the button', async ({ app, sandbox, page }) => {
+	await page.setViewportSize({ width: 320, height: 400 })
+	await app.signIn(await sandbox.enrol({ savingsCents: 10_00, loan: await sandbox.groupLoan() }))
+	await app.tap('Pay credit')
+	await app.tap('Continue')
+	await expect(app.text('Insufficient funds')).toBeInViewport()
+})

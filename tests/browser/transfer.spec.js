@@ -1,0 +1,123 @@
+import { OUTSIDE_KEY, WRONG_PIN } from '../support/client.js'
+import { expect, test } from './support/test.js'
+
+const startTransfer = async (app, sandbox, amount) => {
+	const customer = await sandbox.customer()
+	await customer.addPayee()
+	const signedIn = await app.signIn(customer)
+	await app.tap('Transfer')
+	await app.tap(/Beto/)
+	await app.fill('Amount', amount)
+	await app.tap('Continue')
+	return signedIn
+}
+
+test('acceptance check 2: more than the balance stops at step 2, and creates no operation', async ({
+	app,
+	sandbox,
+}) => {
+	const customer = await startTransfer(app, sandbox, '1,200.00')
+	await expect(app.text('Insufficient funds')).toBeVisible()
+	await expect(app.text('Step 2 of 3')).toBeVisible()
+	expect(await customer.list('/operations')).toEqual([])
+})
+
+test('acceptance check 3: three steps and four taps lead to a receipt with fee 0.00 and a tracking key', async ({
+	app,
+	sandbox,
+}) => {
+	const customer = await startTransfer(app, sandbox, '250')
+	await expect(app.text('Step 3 of 3')).toBeVisible()
+	await expect(app.text('No commission')).toBeVisible()
+	await expect(app.fact('To', 'Beto, BBVA BANCOMER')).toContainText('7899')
+	await expect(app.fact('Available afterwards', '$750.00')).toBeVisible()
+	await app.confirm()
+
+	await expect(app.text('Completed')).toBeVisible()
+	await expect(app.fact('Fee', '$0.00')).toBeVisible()
+	const [operation] = await customer.list('/operations')
+	await expect(app.fact('Tracking key', operation.trackingKey)).toBeVisible()
+	expect(app.taps).toBe(4)
+	await app.tap('Done')
+	await expect(app.fact('Available balance', '$750.00')).toBeVisible()
+})
+
+test('acceptance check 4: a short key and a wrong check digit each get a field message', async ({
+	app,
+	sandbox,
+}) => {
+	const customer = await app.signIn(await sandbox.enrol())
+	await app.tap('Transfer')
+	await expect(app.text('Add your first recipient')).toBeVisible()
+	await app.tap('Add recipient')
+	await app.fill('Name', 'Beto')
+
+	for (const [key, message] of [
+		[OUTSIDE_KEY.slice(0, 17), 'An interbank key has 18 digits'],
+		['012180001234567890', 'This interbank key has a wrong digit'],
+	]) {
+		await app.fill('Interbank key', key)
+		await app.tap('Save and continue')
+		await expect(app.text(message)).toBeVisible()
+		await expect(app.field('Interbank key')).toHaveAttribute('aria-invalid', 'true')
+	}
+	expect(await customer.list('/payees')).toEqual([])
+})
+
+test('acceptance check 5: payees are listed as ana, Ángel, Zoe', async ({ app, sandbox }) => {
+	const customer = await sandbox.customer()
+	const destinations = [OUTSIDE_KEY, '738180000000000014', '4111111111111111']
+	for (const alias of ['Zoe', 'ana', 'Ángel'])
+		await customer.addPayee({ alias, destination: destinations.pop(), bankName: 'AZTECA' })
+	await app.signIn(customer)
+	await app.tap('Transfer')
+	await expect(app.button(/••••/)).toHaveText([/ana/, /Ángel/, /Zoe/])
+})
+
+test("a new recipient at this bank is shown by her holder's name, and gets the whole amount", async ({
+	app,
+	sandbox,
+}) => {
+	const recipient = await sandbox.customer({ name: 'Ana Torres Vega' })
+	await app.signIn(await sandbox.enrol())
+	await app.tap('Transfer')
+	await app.tap('Add recipient')
+	await app.fill('Name', 'Comadre')
+	await app.fill('Interbank key', recipient.savings.accountNumber.replace(/\d{4}/g, '$& '))
+	await app.tap('Save and continue')
+	await app.fill('Amount', '$ 99,50')
+	await app.fill('Concept', '<b>Tanda</b>')
+	await app.tap('Continue')
+	await expect(app.fact('To', 'Comadre, Ana T.')).toBeVisible()
+	await expect(app.text('No commission')).toBeVisible()
+	await app.confirm()
+
+	await expect(app.text('Completed')).toBeVisible()
+	await expect(app.fact('Fee', '$0.00')).toBeVisible()
+	await expect(app.fact('Concept', '<b>Tanda</b>')).toBeVisible()
+	expect((await recipient.account()).availableCents).toBe(1099_50)
+	await app.tap('Done')
+	await expect(app.fact('Available balance', '$900.50')).toBeVisible()
+})
+
+test('a card needs its bank', async ({ app, sandbox }) => {
+	await app.signIn(await sandbox.enrol())
+	await app.tap('Transfer')
+	await app.tap('Add recipient')
+	await app.fill('Name', 'Mamá')
+	await app.fill('Interbank key', '4111 1111 1111 1111')
+	await app.tap('Save and continue')
+	await expect(app.text('Choose the bank that issued this card')).toBeVisible()
+	await app.choose('AZTECA')
+	await app.tap('Save and continue')
+	await expect(app.text(/^AZTECA.*1111/)).toBeVisible()
+})
+
+test('a wrong PIN can be corrected on the same review', async ({ app, sandbox }) => {
+	const customer = await startTransfer(app, sandbox, '10')
+	await app.confirm(WRONG_PIN)
+	await expect(app.text('Wrong PIN. Tries left: 4')).toBeVisible()
+	await app.typePin()
+	await expect(app.text('Completed')).toBeVisible()
+	expect(await customer.list('/operations')).toHaveLength(1)
+})

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { sql } from 'kysely'
+import { entryFor } from '../../server/banking/operations/plans.js'
+import { BANK_ACCOUNTS, withBooks } from '../../server/ledger/books.js'
+import { INVARIANTS } from './invariants.js'
+import { simulate } from './simulate.js'
+
+// Each test plants a bug from outside the product, and lifts any constraint that would stop it first.
+
+const assertCaught = (planted, ...invariants) =>
+	assert.rejects(
+		simulate({ seed: 1, intents: 1000, planted, goOnUntil: invariants }),
+		({ message, broken }) => {
+			assert.match(message, /^Seed 1 failed/)
+			for (const invariant of invariants) assert.ok(broken?.includes(invariant), message)
+			return true
+		},
+	)
+
+test('a fresh key on retry is caught', () => {
+	const used = new Set()
+	const calls = (real, { random }) => ({
+		...real,
+		submit: async request => {
+			const { idempotencyKey } = request
+			const sentKey = used.has(idempotencyKey) ? random.key() : idempotencyKey
+			used.add(idempotencyKey)
+			const answer = await real.submit({ ...request, idempotencyKey: sentKey })
+			return answer.id ? { ...answer, idempotencyKey } : answer
+		},
+	})
+	return assertCaught({ calls }, INVARIANTS.once)
+})
+
+test('a double return is caught', () => {
+	const returnAgain = (context, id) =>
+		withBooks(context, async books => {
+			const operation = await books.db
+				.selectFrom('operations')
+				.selectAll()
+				.where('id', '=', id)
+				.executeTakeFirst()
+			if (operation.status !== 'returned') return
+			const [account] = await books.lockAccounts([operation.sourceAccountId])
+			const entry = { ...entryFor(operation), kind: 'return' }
+			books.post(BANK_ACCOUNTS.settlement, account, operation.amountCents, entry)
+		})
+	const server = async (app, context) => {
+		await sql`drop index if exists one_return_per_operation`.execute(context.db)
+		app.addHook('preHandler', async ({ routeOptions, params }) => {
+			if (routeOptions.url === '/sandbox/operations/:id') await returnAgain(context, params.id)
+		})
+	}
+	return assertCaught({ server }, INVARIANTS.conserved, INVARIANTS.movements, INVARIANTS.audit)
+})
+
+test('a fee is caught', () => {
+	const server = (app, context) =>
+		sql`
+			alter table operations drop constraint if exists fee_is_zero;
+			create or replace function add_fee() returns trigger language plpgsql as
+				'begin new.fee_cents = 100; return new; end';
+			create or replace trigger add_fee before insert on operations
+				for each row when (new.type = 'airtime') execute function add_fee()`.execute(context.db)
+	return assertCaught({ server }, INVARIANTS.noFee, INVARIANTS.audit)
+})

@@ -1,0 +1,47 @@
+import { bodyOf } from '../support/client.js'
+import { inGroups } from './inGroups.js'
+
+const allPages = async (client, path) => {
+	const items = []
+	for (let cursor = ''; cursor !== null;) {
+		const page = bodyOf(await client.get(`${path}?limit=100${cursor && `&cursor=${cursor}`}`))
+		items.push(...page.items)
+		cursor = page.nextCursor
+	}
+	return items
+}
+
+/** What is left of her daily limit, which the preview tells unless she has nothing to pay with. */
+const readLimit = async client => {
+	const payment = { type: 'donation', sourceAccountId: client.savings.id, amountCents: 1 }
+	const { body } = await client.post('/operations/preview', payment)
+	return body.dailyLeftCents ?? body.leftCents
+}
+
+const readStatement = async (api, person) => {
+	const client = api.withToken(person, person.token)
+	const today = await api.advanceClock(0)
+	return {
+		person,
+		today,
+		leftCents: await readLimit(client),
+		savings: await client.account(),
+		pocket: (await client.list('/pockets'))[0],
+		loan: bodyOf(await client.get(`/loans/${person.credit.id}`)),
+		operations: await allPages(client, '/operations'),
+		movements: await allPages(client, `/accounts/${person.savings.id}/movements`),
+	}
+}
+
+/** Whether the bank still honours everyone's latest token. */
+export const areAllSignedIn = async (api, people) => {
+	for (const person of people)
+		if ((await api.withToken(person, person.token).get('/pockets')).status === 401) return false
+	return true
+}
+
+/** All that the API shows each customer, and the audit's problems. Nobody may be paying meanwhile. */
+export const readRecords = async (api, people) => {
+	const statements = await inGroups(people, person => readStatement(api, person))
+	return { statements, problems: bodyOf(await api.get('/sandbox/audit')).problems }
+}

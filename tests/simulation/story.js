@@ -1,0 +1,56 @@
+import { liveAsCustomer, signIn } from './customer.js'
+import { inGroups } from './inGroups.js'
+import { checkInvariants } from './invariants.js'
+import { changeTheWeather, report, skipLockOut } from './networks.js'
+import { enrolPeople } from './people.js'
+import { readRecords } from './statements.js'
+import { MINUTE } from './timeline.js'
+
+const MOST_WAITS_FOR_SWEEPS = 1000
+
+const pendingOperations = db =>
+	db
+		.selectFrom('operations')
+		.leftJoin('sandbox.orders as orders', 'orders.id', 'operations.id')
+		.select(['operations.id', 'concept', 'orders.status as atNetwork'])
+		.where('operations.status', '=', 'pending')
+		.orderBy('concept')
+		.execute()
+
+/** The network answers what it was holding. Whatever else is pending, the server must finish by itself. */
+const letNetworksFinish = async world => {
+	for (let waits = 0; waits < MOST_WAITS_FOR_SWEEPS; waits++) {
+		await world.sleep(MINUTE)
+		const all = await world.atOnce(() => pendingOperations(world.server.db))
+		const pending = all.filter(({ concept }) => world.diary.entries.has(concept))
+		if (!pending.length) return
+		const held = pending.filter(({ atNetwork }) => atNetwork === 'pending')
+		for (const operation of held) await report(world, operation, 'completed')
+	}
+}
+
+/**
+ * The plot of both the short run and the soak. Customers pay for as long as `storm(people)` lasts.
+ * Then the faults stop, everything settles, and the invariants are checked. Gives the operations.
+ *
+ * `world.server` is `{db, use(work), receive(request, copies)}`: see `exchange.js`.
+ */
+export const playStory = (world, { customers, storm }) =>
+	world.play(async () => {
+		const withApi = work => world.atOnce(() => world.server.use(work))
+		const people = await withApi(api => enrolPeople(api, customers))
+
+		let areAllDone = false
+		world.follow(changeTheWeather(world, () => areAllDone))
+		const calm = storm(people).then(() => (world.isCalm = true))
+		await Promise.all([calm, ...people.map(person => liveAsCustomer(world, person))])
+		areAllDone = true
+		await world.atRest()
+		await letNetworksFinish(world)
+
+		await skipLockOut(world)
+		await inGroups(people, person => signIn(world, person))
+		const records = await withApi(api => readRecords(api, people))
+		checkInvariants(world.diary, records, { isFinal: true })
+		return records.statements.flatMap(({ operations }) => operations)
+	})

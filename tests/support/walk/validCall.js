@@ -1,0 +1,101 @@
+import { EXAMPLE_ADVISOR } from '../../../server/modes/sandbox/examples/staff.js'
+import { randomDigits } from '../../../server/platform/secrets.js'
+import { OUTSIDE_KEY, PIN } from '../client.js'
+import { WATER_REFERENCE } from './holder.js'
+import { fill } from './routes.js'
+
+// When a new route's valid call fails, give its ids and typed fields a line in these tables.
+
+/** Which of a holder's records the `{id}` after each path segment names. */
+const RECORD_IN_PATH = {
+	accounts: 'savings',
+	customers: 'customer',
+	'direct-debits': 'debit',
+	loans: 'credit',
+	operations: 'operation',
+	payees: 'outsidePayee',
+	'payroll-requests': 'payrollRequest',
+	pockets: 'pocket',
+	requests: 'callback',
+	'support-requests': 'callback',
+}
+
+const RECORD_IN_FIELD = {
+	accountId: 'savings',
+	customerId: 'customer',
+	loanAccountId: 'credit',
+	operationId: 'operation',
+	pocketId: 'pocket',
+	sourceAccountId: 'savings',
+}
+
+const PAYEE_FOR_TYPE = {
+	transfer_internal: 'insidePayee',
+	transfer_interbank: 'outsidePayee',
+	bill: 'billPayee',
+	airtime: 'airtimePayee',
+}
+
+const CONSTANTS = {
+	accountNumber: '12345678901',
+	billerId: 'agua',
+	carrier: 'azul',
+	destination: OUTSIDE_KEY,
+	email: 'rosa@example.com',
+	interestCents: 0,
+	lat: '19.4',
+	lng: '-99.1',
+	newPin: '730146',
+	originInterbankKey: OUTSIDE_KEY,
+	paidCents: 0,
+	password: EXAMPLE_ADVISOR.secret,
+	payeeRevision: 1,
+	pin: PIN,
+	reference: WATER_REFERENCE,
+	termsVersion: '1',
+	username: EXAMPLE_ADVISOR.username,
+}
+
+const knownValues = (route, holder) => {
+	const segment = /([\w-]+)\/\{id\}/.exec(route.path)?.[1]
+	const challenge = route.path.startsWith('/profile') ? holder.phoneChallenge : holder.signInChallenge
+	const made = {
+		activationCode: async () => (await holder.activation()).code,
+		challengeId: async () => (await challenge()).challengeId,
+		code: async () => (await challenge()).code,
+		cursor: () => `${Date.now()}_${crypto.randomUUID()}`,
+		customerNumber: () => randomDigits(8),
+		from: holder.newPhone,
+		id: () => (segment === 'billers' ? CONSTANTS.billerId : crypto.randomUUID()),
+		identifier: async () => (await holder.customer()).phone,
+		key: async () => (await holder.operation()).idempotencyKey,
+		phone: holder.newPhone,
+		to: holder.newPhone,
+	}
+
+	return async (field, siblings, format) => {
+		const record = {
+			...RECORD_IN_FIELD,
+			id: RECORD_IN_PATH[segment],
+			payeeId: PAYEE_FOR_TYPE[siblings?.type],
+		}[field]
+		if (record) return (await holder[record]()).id
+		if (format === 'date') return holder.tomorrow()
+		return CONSTANTS[field] ?? made[field]?.() ?? (format === 'uuid' ? crypto.randomUUID() : undefined)
+	}
+}
+
+/** `{params, query, body}` of a call that `holder` may make, with every optional field filled. */
+export const validCall = (route, shape, holder) => fill(shape, knownValues(route, holder))
+
+/** The path of every value inside a call, objects and arrays included, as arrays of keys. */
+export const placesIn = (value, path = []) => [
+	...(path.length > 1 ? [path] : []),
+	...(typeof value === 'object'
+		? Object.entries(value).flatMap(([key, child]) => placesIn(child, [...path, key]))
+		: []),
+]
+
+/** A copy of a call with the value at one place replaced. */
+export const withValue = (call, [key, ...rest], value) =>
+	Object.assign(structuredClone(call), { [key]: rest.length ? withValue(call[key], rest, value) : value })
