@@ -8,7 +8,7 @@ const quoted = value => `'${String(value).replaceAll("'", `'\\''`)}'`
  * are written. A line marked `# yours` gets its value from `yours`, as a reader would give it.
  */
 export const commandsOf = (page, { from, to, yours = {} }) => {
-	const text = readFileSync(new URL(`../docs/${page}`, import.meta.url), 'utf8')
+	const text = readFileSync(new URL(`../../docs/${page}`, import.meta.url), 'utf8')
 	const placeOf = heading => {
 		assert.ok(text.includes(`# ${heading}\n`), `${page} has no heading "${heading}"`)
 		return text.indexOf(`# ${heading}\n`)
