@@ -51,8 +51,8 @@ export const TABS = [
 	{ route: ROUTES.PROFILE_TAB, name: 'profile', icon: 'user', screen: ProfileScreen },
 ]
 
-// In every stack, so that she can always reach a person.
-const EVERYWHERE = { [ROUTES.HELP]: GetHelpScreen }
+// In every stack, so that she can always reach a person or a branch.
+const EVERYWHERE = { [ROUTES.HELP]: GetHelpScreen, [ROUTES.FINDER]: FinderScreen }
 
 /** The screens that she sees until she is let in, by session status. */
 export const GATE_SCREENS = {
@@ -96,7 +96,6 @@ export const SIGNED_IN_SCREENS = {
 	[ROUTES.NEW_DIRECT_DEBIT]: NewDirectDebitScreen,
 	[ROUTES.PAYROLL]: PayrollScreen,
 	[ROUTES.OPEN_ACCOUNT]: OpenAccountScreen,
-	[ROUTES.FINDER]: FinderScreen,
 	[ROUTES.CONTACT_DETAILS]: ContactDetailsScreen,
 	[ROUTES.CHANGE_PHONE]: ChangePhoneScreen,
 	[ROUTES.CHANGE_PIN]: ChangePinScreen,

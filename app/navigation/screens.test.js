@@ -9,6 +9,7 @@ test('every route has a screen, and every screen a route', () => {
 	expect(new Set(registered)).toEqual(new Set(Object.values(ROUTES)))
 })
 
-test('every stack has Help', () => {
-	for (const stack of stacks) expect(stack).toHaveProperty(ROUTES.HELP)
+test('every stack has Help and the branch finder', () => {
+	for (const stack of stacks)
+		expect(Object.keys(stack)).toEqual(expect.arrayContaining([ROUTES.HELP, ROUTES.FINDER]))
 })
