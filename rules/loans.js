@@ -1,52 +1,104 @@
 import sumBy from 'lodash/sumBy.js'
 
-// Installments are `{number, dueDate, amountCents, interestCents, paidCents}`, oldest first.
+// Installments are `{number, dueDate, amountCents, interestCents, paidCents, writtenOff}`, oldest first.
 
-const unpaidCents = installment => installment.amountCents - installment.paidCents
+/** What is still owed on an installment. */
+export const unpaidCents = ({ amountCents, paidCents, writtenOff }) =>
+	writtenOff ? 0 : amountCents - paidCents
 
 /** Within an installment, interest is paid before principal. */
-const paidInterestCents = ({ paidCents, interestCents }) => Math.min(paidCents, interestCents)
+export const paidInterestCents = ({ paidCents, interestCents }) => Math.min(paidCents, interestCents)
 
-const unpaidPrincipalCents = installment =>
-	unpaidCents(installment) - (installment.interestCents - paidInterestCents(installment))
+const principalCents = ({ amountCents, interestCents }) => amountCents - interestCents
 
-/** An installment is late from the day after its due date. */
+const unpaidPrincipalCents = installment => Math.min(unpaidCents(installment), principalCents(installment))
+
+const isPaid = ({ amountCents, paidCents }) => paidCents === amountCents
+
+/** An installment is late from the day after its due date. One of 0.00 counts as paid. */
 export const installmentStatus = (installment, today) => {
-	if (unpaidCents(installment) === 0) return 'paid'
+	if (isPaid(installment)) return 'paid'
+	if (installment.writtenOff) return 'written_off'
 	return installment.dueDate < today ? 'late' : 'pending'
 }
 
 /** The principal that is still owed. */
 export const outstandingCents = installments => sumBy(installments, unpaidPrincipalCents)
 
-/** Where a loan stands on `today`. The current installment is the first unpaid one that is not late. */
-export const loanPosition = (installments, today) => {
-	const late = installments.filter(installment => installmentStatus(installment, today) === 'late')
-	const current = installments.find(installment => installmentStatus(installment, today) === 'pending')
-	const arrearsCents = sumBy(late, unpaidCents)
-	const nextDueCents = current ? unpaidCents(current) : 0
-	return {
-		outstandingCents: outstandingCents(installments),
-		arrearsCents,
-		nextDueCents,
-		nextDueDate: current?.dueDate ?? null,
-		totalDueCents: arrearsCents + nextDueCents,
-	}
+/** All that is still owed, interest included. */
+export const debtCents = installments => sumBy(installments, unpaidCents)
+
+/**
+ * How a loan reads, in one word:
+ *
+ * - `late`: it has arrears
+ * - `due`: this period is not paid in full
+ * - `up_to_date`: this period is paid, so any payment is ahead of time
+ * - `paid_off`, `written_off`: it is finished
+ */
+export const LOAN_STANDINGS = ['late', 'due', 'up_to_date', 'paid_off', 'written_off']
+
+const standingOf = ({ arrearsCents, dueNowCents, debtCents }) => {
+	if (arrearsCents) return 'late'
+	if (dueNowCents) return 'due'
+	return debtCents ? 'up_to_date' : 'paid_off'
 }
 
+/** The installment of the period that `today` falls in, paid or not: the 7 of "week 7 of 16". */
+export const periodInstallment = (installments, today) =>
+	installments.find(installment => installment.dueDate >= today) ?? installments.at(-1)
+
+/**
+ * Where a loan stands on `today`. The current installment is all that falls on the first due date
+ * that is unpaid and not late. Nothing is owed on a loan that is written off.
+ */
+export const loanPosition = (installments, today) => {
+	const unpaid = installments.filter(installment => unpaidCents(installment) > 0)
+	const nextDueDate = unpaid.find(({ dueDate }) => dueDate >= today)?.dueDate ?? null
+	const current = unpaid.filter(({ dueDate }) => dueDate === nextDueDate)
+	const arrearsCents = debtCents(unpaid.filter(({ dueDate }) => dueDate < today))
+	const nextDueCents = debtCents(current)
+	const nextIsAhead = nextDueDate !== null && nextDueDate > periodInstallment(installments, today).dueDate
+	const position = {
+		outstandingCents: outstandingCents(unpaid),
+		debtCents: debtCents(unpaid),
+		arrearsCents,
+		nextDueCents,
+		nextDueDate,
+		nextNumbers: current.map(({ number }) => number),
+		nextIsAhead,
+		dueNowCents: arrearsCents + (nextIsAhead ? 0 : nextDueCents),
+		totalDueCents: arrearsCents + nextDueCents,
+	}
+	const isWrittenOff = installments.some(({ writtenOff }) => writtenOff)
+	return { standing: isWrittenOff ? 'written_off' : standingOf(position), ...position }
+}
+
+/** What the whole schedule comes to, and how much of it is paid. */
+export const loanProgress = installments => ({
+	originalCents: sumBy(installments, principalCents),
+	scheduledCents: sumBy(installments, 'amountCents'),
+	paidCents: sumBy(installments, 'paidCents'),
+	paidCount: installments.filter(isPaid).length,
+})
+
 /** Caps a payment at the total due, and splits it: arrears first, then the current installment. */
-export const splitPayment = ({ arrearsCents, totalDueCents }, offeredCents) => {
-	const amountCents = Math.min(offeredCents, totalDueCents)
-	const toArrearsCents = Math.min(amountCents, arrearsCents)
+export const splitPayment = (position, offeredCents) => {
+	const amountCents = Math.min(offeredCents, position.totalDueCents)
+	const toArrearsCents = Math.min(amountCents, position.arrearsCents)
 	return {
 		amountCents,
 		toArrearsCents,
 		toInstallmentCents: amountCents - toArrearsCents,
-		remainingCents: totalDueCents - amountCents,
+		remainingCents: position.totalDueCents - amountCents,
+		debtCents: position.debtCents - amountCents,
+		numbers: position.nextNumbers,
+		dueDate: position.nextDueDate,
+		isAhead: position.nextIsAhead,
 	}
 }
 
-/** Spreads a capped payment over the unpaid installments, oldest first. */
+/** Spreads a payment of at most `debtCents` over the unpaid installments, oldest first. */
 export const allocatePayment = (installments, amountCents) => {
 	const shares = []
 	let leftCents = amountCents
@@ -62,23 +114,4 @@ export const allocatePayment = (installments, amountCents) => {
 		leftCents -= cents
 	}
 	return shares
-}
-
-/** The installment of the period that `today` falls in, paid or not: the 7 of "week 7 of 16". */
-export const periodInstallment = (installments, today) =>
-	installments.find(installment => installment.dueDate >= today) ?? installments.at(-1)
-
-/** Counts and totals for a group's period. A member has paid once she owes nothing up to its end. */
-export const groupStatus = (schedules, today) => {
-	const members = schedules.map(installments => {
-		const period = periodInstallment(installments, today)
-		const upToPeriod = installments.filter(installment => installment.number <= period.number)
-		return { paidCents: period.paidCents, dueCents: sumBy(upToPeriod, unpaidCents) }
-	})
-	return {
-		memberCount: members.length,
-		paidCount: members.filter(member => member.dueCents === 0).length,
-		paidCents: sumBy(members, 'paidCents'),
-		dueCents: sumBy(members, 'dueCents'),
-	}
 }

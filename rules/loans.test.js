@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { allocatePayment, groupStatus, loanPosition, splitPayment } from './loans.js'
+import pick from 'lodash/pick.js'
+import { allocatePayment, loanPosition, loanProgress, splitPayment } from './loans.js'
 
 const schedule = (...paid) =>
 	['2027-01-01', '2027-01-08', '2027-01-15'].map((dueDate, at) => ({
@@ -16,22 +17,82 @@ test('an installment is late from the day after its due date', () => {
 	assert.equal(loanPosition(schedule(), '2027-01-02').arrearsCents, 300_00)
 })
 
+const assertHas = (actual, expected) => assert.deepEqual(pick(actual, Object.keys(expected)), expected)
+
 test('total due is the arrears and what is left of the current installment', () =>
 	assert.deepEqual(loanPosition(schedule(200_00), '2027-01-06'), {
+		standing: 'late',
 		outstandingCents: 600_00,
+		debtCents: 700_00,
 		arrearsCents: 100_00,
 		nextDueCents: 300_00,
 		nextDueDate: '2027-01-08',
+		nextNumbers: [2],
+		nextIsAhead: false,
+		dueNowCents: 400_00,
 		totalDueCents: 400_00,
 	}))
 
+test('installments on one date are due together, and paying them leaves no arrears', () => {
+	const installments = schedule().with(1, { ...schedule()[1], dueDate: '2027-01-01' })
+	const position = loanPosition(installments, '2027-01-01')
+	assertHas(position, { standing: 'due', totalDueCents: 600_00, nextNumbers: [1, 2] })
+	for (const { installment, cents } of allocatePayment(installments, position.totalDueCents))
+		installment.paidCents += cents
+	assert.equal(loanPosition(installments, '2027-01-02').arrearsCents, 0)
+})
+
+test('a paid week reads as paid until its date has passed, and a payment then is ahead', () => {
+	const position = loanPosition(schedule(300_00), '2027-01-01')
+	assertHas(position, { standing: 'up_to_date', dueNowCents: 0, totalDueCents: 300_00 })
+	assertHas(splitPayment(position, 300_00), { isAhead: true, numbers: [2], dueDate: '2027-01-08' })
+	assertHas(loanPosition(schedule(300_00), '2027-01-02'), { standing: 'due', nextIsAhead: false })
+})
+
+test('an installment of 0.00 counts as paid', () => {
+	const installments = schedule().with(0, { ...schedule()[0], amountCents: 0, interestCents: 0 })
+	assertHas(loanPosition(installments, '2027-01-01'), { standing: 'up_to_date', nextNumbers: [2] })
+	assertHas(loanPosition(installments, '2027-01-02'), { standing: 'due', arrearsCents: 0 })
+	assert.equal(loanProgress(installments).paidCount, 1)
+})
+
+test('a loan paid off early is finished, with full progress', () => {
+	const installments = schedule(300_00, 300_00, 300_00)
+	assertHas(loanPosition(installments, '2027-01-01'), {
+		standing: 'paid_off',
+		debtCents: 0,
+		nextDueDate: null,
+	})
+	assert.deepEqual(loanProgress(installments), {
+		originalCents: 750_00,
+		scheduledCents: 900_00,
+		paidCents: 900_00,
+		paidCount: 3,
+	})
+})
+
+test('nothing is owed on a loan that is written off', () =>
+	assertHas(
+		loanPosition(
+			schedule(200_00).map(each => ({ ...each, writtenOff: true })),
+			'2027-01-06',
+		),
+		{
+			standing: 'written_off',
+			outstandingCents: 0,
+			debtCents: 0,
+			totalDueCents: 0,
+		},
+	))
+
 test('a payment goes to arrears first and is capped at the total due', () => {
 	const position = loanPosition(schedule(200_00), '2027-01-06')
-	assert.deepEqual(splitPayment(position, 250_00), {
+	assertHas(splitPayment(position, 250_00), {
 		amountCents: 250_00,
 		toArrearsCents: 100_00,
 		toInstallmentCents: 150_00,
 		remainingCents: 150_00,
+		debtCents: 450_00,
 	})
 	assert.equal(splitPayment(position, 900_00).amountCents, 400_00)
 })
@@ -46,11 +107,3 @@ test('within an installment, interest is paid before principal', () => {
 		],
 	)
 })
-
-test('a member in arrears has not paid, and one who paid ahead counts once', () =>
-	assert.deepEqual(groupStatus([schedule(200_00), schedule(300_00, 300_00, 300_00)], '2027-01-06'), {
-		memberCount: 2,
-		paidCount: 1,
-		paidCents: 300_00,
-		dueCents: 400_00,
-	}))

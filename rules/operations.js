@@ -1,4 +1,8 @@
-export const OPERATION_STATUSES = ['pending', 'completed', 'rejected', 'returned']
+/** What a network can say of an operation. */
+export const REPORTED_STATUSES = ['pending', 'completed', 'rejected', 'returned']
+
+/** Only the bank itself reverses one. */
+export const OPERATION_STATUSES = [...REPORTED_STATUSES, 'reversed']
 
 /**
  * The statuses that an operation passes through when its network reports `reported`. None for a
@@ -9,7 +13,7 @@ export const stepsTo = ({ type, status }, reported) => {
 		if (type !== 'transfer_interbank') return []
 		return { pending: ['completed', 'returned'], completed: ['returned'] }[status] ?? []
 	}
-	return status === 'pending' && reported !== 'pending' ? [reported] : []
+	return status === 'pending' && ['completed', 'rejected'].includes(reported) ? [reported] : []
 }
 
 /** What an account has available once a payment is made. Only a move out of a pocket adds to it. */

@@ -14,7 +14,7 @@ export const PROBLEMS = {
 	phone_length: 'A phone number has 10 digits',
 	phone_start: 'A phone number never starts with 0 or 1. Begin with the area code',
 	phone_foreign: 'Only Mexican numbers (+52) work here',
-	identifier_invalid: 'Enter your 10-digit phone or your 8-digit customer number',
+	identifier_invalid: 'Enter your 10-digit phone or your customer number',
 	key_length: 'An interbank key has 18 digits',
 	key_check_digit: 'This interbank key has a wrong digit. Check it and try again',
 	card_length: 'A debit card has 16 digits',

@@ -13,7 +13,7 @@ const SPANISH = {
 	phone_length: 'Un número de teléfono tiene 10 dígitos',
 	phone_start: 'Un teléfono no empieza con 0 ni con 1. Comienza con la lada',
 	phone_foreign: 'Aquí solo funcionan números de México (+52)',
-	identifier_invalid: 'Escribe tu celular de 10 dígitos o tu número de cliente de 8',
+	identifier_invalid: 'Escribe tu celular de 10 dígitos o tu número de cliente',
 	key_length: 'Una CLABE tiene 18 dígitos',
 	key_check_digit: 'Esta CLABE tiene un dígito equivocado. Revísala',
 	card_length: 'Una tarjeta de débito tiene 16 dígitos',

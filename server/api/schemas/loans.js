@@ -1,22 +1,33 @@
 import { z } from 'zod'
+import { LOAN_STANDINGS } from '../../../rules/loans.js'
+import { MAX_CENTS } from '../../../rules/money.js'
 import { textParser } from '../../../rules/text.js'
 import { id } from '../../platform/identifiers.js'
-import { amount, cents, date, text, typed } from '../http/fields.js'
+import { cents, date, text, typed } from '../http/fields.js'
 
 const kind = z.enum(['group', 'individual'])
 
 export const LoanPosition = z.object({
 	kind,
 	groupName: text.nullable(),
+	standing: z.enum(LOAN_STANDINGS),
 	outstandingCents: cents.describe('Principal outstanding'),
+	debtCents: cents.describe('All that is still owed, interest included'),
 	arrearsCents: cents,
 	nextDueCents: cents.describe('What is left of the current installment'),
 	nextDueDate: date.nullable(),
-	totalDueCents: cents,
+	nextNumbers: z.array(z.int()).describe('The unpaid installments that fall on `nextDueDate`'),
+	nextIsAhead: z.boolean().describe('Whether the present period is paid, and `nextDueDate` is a later one'),
+	dueNowCents: cents.describe('Arrears and what is left of the present period'),
+	totalDueCents: cents.describe('Arrears and `nextDueCents`: the most that one payment in the app takes'),
 })
 
 export const Loan = LoanPosition.extend({
 	accountId: id,
+	originalCents: cents.describe('What was lent'),
+	scheduledCents: cents.describe('All installments together'),
+	paidCents: cents,
+	paidCount: z.int().describe('How many installments are paid in full'),
 	periodNumber: z.int().describe('The number of the installment whose period today falls in'),
 	installments: z.array(
 		z.object({
@@ -26,16 +37,19 @@ export const Loan = LoanPosition.extend({
 			dueDate: date,
 			amountCents: cents,
 			paidCents: cents,
-			status: z.enum(['pending', 'paid', 'late']),
+			status: z.enum(['pending', 'paid', 'late', 'written_off']),
 		}),
 	),
-	group: z.object({ memberCount: z.int(), paidCount: z.int(), paidCents: cents, dueCents: cents }).nullable(),
+	group: z
+		.object({ memberCount: z.int(), paidCount: z.int(), paidCents: cents, dueCents: cents })
+		.nullable()
+		.describe('Totals from the first installment to the end of the present period'),
 })
 
-const NewInstallment = z
+export const NewInstallment = z
 	.strictObject({
 		dueDate: date,
-		amountCents: amount,
+		amountCents: cents.min(0).max(MAX_CENTS).describe('0 for a grace period'),
 		interestCents: cents.min(0).default(0),
 		paidCents: cents.min(0).default(0),
 	})

@@ -5,7 +5,7 @@ import { needsPin, OPERATION_TYPES, OPERATIONS } from '../../../rules/operationT
 import { parsePhone } from '../../../rules/phone.js'
 import { parseConcept, withoutSeparators } from '../../../rules/text.js'
 import { id, slug } from '../../platform/identifiers.js'
-import { amount, cents, instant, pin, text, typed, typedText } from '../http/fields.js'
+import { amount, cents, date, instant, pin, text, typed, typedText } from '../http/fields.js'
 
 const direction = z.enum(['in', 'out'])
 
@@ -62,7 +62,17 @@ export const NewOperation = paymentWith(type => ({
 	longitude: z.number().min(-180).max(180).nullish(),
 }))
 
-const Split = z.object({ toArrearsCents: cents, toInstallmentCents: cents, remainingCents: cents })
+// Payments made with version 0.1.0 have only the first three.
+const Split = z.object({
+	toArrearsCents: cents,
+	toInstallmentCents: cents,
+	remainingCents: cents.describe('What is left of the total due'),
+	debtCents: cents.optional().describe('All that is still owed afterwards'),
+	lateNumbers: z.array(z.int()).optional().describe('The installments that `toArrearsCents` goes to'),
+	numbers: z.array(z.int()).optional().describe('The installments that make up the current one'),
+	dueDate: date.nullish().describe('Their date'),
+	isAhead: z.boolean().optional().describe('Whether that date is past the present period'),
+})
 
 export const Operation = z.object({
 	id,

@@ -1,15 +1,15 @@
 import sortBy from 'lodash/sortBy.js'
 import { Refusal } from '../../platform/refusal.js'
 
-/** Adds records to a catalogue table, replacing those with the same id. */
-export const loadCatalog = (db, table, records) =>
+/** Adds records to a catalogue table, replacing those with the same `key`. */
+export const loadCatalog = (db, table, records, key = 'id') =>
 	db
 		.insertInto(table)
 		// In one order, so that two loads at once cannot deadlock.
-		.values(sortBy(records, 'id'))
+		.values(sortBy(records, key))
 		.onConflict(conflict =>
 			conflict
-				.column('id')
+				.column(key)
 				.doUpdateSet(row =>
 					Object.fromEntries(Object.keys(records[0]).map(field => [field, row.ref(`excluded.${field}`)])),
 				),

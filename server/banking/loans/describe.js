@@ -1,12 +1,38 @@
+import { sql } from 'kysely'
 import { bankDate } from '../../../rules/calendar.js'
-import { groupStatus, installmentStatus, loanPosition, periodInstallment } from '../../../rules/loans.js'
+import { installmentStatus, loanPosition, loanProgress, periodInstallment } from '../../../rules/loans.js'
 import { notFound } from '../../platform/refusal.js'
 import { schedulesOf } from './schedules.js'
 
-const memberIds = async (db, { accountId, groupId }) => {
-	if (!groupId) return [accountId]
-	const members = await db.selectFrom('loans').select('accountId').where('groupId', '=', groupId).execute()
-	return members.map(member => member.accountId)
+/**
+ * Counts and totals for a group, up to the end of each member's present period. A member has paid
+ * once she owes nothing up to there. She counts once however many loans she has had in the group,
+ * and a loan that is paid and past its last date counts only when the whole group's are.
+ */
+export const groupStatus = async (db, groupId, today) => {
+	const { rows } = await sql`
+		with positions as (
+			select a.customer_id, totals.*, period.due_date is not null or totals.due > 0 as running
+			from loans l
+			join accounts a on a.id = l.account_id
+			left join lateral (
+				select due_date from installments
+				where loan_account_id = l.account_id and due_date >= ${today} order by due_date limit 1
+			) period on true
+			cross join lateral (
+				select sum(paid_cents) as paid, sum(amount_cents - paid_cents) as due from installments
+				where loan_account_id = l.account_id and due_date <= coalesce(period.due_date, 'infinity')
+			) totals
+			where l.group_id = ${groupId}
+		), members as (
+			select sum(paid) as paid, sum(due) as due from positions
+			where running = (select bool_or(running) from positions)
+			group by customer_id
+		)
+		select count(*)::integer as member_count, (count(*) filter (where due = 0))::integer as paid_count,
+			coalesce(sum(paid), 0)::bigint as paid_cents, coalesce(sum(due), 0)::bigint as due_cents
+		from members`.execute(db)
+	return rows[0]
 }
 
 /** One of her loans, with its schedule and where it and its group stand. */
@@ -18,15 +44,15 @@ export const describeLoan = async (context, customer, accountId) => {
 		.where('accountId', '=', accountId)
 		.where('customerId', '=', customer.id)
 		.executeTakeFirstOrThrow(() => notFound())
-	const schedules = await schedulesOf(context.db, await memberIds(context.db, loan))
-	const own = schedules[accountId]
+	const { [accountId]: own } = await schedulesOf(context.db, [accountId])
 	const today = bankDate(context.clock.now())
 
 	return {
 		...loan,
 		...loanPosition(own, today),
+		...loanProgress(own),
 		periodNumber: periodInstallment(own, today).number,
 		installments: own.map(installment => ({ ...installment, status: installmentStatus(installment, today) })),
-		group: loan.groupId && groupStatus(Object.values(schedules), today),
+		group: loan.groupId && (await groupStatus(context.db, loan.groupId, today)),
 	}
 }

@@ -160,6 +160,11 @@ describe('loans', () => {
 			toArrearsCents: 100_00,
 			toInstallmentCents: 150_00,
 			remainingCents: 150_00,
+			debtCents: 450_00,
+			lateNumbers: [1],
+			numbers: [2],
+			dueDate: (await loanOf(customer)).nextDueDate,
+			isAhead: false,
 		})
 		const loan = await loanOf(customer)
 		assert.deepEqual([loan.arrearsCents, loan.nextDueCents, loan.outstandingCents], [0, 150_00, 450_00])
@@ -179,9 +184,21 @@ describe('loans', () => {
 		assert.deepEqual((await loanOf(other)).group, {
 			memberCount: 2,
 			paidCount: 1,
-			paidCents: 300_00,
+			paidCents: 400_00,
 			dueCents: 400_00,
 		})
+	})
+
+	test("paying arrears raises the group's paid total as its due total falls, and paying ahead moves neither", async () => {
+		const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
+		const totalsAfter = async amountCents => {
+			await repay(customer, amountCents)
+			const { paidCents, dueCents } = (await loanOf(customer)).group
+			return [paidCents, dueCents]
+		}
+		assert.deepEqual(await totalsAfter(50_00), [50_00, 350_00])
+		assert.deepEqual(await totalsAfter(350_00), [400_00, 0])
+		assert.deepEqual(await totalsAfter(300_00), [400_00, 0])
 	})
 })
 

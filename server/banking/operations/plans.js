@@ -52,11 +52,16 @@ const creditPayment = ({ payment, source, loanAccount, installments }, { today }
 	const position = loanPosition(found(loanAccount && installments, 'loanAccountId'), today)
 	const { amountCents, ...split } = splitPayment(position, payment.amountCents)
 	if (amountCents === 0) throw ruleRefusal('nothing_due', 'loanAccountId')
+	if (loanAccount.status !== 'active')
+		throw refuse('account_cannot_receive', 'This account cannot receive payments', 'loanAccountId')
+	const lateNumbers = allocatePayment(installments, split.toArrearsCents).map(
+		share => share.installment.number,
+	)
 	return {
 		amountCents,
 		recipient: { name: loanAccount.productName, last4: loanAccount.accountNumber.slice(-4) },
 		destination: loanAccount.id,
-		details: { loanAccountId: loanAccount.id, split },
+		details: { loanAccountId: loanAccount.id, split: { ...split, lateNumbers } },
 		complete: (books, operation) => {
 			books.post(source, loanAccount, amountCents, {
 				...entryFor(operation),
