@@ -58,11 +58,10 @@ export const sandboxClient = (url, readTexts) => {
 
 	/** Runs `ask`, and returns the code in the text that it causes. */
 	const codeAfter = async (phone, ask) => {
-		const [before] = await texts(phone)
+		const latestCode = async () => (await texts(phone)).find(({ text }) => /\d{6}/.test(text))
+		const before = await latestCode()
 		await ask()
-		const latest = await eventually(async () =>
-			(await texts(phone)).slice(0, 1).find(({ id }) => id !== before?.id),
-		)
+		const latest = await eventually(() => latestCode().then(text => text?.id !== before?.id && text))
 		return /\d{6}/.exec(latest.text)[0]
 	}
 

@@ -4,6 +4,7 @@ import { openingRoutes } from './accountOpening.js'
 import { accountRoutes } from './accounts.js'
 import { catalogRoutes } from './catalog.js'
 import { debitRoutes } from './debits.js'
+import { homeRoutes } from './home.js'
 import { loanRoutes } from './loans.js'
 import { operationRoutes } from './operations.js'
 import { payeeRoutes } from './payees.js'
@@ -18,6 +19,7 @@ const ROUTES = [
 	accountRoutes,
 	catalogRoutes,
 	debitRoutes,
+	homeRoutes,
 	loanRoutes,
 	openingRoutes,
 	operationRoutes,

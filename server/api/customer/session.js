@@ -2,11 +2,11 @@ import { z } from 'zod'
 import { changePin } from '../../banking/access/changePin.js'
 import { endSession } from '../../banking/access/session.js'
 import { writeAsCustomer } from '../../banking/access/writeAsCustomer.js'
-import { listAccounts } from '../../banking/accounts/list.js'
+import { readHome } from '../../banking/home/home.js'
 import { callerOf } from '../http/caller.js'
 import { newPin, pin } from '../http/fields.js'
-import { Account } from '../schemas/accounts.js'
 import { User } from '../schemas/customers.js'
+import { Home, homeView } from '../schemas/home.js'
 
 export const sessionRoutes = async (app, { context }) => {
 	app.post(
@@ -15,12 +15,12 @@ export const sessionRoutes = async (app, { context }) => {
 			schema: {
 				summary: 'Check the PIN for this token. The answer has what Home shows, which saves a round trip',
 				body: z.object({ pin }),
-				response: { 200: z.object({ user: User, accounts: z.array(Account) }) },
+				response: { 200: Home.extend({ user: User }) },
 			},
 		},
 		async request => {
 			const user = await writeAsCustomer(context, callerOf(request), (books, customer) => customer)
-			return { user, accounts: await listAccounts(context, user.id) }
+			return { user, ...homeView(await readHome(context, user.id), user) }
 		},
 	)
 

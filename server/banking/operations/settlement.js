@@ -1,7 +1,15 @@
 import { stepsTo } from '../../../rules/operations.js'
 import { BANK_ACCOUNTS, withBooks } from '../../ledger/books.js'
 import { findById } from '../../platform/db/findById.js'
+import { recordEnding } from '../home/endings.js'
+import { deliverText } from '../sms/outbox.js'
 import { entryFor } from './plans.js'
+
+/** How long a payment waits for its network before it answers `pending`. */
+export const NETWORK_WAIT_MS = 2000
+
+// Leaves the commit time to land within the wait. Any later, she is sent a text to be safe.
+const SURELY_WAITING_MS = NETWORK_WAIT_MS - 500
 
 const STEPS = {
 	completed: (books, operation, { account }) => {
@@ -22,8 +30,7 @@ const STEPS = {
 const isRepeatOrLate = ({ status }, reported) =>
 	reported === status || reported === 'pending' || (reported === 'completed' && status === 'returned')
 
-/** Applies what a network says of an operation, and returns the operation. Reports may repeat or come late. */
-export const applyReport = (context, id, { status, reason = null }) =>
+const settle = (context, id, { status, reason, isFirstAnswer }) =>
 	withBooks(context, async books => {
 		const { customerId, sourceAccountId } = await findById(books.db, 'operations', id)
 		const [customer] = await books.lockCustomers([customerId])
@@ -39,10 +46,19 @@ export const applyReport = (context, id, { status, reason = null }) =>
 					'network contradicts itself',
 				)
 			}
-			return operation
+			return { operation }
 		}
 		for (const step of steps) STEPS[step](books, operation, { account, customer })
-		const changes = { status, reason, settledAt: books.now, nextAttemptAt: null }
-		await books.db.updateTable('operations').set(changes).where('id', '=', id).execute()
-		return { ...operation, ...changes }
+		const isAwaited = isFirstAnswer && books.now - operation.createdAt < SURELY_WAITING_MS
+		return recordEnding(context, books, customer, operation, { status, reason, isAwaited })
 	})
+
+/**
+ * Applies what a network says of an operation, and returns the operation. Reports may repeat or come late.
+ * `isFirstAnswer` marks the one that answers the order's first sending.
+ */
+export const applyReport = async (context, id, report) => {
+	const { operation, text } = await settle(context, id, report)
+	if (text) deliverText(context, text)
+	return operation
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod'
+import { instant } from '../http/fields.js'
+import { Account } from './accounts.js'
+import { Operation } from './operations.js'
+import { requestView, SupportRequest } from './support.js'
+
+export const Home = z.object({
+	asOf: instant.describe("When this was true, by the bank's clock"),
+	accounts: z.array(Account),
+	attention: z
+		.array(Operation)
+		.describe(
+			'Pending operations, and rejected, returned or reversed ones that she has not seen. Newest first',
+		),
+	callback: SupportRequest.nullable().describe('Her open callback'),
+})
+
+/** Home as its customer sees it. */
+export const homeView = ({ callback, ...home }, customer) => ({
+	...home,
+	callback: callback && requestView(callback, customer),
+})

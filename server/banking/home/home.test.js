@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { bodyOf, PIN } from '../../../tests/support/client.js'
+import { startTestSandbox } from '../../../tests/support/sandbox.js'
+
+const sandbox = await startTestSandbox()
+
+const homeOf = async customer => bodyOf(await customer.get('/home'))
+const attentionOf = async customer => (await homeOf(customer)).attention.map(({ status }) => status)
+
+const transfer = async answer => {
+	await sandbox.post('/sandbox/network', { answer })
+	const customer = await sandbox.customer()
+	const payeeId = (await customer.addPayee()).id
+	const { id } = bodyOf(await customer.pay({ type: 'transfer_interbank', payeeId, amountCents: 250_00 }))
+	return {
+		customer,
+		seenBy: async reader => bodyOf(await reader.post(`/operations/${id}/seen`)),
+		report: status => sandbox.post(`/sandbox/operations/${id}`, { status }),
+		texts: async () => {
+			await sandbox.context.background.idle()
+			return (await sandbox.texts(customer.phone)).map(({ text }) => text).filter(text => /\$/.test(text))
+		},
+	}
+}
+
+test("Home is her accounts and her open callback at the bank's time, and unlocking answers the same", async () => {
+	const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
+	const now = await sandbox.advanceClock(3600)
+	const { asOf, ...home } = await homeOf(customer)
+	assert.ok(Math.abs(Date.parse(asOf) - now) < 60_000)
+	assert.deepEqual(home, { accounts: await customer.list('/accounts'), attention: [], callback: null })
+
+	const callback = bodyOf(await customer.post('/support-requests', { kind: 'callback', channel: 'app' }))
+	const { user, asOf: later, ...unlocked } = bodyOf(await customer.post('/auth/unlock', { pin: PIN }))
+	assert.deepEqual([user.id, later >= asOf, unlocked], [customer.id, true, { ...home, callback }])
+
+	await customer.post(`/support-requests/${callback.id}/cancel`)
+	assert.equal((await homeOf(customer)).callback, null)
+})
+
+test('a completed transfer that is returned stays on Home until she has seen it, and sends one text', async () => {
+	const { customer, report, seenBy, texts } = await transfer('complete')
+	assert.deepEqual(await attentionOf(customer), [])
+	await seenBy(customer)
+	await Promise.all([report('returned'), report('returned')])
+	assert.deepEqual(await attentionOf(customer), ['returned'])
+
+	await seenBy(customer)
+	await report('returned')
+	assert.deepEqual(await attentionOf(customer), [])
+	const [text, ...more] = await texts()
+	assert.match(text, /: Se devolvio .* \$250\.00 del \d\d\/\d\d\/\d{4}\. El dinero regreso a tu cuenta\.$/)
+	assert.deepEqual([text.length <= 160, more], [true, []])
+})
+
+test('a held transfer is pending and then rejected on Home, across a sign-out', async () => {
+	const { customer, report, seenBy, texts } = await transfer('hold')
+	await seenBy(customer)
+	await customer.post('/auth/sign-out')
+	const again = await sandbox.signIn(customer)
+	assert.deepEqual(await attentionOf(again), ['pending'])
+	await report('rejected')
+	assert.deepEqual([await attentionOf(again), (await texts()).length], [['rejected'], 1])
+})
+
+test('a held transfer that completes leaves Home, with no text', async () => {
+	const { customer, report, texts } = await transfer('hold')
+	await report('completed')
+	assert.deepEqual([await attentionOf(customer), await texts()], [[], []])
+})
+
+test('a rejection that answers her payment sends no text, but waits on Home in case that answer was lost', async () => {
+	const { customer, texts } = await transfer('reject')
+	assert.deepEqual([await attentionOf(customer), await texts()], [['rejected'], []])
+})
