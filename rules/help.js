@@ -1,5 +1,3 @@
-import { foldText } from './text.js'
-
 /** The promise: an advisor calls within this many minutes of the request reaching the bank. */
 export const CALLBACK_MINUTES = 30
 
@@ -8,16 +6,9 @@ export const URGENT_MINUTES = 20
 
 export const DELETION_DAYS = 20
 
+export const MOST_ATTACHED_PAYMENTS = 20
+
 export const HELP_TOPICS = ['payment', 'loan', 'access', 'other']
-
-const KEYWORD_LANGUAGES = new Map([
-	['ayuda', 'es'],
-	['help', 'en'],
-])
-
-/** The language of a text whose first word is a help keyword. Undefined for any other text. */
-export const keywordLanguage = text =>
-	KEYWORD_LANGUAGES.get(/[\p{L}\p{N}]+/u.exec(foldText(text.normalize('NFKC')))?.[0])
 
 /** Whether a request is still open past its due time. The due time itself never moves. */
 export const isLate = ({ status, dueBy }, now) => status === 'open' && +now > +new Date(dueBy)

@@ -1,9 +1,15 @@
-import { cancelRequest, requestCallback } from '../../banking/support/callbacks.js'
+import { addPaymentToCallback, cancelRequest, requestCallback } from '../../banking/support/callbacks.js'
 import { requestDeletion } from '../../banking/support/deletion.js'
 import { pageQuery, readPage } from '../../platform/db/paging.js'
 import { callerOf } from '../http/caller.js'
 import { createdOrRepeated, idParams, pageOf, sendCreated } from '../http/fields.js'
-import { NewSupportRequest, requestKind, requestView, SupportRequest } from '../schemas/support.js'
+import {
+	NewSupportRequest,
+	PaymentInQuestion,
+	requestKind,
+	requestView,
+	SupportRequest,
+} from '../schemas/support.js'
 
 export const supportRoutes = async (app, { context }) => {
 	app.get(
@@ -39,6 +45,20 @@ export const supportRoutes = async (app, { context }) => {
 				: requestDeletion(context, callerOf(request)))
 			return sendCreated(reply, { record: requestView(record, customer), created })
 		},
+	)
+
+	app.post(
+		'/support-requests/:id/payments',
+		{
+			schema: {
+				summary: 'Attach a payment to a callback, such as one that she asked for by SMS',
+				params: idParams,
+				body: PaymentInQuestion,
+				response: { 200: SupportRequest },
+			},
+		},
+		async ({ customer, params, body }) =>
+			requestView(await addPaymentToCallback(context, customer, params.id, body), customer),
 	)
 
 	app.post(

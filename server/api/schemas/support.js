@@ -1,11 +1,54 @@
 import { z } from 'zod'
 import { HELP_TOPICS } from '../../../rules/help.js'
+import { OPERATION_TYPES } from '../../../rules/operationTypes.js'
+import { textParser } from '../../../rules/text.js'
 import { id } from '../../platform/identifiers.js'
-import { instant, text } from '../http/fields.js'
+import { amount, cents, instant, text, typed } from '../http/fields.js'
+import { Operation } from './operations.js'
 
 export const requestKind = z.enum(['callback', 'data_deletion'])
 const channel = z.enum(['sms', 'app'])
 const topic = z.enum(HELP_TOPICS)
+
+const label = typed(textParser(200))
+
+/** A payment that she asks about: an operation, a movement that has none of hers, or an attempt. */
+export const PaymentInQuestion = z.union([
+	z.object({ operationId: id }),
+	z.object({ movementId: id }),
+	z
+		.object({
+			idempotencyKey: id,
+			type: z.enum(OPERATION_TYPES),
+			amountCents: amount,
+			recipient: z.object({ name: label, detail: label.nullish() }),
+			refusalCode: text.regex(/^[a-z_]{1,60}$/).nullish(),
+		})
+		.describe('A payment that was refused or is unconfirmed, as her phone knows it'),
+])
+
+export const AttachedPayment = z.object({
+	id,
+	operationId: id.nullable(),
+	movementId: id.nullable(),
+	type: text.describe("An operation's type or a movement's kind"),
+	amountCents: cents,
+	incoming: z.boolean().describe('Whether the money came to her, in which case `recipient` is who sent it'),
+	recipient: Operation.shape.recipient.extend({ detail: text.nullish() }).nullable(),
+	status: text.describe("An operation's status, or refused, unconfirmed or cancelled"),
+	reason: text.nullable().describe("The code of the bank's refusal, or of the network's rejection or return"),
+	reference: text.nullable(),
+	trackingKey: text.nullable(),
+	reportedByPhone: z.boolean().describe("Whether type, amount and recipient rest on her phone's word alone"),
+	createdAt: instant.nullable(),
+	attachedAt: instant,
+})
+
+export const RequestText = z.object({
+	from: text.describe('Ten digits, or a foreign number with its plus sign'),
+	text: text.describe('With card numbers, PINs and codes hidden'),
+	receivedAt: instant,
+})
 
 export const NewSupportRequest = z.discriminatedUnion('kind', [
 	z.object({
@@ -14,6 +57,7 @@ export const NewSupportRequest = z.discriminatedUnion('kind', [
 		idempotencyKey: id.nullish().describe('A copy with the same key opens nothing, even after a cancel'),
 		topic: topic.nullish(),
 		operationId: id.nullish(),
+		payment: PaymentInQuestion.nullish(),
 	}),
 	z.object({ kind: z.literal('data_deletion') }),
 ])
@@ -23,6 +67,7 @@ export const RequestFacts = z.object({
 	id,
 	kind: requestKind,
 	channel,
+	fromApp: z.boolean().describe('Whether her signed-in app opened or joined it. A text proves no identity'),
 	status: z.enum(['open', 'contacted', 'closed']),
 	reference: text,
 	phone: text.describe('The number that an advisor calls'),
@@ -37,7 +82,10 @@ export const RequestFacts = z.object({
 
 export const SupportRequest = RequestFacts.extend({
 	userId: id,
-	operationId: id.nullable(),
+	operationId: id.nullable().describe('The operation that she attached last'),
+	mergedInto: id
+		.nullable()
+		.describe('The request that carries on for this one, if two of hers were made one'),
 	idempotencyKey: id.nullable().describe('The key of the call that opened it'),
 })
 

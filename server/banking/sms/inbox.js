@@ -1,83 +1,106 @@
 import { DAY_MS, startOfBankDate } from '../../../rules/calendar.js'
-import { keywordLanguage } from '../../../rules/help.js'
 import { tidyText } from '../../../rules/text.js'
 import { withBooks } from '../../ledger/books.js'
-import { openOrJoinCallback } from '../support/callbacks.js'
-import { amendRequest } from '../support/requests.js'
+import { joinCallback, openCallback } from '../support/callbacks.js'
+import { amendRequest, lockRequest } from '../support/requests.js'
+import { addText } from '../support/texts.js'
+import { hideSecrets } from './hideSecrets.js'
 import { deliverText, queueText } from './outbox.js'
-import { replyFor } from './reply.js'
-import { lockRequester, readSender } from './senders.js'
+import { hintReply, noRoomReply, replyFor } from './reply.js'
+import { hasRoomFor, lockRequester, readSender } from './senders.js'
+import { draftedReferenceOf, helpLanguageOf, saysStop } from './wording.js'
 
-const REPLIES_PER_DAY = 3
+const REPLIES_PER_DAY_TO_UNKNOWN = 3
+const HINTS_PER_DAY = 1
 const REPLY_RETRY_MINUTES = 120
-const MESSAGE_LENGTH = 320
 const REMEMBER_DAYS = 30
 
-// However they are spaced, six digits may be a PIN or a code, and sixteen a card.
-const SECRET_LENGTHS = [6, 16]
-const hideSecret = run => (SECRET_LENGTHS.includes(run.replace(/\D/g, '').length) ? '••••••' : run)
+/** Ten full segments. */
+export const TEXT_LENGTH = 1530
 
-/** Her words for the desk, unless she wrote the keyword alone. */
-const messageOf = text => {
-	const words = tidyText(text)
-		.replace(/\d+/g, hideSecret)
-		.replace(/\d([ -]?\d)*/g, hideSecret)
-	const isKeywordAlone = !/\p{L}\P{L}+[\p{L}\p{N}•]/u.test(words)
-	return isKeywordAlone ? undefined : [...words].slice(0, MESSAGE_LENGTH).join('')
-}
+const firstOf = (text, length) => [...text].slice(0, length).join('')
 
-const isFirstDelivery = ({ db, now }, received) =>
+// Hidden before the cut, which could otherwise leave most of a card number.
+const bodyOf = text => firstOf(hideSecrets(firstOf(tidyText(text), 2 * TEXT_LENGTH)), TEXT_LENGTH)
+
+const isFirstDelivery = ({ db, now }, delivery) =>
 	db
 		.insertInto('incomingTexts')
-		.values({ ...received, receivedAt: now })
+		.values({ ...delivery, receivedAt: now })
 		.onConflict(conflict => conflict.doNothing())
 		.returning('sender')
 		.executeTakeFirst()
 
-const repliesToday = async ({ db, today }, sender) => {
+// The app drafts a text for a request that the bank already holds, and it may leave after the call.
+const namesEndedRequest = (db, requester, text) => {
+	const reference = draftedReferenceOf(text)
+	return reference && lockRequest(db, { ...requester, reference })
+}
+
+/** Does what a text asks. Returns its `answer`, which is `request` with the `request`, `line` or `hint`. */
+const takeIn = async (books, { sender, requester, open, text, language }) => {
+	if (!open) {
+		if (!language || (await namesEndedRequest(books.db, requester, text))) return { answer: 'hint' }
+		if (!requester.customerId && !(await hasRoomFor(books.db, sender))) return { answer: 'line' }
+	}
+	const request = await (open
+		? joinCallback(books, open)
+		: openCallback(books, { ...requester, channel: 'sms' }))
+	const body = bodyOf(text)
+	if (body) await addText(books, request, { sender: sender.phone, body })
+	return { answer: 'request', request }
+}
+
+const answeredToday = async ({ db, today }, sender, answers) => {
 	const { count } = await db
 		.selectFrom('incomingTexts')
 		.select(db.fn.countAll().as('count'))
-		.where(row => row.and({ sender, replied: true }))
+		.where('sender', '=', sender.phone)
+		.where('answer', 'in', answers)
 		.where('receivedAt', '>=', startOfBankDate(today))
 		.executeTakeFirstOrThrow()
 	return count
 }
 
-const queueReply = async ({ db, now }, { request, received, body }) => {
-	await amendRequest(db, request, { replied: true })
+const mayAnswer = async (books, { sender, requester, text, language }, { answer, request }) => {
+	if (sender.origin !== 'mexican' || request?.replied || (!language && saysStop(text))) return false
+	if (answer === 'hint') return (await answeredToday(books, sender, ['hint'])) < HINTS_PER_DAY
+	if (requester.customerId) return true
+	return (await answeredToday(books, sender, ['request', 'line'])) < REPLIES_PER_DAY_TO_UNKNOWN
+}
+
+const queueAnswer = async ({ config }, { db, now }, { delivery, language = 'es' }, { answer, request }) => {
+	if (request) await amendRequest(db, request, { replied: true })
 	await db
 		.updateTable('incomingTexts')
-		.set({ replied: true })
-		.where(row => row.and(received))
+		.set({ answer })
+		.where(row => row.and(delivery))
 		.execute()
-	return queueText(db, { phone: received.sender, body, now, minutes: REPLY_RETRY_MINUTES })
+	const write = {
+		request: () => replyFor(config, request, { language, now }),
+		line: () => noRoomReply(config, language),
+		hint: () => hintReply(config),
+	}[answer]
+	return queueText(db, { phone: delivery.sender, body: write(), now, minutes: REPLY_RETRY_MINUTES })
 }
 
 /**
- * Takes in a text to the short code. A help keyword opens a callback or joins the open one, and gets
- * one reply per request. Any other text, and one that was delivered before, does nothing.
+ * Takes in a text to the short code. Any text joins the sender's open callback, and one that asks for
+ * help opens it. Any other gets a hint. One that was delivered before does nothing.
  */
 export const receiveText = async (context, { id, from, text }) => {
-	const language = keywordLanguage(text)
 	const sender = readSender(from)
-	if (!language || !sender) return
+	if (!sender) return
+	const delivery = { sender: sender.phone, gatewayId: id }
+	const language = helpLanguageOf(text)
 
 	const reply = await withBooks(context, async books => {
-		const requester = await lockRequester(books, sender)
-		if (!requester)
-			return void context.log.warn('too many unidentified callbacks are open: a text was dropped')
-		const received = { sender: sender.phone, gatewayId: id }
-		if (!(await isFirstDelivery(books, received))) return undefined
-
-		const { record: request } = await openOrJoinCallback(books, requester, {
-			channel: 'sms',
-			message: messageOf(text),
-		})
-		if (request.replied || sender.origin !== 'mexican') return undefined
-		if ((await repliesToday(books, sender.phone)) >= REPLIES_PER_DAY) return undefined
-		const body = replyFor(request, { bankName: context.config.bankName, language, now: books.now })
-		return queueReply(books, { request, received, body })
+		const incoming = { sender, delivery, text, language, ...(await lockRequester(books.db, sender)) }
+		if (!(await isFirstDelivery(books, delivery))) return undefined
+		const outcome = await takeIn(books, incoming)
+		if (outcome.answer === 'line')
+			context.log.warn('too many unidentified callbacks are open: one was refused')
+		return (await mayAnswer(books, incoming, outcome)) && queueAnswer(context, books, incoming, outcome)
 	})
 	if (reply) deliverText(context, reply)
 }

@@ -1,10 +1,10 @@
-import { sql } from 'kysely'
 import { parsePhone } from '../../../rules/phone.js'
 import { withoutSeparators } from '../../../rules/text.js'
+import { lockOpenCallback } from '../support/requests.js'
 
 // Unknown numbers cost nothing to come by, so only this many may wait at the desk at once. Foreign
 // ones have a bound of their own, and cannot take the place of a borrowed Mexican phone.
-export const MOST_UNIDENTIFIED = { mexican: 200, foreign: 20 }
+export const MOST_UNIDENTIFIED = { mexican: 10_000, foreign: 1000 }
 
 // Some carriers drop the plus sign.
 const FOREIGN = /^(?:\+|00|(?=\d{11}))(?!52)([1-9]\d{7,14})$/
@@ -20,31 +20,24 @@ export const readSender = from => {
 	return digits && { phone: `+${digits}`, origin: 'foreign' }
 }
 
-const hasRoom = async (db, { phone, origin }) => {
+/** Whether another unknown number may wait. Texts that arrive together can pass the bound by a few. */
+export const hasRoomFor = async (db, { origin }) => {
 	const { count } = await db
 		.selectFrom('supportRequests')
 		.select(db.fn.countAll().as('count'))
 		.where('status', '=', 'open')
-		.where('unidentifiedPhone', '<>', phone)
 		.where('unidentifiedPhone', origin === 'foreign' ? 'like' : 'not like', '+%')
 		.executeTakeFirstOrThrow()
 	return count < MOST_UNIDENTIFIED[origin]
 }
 
-/**
- * Finds and locks whom a sender's request belongs to: `{customerId}`, or `{unidentifiedPhone}`.
- * Undefined for an unknown number that the desk has no room for.
- */
-export const lockRequester = async (books, sender) => {
-	const known = await books.db
-		.selectFrom('customers')
-		.select('id')
-		.where('phone', '=', sender.phone)
-		.executeTakeFirst()
-	if (known) {
-		await books.lockCustomers([known.id])
-		return { customerId: known.id }
-	}
-	await sql`select pg_advisory_xact_lock(hashtext('unidentified callbacks'))`.execute(books.db)
-	return (await hasRoom(books.db, sender)) ? { unidentifiedPhone: sender.phone } : undefined
+/** Locks whom a sender's texts belong to. Returns that `requester`, and her `open` callback if she has one. */
+export const lockRequester = async (db, { phone }) => {
+	const unknown = { unidentifiedPhone: phone }
+	// The number first: an enrolment holds this lock until its customer can be seen.
+	const open = await lockOpenCallback(db, unknown)
+	const known = await db.selectFrom('customers').select('id').where('phone', '=', phone).executeTakeFirst()
+	if (!known) return { requester: unknown, open }
+	const requester = { customerId: known.id }
+	return { requester, open: (await lockOpenCallback(db, requester)) ?? open }
 }

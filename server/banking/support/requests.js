@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto'
+import { sql } from 'kysely'
 import { v7 as timeOrderedId } from 'uuid'
 import { insertWithRandomNumber } from '../../platform/db/randomNumber.js'
 import { randomDigits } from '../../platform/secrets.js'
@@ -18,6 +19,17 @@ export const lockRequest = (db, match) =>
 		.where(row => row.and(match))
 		.forNoKeyUpdate()
 		.executeTakeFirst()
+
+/**
+ * Takes the lock under which a requester's callback is opened, reopened or given away, and returns the
+ * one that is open, if any. A requester is `{customerId}` or `{unidentifiedPhone}`; lock a number before
+ * a customer. It is not the lock on her row, so a payment that is stuck cannot keep her from help.
+ */
+export const lockOpenCallback = async (db, requester) => {
+	const name = `callback of ${requester.customerId ?? requester.unidentifiedPhone}`
+	await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db)
+	return lockRequest(db, { ...requester, kind: 'callback', status: 'open' })
+}
 
 /** Stores an open request. The caller holds the requester's lock, and has found none open. */
 export const insertRequest = (db, columns) =>
@@ -45,7 +57,10 @@ export const UNCLAIMED = { claimedBy: null, claimedUntil: null }
 export const ending = (status, now) => ({ ...UNCLAIMED, status, endedAt: now })
 
 /** Applies an action's `changes` to a locked request, and records who took it and when. */
-export const recordAction = async (db, request, { action, advisorId, at, changes }) => {
-	await db.insertInto('supportActions').values({ requestId: request.id, action, advisorId, at }).execute()
+export const recordAction = async (db, request, { changes, ...columns }) => {
+	await db
+		.insertInto('supportActions')
+		.values({ requestId: request.id, ...columns })
+		.execute()
 	return amendRequest(db, request, changes)
 }
