@@ -1,0 +1,11 @@
+import { AppState, DeviceEventEmitter, Platform } from 'react-native'
+
+/**
+ * Calls `listener` when the app has left the screen, and not when a permission dialog, the share sheet
+ * or Face ID is only in front of it. iOS calls those `inactive`. Android calls both `background`, so
+ * MainActivity tells them apart. Returns the subscription.
+ */
+export const onOutOfSight = listener =>
+	Platform.OS === 'android'
+		? DeviceEventEmitter.addListener('activityStopped', listener)
+		: AppState.addEventListener('change', state => state === 'background' && listener())
