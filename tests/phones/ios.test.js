@@ -66,6 +66,36 @@ test('the Xcode project refers only to objects that it defines', () => {
 	assert.deepEqual(difference(findAll(project, /\b([0-9A-F]{24})\b/g), defined), [])
 })
 
+test('the app has a scene, whose delegate is compiled, starts React Native and holds the cover', () => {
+	const manifest = info.UIApplicationSceneManifest
+	const [scene] = manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication
+	const [module, name] = scene.UISceneDelegateClassName.split('.')
+	assert.equal(module, '$(PRODUCT_MODULE_NAME)')
+	assert.equal(manifest.UIApplicationSupportsMultipleScenes, false)
+	assert.ok(findAll(project, /\/\* (\w+)\.swift in Sources \*\/,/g).includes(name))
+
+	const delegate = read(`ios/Microcredit/${name}.swift`)
+	assert.match(delegate, new RegExp(`class ${name}: UIResponder, UIWindowSceneDelegate`))
+	assert.match(delegate, /UIWindow\(windowScene:.*app\.window = window.*startReactNative/s)
+	assert.match(delegate, /func sceneDidEnterBackground[^]*?addSubview\(cover\)/)
+	// Face ID and permission dialogs cause this one.
+	assert.doesNotMatch(delegate, /sceneWillResignActive/)
+	// An app with a scene gets none of these calls.
+	assert.doesNotMatch(read('ios/Microcredit/AppDelegate.swift'), /func application(Did|Will)/)
+})
+
+test("the Podfile raises every pod target to React Native's floor, which Xcode 27 accepts", () => {
+	const [, postInstall] = read('ios/Podfile').split('react_native_post_install(')
+	assert.match(
+		postInstall,
+		/min_ios_version_supported.*pods_project\.targets.*'IPHONEOS_DEPLOYMENT_TARGET'\] = /s,
+	)
+	const helpers = read('node_modules/react-native/scripts/cocoapods/helpers.rb')
+	const [, floor] = /def self\.min_ios_version_supported\s+return '([\d.]+)'/.exec(helpers)
+	assert.ok(Number.parseFloat(floor) >= 15)
+	assert.deepEqual(findAll(project, /IPHONEOS_DEPLOYMENT_TARGET = ([\d.]+)/g), [floor])
+})
+
 test('each patch fits the installed library', async () => {
 	for (const patch of list('ios/patches')) {
 		const fits = (...how) => run('git', 'apply', '--check', ...how, `ios/patches/${patch}`)
