@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
+import { X509Certificate } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { test } from 'node:test'
+import { rootCertificates } from 'node:tls'
 import { XMLParser, XMLValidator } from 'fast-xml-parser'
 import difference from 'lodash/difference.js'
 import { adapterSource, findAll, linkedLibraries, linkSchemes, list, read, themeColors } from './project.js'
@@ -8,6 +10,8 @@ import { adapterSource, findAll, linkedLibraries, linkSchemes, list, read, theme
 const MAIN = 'android/app/src/main'
 const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '', removeNSPrefix: true })
 const { manifest } = parser.parse(read(`${MAIN}/AndroidManifest.xml`))
+const networkRules = build =>
+	parser.parse(read(`android/app/src/${build}/res/xml/network_security.xml`))['network-security-config']
 const gradle = read('android/app/build.gradle')
 
 // Android grants these without a prompt: for the API, the offline banner, biometrics and haptics.
@@ -39,8 +43,29 @@ test('the manifest can see an app for each kind of link that the code opens', ()
 
 test('backups are off, and only a debug build may use plain HTTP', () => {
 	assert.equal(manifest.application.allowBackup, 'false')
-	assert.equal(manifest.application.usesCleartextTraffic, '${usesCleartextTraffic}')
-	assert.doesNotMatch(gradle, /usesCleartextTraffic/)
+	assert.equal(manifest.application.networkSecurityConfig, '@xml/network_security')
+	assert.deepEqual(Object.keys(networkRules('main')), ['base-config'])
+	assert.equal(networkRules('main')['base-config'].cleartextTrafficPermitted, 'false')
+	assert.equal(networkRules('debug')['base-config'].cleartextTrafficPermitted, 'true')
+})
+
+test("Android 7.0 trusts Let's Encrypt: ISRG's own roots are added to the system's, and no others", () => {
+	const [system, ...added] = networkRules('main')['base-config']['trust-anchors'].certificates
+	assert.equal(system.src, 'system')
+	const roots = added.map(({ src }) => new X509Certificate(read(`${MAIN}/res/${src.slice(1)}.pem`)))
+	assert.deepEqual(
+		roots.map(({ subject }) => /CN=(.*)/.exec(subject)[1]),
+		['ISRG Root X1', 'ISRG Root X2'],
+	)
+
+	const mozillas = rootCertificates.map(pem => new X509Certificate(pem).fingerprint256)
+	for (const root of roots) assert.ok(mozillas.includes(root.fingerprint256), root.subject)
+})
+
+test('the activity sends the event that puts up the cover, once it is stopped', () => {
+	const activity = read(`${MAIN}/java/mx/microcredit/app/MainActivity.kt`)
+	const [, event] = /fun onStop\(\) \{[^}]*emitDeviceEvent\("(\w+)"\)/.exec(activity)
+	assert.ok(adapterSource.includes(`DeviceEventEmitter.addListener('${event}'`))
 })
 
 test('a release is never signed with the debug key', () => {
@@ -64,7 +89,9 @@ test('the XML is well formed, and every resource that it names exists', () => {
 		assert.equal(XMLValidator.validate(source), true, files[index])
 
 	const defined = [
-		...files.map(file => file.replace(/^res\/(\w+)[^/]*\/(\w+)\.xml$/, '$1/$2')),
+		...list(`${MAIN}/res`, { recursive: true }).map(file =>
+			file.replace(/^(\w+)[^/]*\/(\w+)\.\w+$/, '$1/$2'),
+		),
 		...[...sources.join().matchAll(/<(color|string|style) name="(\w+)"/g)].map(
 			([, kind, name]) => `${kind}/${name}`,
 		),

@@ -32,15 +32,14 @@
         </intent>
     </queries>
 
-    <!-- React Native's Gradle plugin sets usesCleartextTraffic: true for debug, false for release. -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
         android:icon="@mipmap/ic_launcher"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/no_transfer"
-        android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:networkSecurityConfig="@xml/network_security"
+        android:theme="@style/AppTheme">
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsKey}" />
 
         <activity
