@@ -7,6 +7,7 @@ import { signInRoutes } from './customer/signIn.js'
 import { deskRoutes } from './desk/routes.js'
 import { answerError, answerNotFound, serializerCompiler, validatorCompiler } from './http/errors.js'
 import { serveOpenApi } from './http/openapi.js'
+import { answerErrorOrOutage } from './http/outages.js'
 
 const BODY_LIMIT = 16 * 1024
 const REQUEST_TIMEOUT_MS = 30_000
@@ -54,7 +55,7 @@ export const buildApp = async (context, { guard, ...fastifyOptions } = {}) => {
 	})
 	app.setValidatorCompiler(validatorCompiler)
 	app.setSerializerCompiler(serializerCompiler)
-	app.setErrorHandler(answerError)
+	app.setErrorHandler(answerErrorOrOutage)
 	app.setNotFoundHandler(answerNotFound)
 	acceptEmptyJson(app)
 	drainOnClose(app)

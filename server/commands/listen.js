@@ -1,5 +1,8 @@
 import { SetupError } from '../platform/setupError.js'
 
+// Time for the requests in flight and then the switch's last answers, within a service manager's usual 30 s.
+const LONGEST_STOP_MS = 25_000
+
 const explain = (error, { host, port }) => {
 	if (error.code === 'EADDRINUSE') return new SetupError(`Port ${port} is in use. Choose another.`)
 	return error.syscall ? new SetupError(`Cannot listen on ${host}, port ${port} (${error.code}).`) : error
@@ -10,8 +13,11 @@ export const listenUntilStopped = async (app, { host, port }) => {
 	// A signal often comes twice, from the terminal and from npm, and the second must not cut the stop short.
 	let stopping
 	const stop = signal => {
-		if (!stopping) app.log.info({ signal }, 'stopping')
-		stopping ??= app.close()
+		if (stopping) return
+		app.log.info({ signal }, 'stopping')
+		// As safe as a crash: whatever was answered is stored, and any process takes up the rest.
+		setTimeout(() => process.exit(1), LONGEST_STOP_MS).unref()
+		stopping = app.close()
 	}
 	try {
 		await app.ready()

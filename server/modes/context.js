@@ -1,7 +1,7 @@
 import { forgetOldCodes } from '../banking/access/codes.js'
 import { sweepPending } from '../banking/operations/pending.js'
 import { forgetOldTexts } from '../banking/sms/inbox.js'
-import { sweepTexts } from '../banking/sms/outbox.js'
+import { sweepTexts, sweepUrgentTexts } from '../banking/sms/outbox.js'
 import { createBackground } from '../platform/background.js'
 
 const SWEEP_MS = 1000
@@ -12,14 +12,16 @@ const HOUSEKEEPING_MS = 10 * 60_000
  * only in what they hand in here.
  *
  * - `db`: Kysely on PostgreSQL
+ * - `reportDb`: the same database, for reads that may take minutes
  * - `clock`: `{now()}`, the only source of time
- * - `config`: `{bankCode, bankName, foundationName, pinPepper}`
+ * - `config`: `{bankCode, keyPrefix, bankName, foundationName, pinPepper}`
  * - `network`: the payment networks; see `operations/settlement.js`
- * - `smsGateway`: `{send({id, phone, body})}`, which rejects unless the gateway took the text
+ * - `smsGateway`: `{send({id, phone, body, expiresAt, urgent})}`, which rejects unless the gateway took the text
  * - `log`: pino
  */
-export const createContext = ({ db, clock, config, network, smsGateway, log }) => ({
+export const createContext = ({ db, reportDb = db, clock, config, network, smsGateway, log }) => ({
 	db,
+	reportDb,
 	clock,
 	config,
 	network,
@@ -31,6 +33,7 @@ export const createContext = ({ db, clock, config, network, smsGateway, log }) =
 /** Starts the sweeps that finish what a request, or a process that died, left undone. */
 export const startSweeps = context => {
 	context.background.every('sweep of pending operations', SWEEP_MS, () => sweepPending(context))
+	context.background.every('sweep of unsent codes', SWEEP_MS, () => sweepUrgentTexts(context))
 	context.background.every('sweep of unsent texts', SWEEP_MS, () => sweepTexts(context))
 	context.background.every('sweep of old codes', HOUSEKEEPING_MS, () => forgetOldCodes(context))
 	context.background.every('sweep of old texts', HOUSEKEEPING_MS, () => forgetOldTexts(context))

@@ -2,6 +2,7 @@
 export const createBackground = log => {
 	const running = new Set()
 	const timers = []
+	let isStopping = false
 
 	/** Follows a promise to its end. Resolves to undefined if it fails. */
 	const run = (name, promise) => {
@@ -26,9 +27,10 @@ export const createBackground = log => {
 	}
 
 	const stop = () => {
+		isStopping = true
 		timers.forEach(clearInterval)
 		return idle()
 	}
 
-	return { run, every, idle, stop }
+	return { run, every, idle, stop, isStopping: () => isStopping }
 }

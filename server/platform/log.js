@@ -15,11 +15,18 @@ const MOST_UNWRITTEN_BYTES = 16 * 1024 * 1024
 const BYTES_PER_WRITE = 8 * 1024
 const LONGEST_WAIT_MS = 50
 
-/** Standard output that never makes a payment wait. If its reader falls far behind, lines are dropped. */
-export const bufferedOutput = () =>
-	pino.destination({
+/** Standard output that never makes a payment wait. While it is full or far behind, lines are dropped. */
+export const bufferedOutput = () => {
+	const output = pino.destination({
 		sync: false,
 		minLength: BYTES_PER_WRITE,
 		periodicFlush: LONGEST_WAIT_MS,
 		maxLength: MOST_UNWRITTEN_BYTES,
 	})
+	// A write that failed is tried again at the next flush.
+	output.on('error', () => {})
+	// pino calls `flushSync` at exit, which retries for ever on a full disk. `end` gives up.
+	output.flushSync = () => {}
+	process.once('beforeExit', () => output.end())
+	return output
+}

@@ -18,6 +18,9 @@ export const notFound = field => new Refusal(404, 'not_found', 'We could not fin
 
 export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to continue')
 
+/** The answer for a request that waited too long for its turn. Nothing was done, so it may be sent again. */
+export const bankBusy = () => new Refusal(503, 'busy', 'The bank is busy. Try again in a moment')
+
 /** The answer for a kind of payment whose network is not configured. */
 export const operationUnavailable = () =>
 	new Refusal(422, 'operation_unavailable', 'This kind of payment is not available')

@@ -1,4 +1,5 @@
-import { claimDue } from '../../platform/db/claimDue.js'
+import { sweepDue } from '../../platform/db/sweepDue.js'
+import { createLanes } from '../../platform/lanes.js'
 import { orderFor } from './orders.js'
 import { applyReport } from './settlement.js'
 
@@ -12,15 +13,18 @@ import { applyReport } from './settlement.js'
 // A report is {status, reason?}. A call rejects when the answer is unknown.
 
 const ASK_AGAIN_MS = 10_000
+const CALLS_AT_ONCE = 100
+// Under half of the pool, so that a backlog leaves connections for customers.
+const SETTLED_AT_ONCE = 4
 
 /** When to ask again about an operation that is still pending. No timer ever fails one. */
 export const nextAttempt = now => new Date(+now + ASK_AGAIN_MS)
 
-const follow = (context, operation, report) =>
+const follow = (context, operation, report, inLane = work => work()) =>
 	context.background.run(
 		'asking the network',
 		report.then(answer =>
-			answer.status === 'pending' ? operation : applyReport(context, operation.id, answer),
+			answer.status === 'pending' ? operation : inLane(() => applyReport(context, operation.id, answer)),
 		),
 	)
 
@@ -29,10 +33,11 @@ export const sendToNetwork = (context, operation) =>
 	follow(context, operation, context.network.submit(orderFor(operation)))
 
 /** Asks about the pending operations that are due, and sends any that the network never received. */
-export const sweepPending = async context => {
-	const now = context.clock.now()
+export const sweepPending = context => {
+	const inLane = createLanes(SETTLED_AT_ONCE)
 	const ask = async operation =>
 		(await context.network.status(operation.id)) ?? context.network.submit(orderFor(operation))
-	const due = await claimDue(context.db, 'operations', now, nextAttempt(now))
-	await Promise.all(due.map(operation => follow(context, operation, ask(operation))))
+	return sweepDue(context, { table: 'operations', retryAt: nextAttempt, atOnce: CALLS_AT_ONCE }, operation =>
+		follow(context, operation, ask(operation), inLane),
+	)
 }

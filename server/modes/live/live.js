@@ -8,20 +8,22 @@ import { createContext, startSweeps } from '../context.js'
 import { addAccessLog } from './accessLog.js'
 import { holdLastingSettings } from './lastingSettings.js'
 import { addRateLimits } from './rateLimits.js'
-import { readinessRoutes } from './readiness.js'
+import { addReadiness } from './readiness.js'
 import { addSecurityHeaders } from './securityHeaders.js'
 
 /** The part of the settings that becomes `context.config`. */
 export const configOf = settings => ({
 	bankCode: settings.BANK_CODE,
+	keyPrefix: settings.KEY_PREFIX ?? settings.BANK_CODE,
 	bankName: settings.BANK_NAME,
 	foundationName: settings.FOUNDATION_NAME,
 	pinPepper: settings.PIN_PEPPER,
 })
 
-const liveContext = ({ db, log, settings }) =>
+const liveContext = ({ db, reportDb, log, settings }) =>
 	createContext({
 		db,
+		reportDb,
 		log,
 		clock: { now: () => new Date() },
 		config: configOf(settings),
@@ -50,10 +52,13 @@ const guardWith = settings => app => {
 	})
 }
 
-/** The live bank on `db`, ready to listen. Closing the app closes the database. */
-export const buildLive = async ({ db, log, settings, tls }) => {
-	await migrate(db, 'live')
-	const context = liveContext({ db, log, settings })
+/**
+ * The live bank on `db`, ready to listen. `reportDb` and `migrationDb` are the same database, with longer
+ * limits. Closing the app closes `db` and `reportDb`.
+ */
+export const buildLive = async ({ db, reportDb, migrationDb = db, log, settings, tls }) => {
+	await migrate(migrationDb, 'live')
+	const context = liveContext({ db, reportDb, log, settings })
 	await holdLastingSettings(context)
 
 	const app = await buildApp(context, {
@@ -61,13 +66,13 @@ export const buildLive = async ({ db, log, settings, tls }) => {
 		https: tls,
 		trustProxy: settings.TLS_PROXY_ADDRESSES,
 	})
-	app.register(readinessRoutes, { context })
+	addReadiness(app, context)
 	app.register(inboundSmsRoutes, { context, secret: settings.KANNEL_INBOUND_SECRET })
 	if (settings.SWITCH_URL)
 		app.register(switchNoticeRoutes, { context, secret: settings.SWITCH_NOTICE_SECRET })
 	app.addHook('onClose', async () => {
 		await context.background.stop()
-		await db.destroy()
+		await Promise.all([db.destroy(), reportDb?.destroy()])
 	})
 	startSweeps(context)
 	return { app, context }

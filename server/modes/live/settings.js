@@ -42,6 +42,9 @@ const perMinute = wholeNumber(1, 1_000_000_000)
 export const SETTINGS = {
 	DATABASE_URL: given.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 	BANK_CODE: given.regex(/^(?!000)\d{3}$/, "must be the bank's three digits on the interbank network"),
+	KEY_PREFIX: given
+		.regex(/^\d{3,10}$/, "must be the first 3 to 10 digits of the bank's own interbank keys")
+		.optional(),
 	BANK_NAME: given.max(30, 'must have at most 30 characters, to fit in a text message'),
 	FOUNDATION_NAME: given,
 	PIN_PEPPER: secret,
@@ -96,6 +99,9 @@ const sharedSecrets = env =>
 		return env[name] && first !== name ? `${name} must differ from ${first}` : []
 	})
 
+const foreignPrefix = ({ KEY_PREFIX, BANK_CODE }) =>
+	KEY_PREFIX && BANK_CODE && !KEY_PREFIX.startsWith(BANK_CODE) ? ['KEY_PREFIX must start with BANK_CODE'] : []
+
 const plainHttp = env =>
 	env.TLS_CERT_FILE || env.TLS_KEY_FILE || env.TLS_PROXY_ADDRESSES
 		? []
@@ -109,7 +115,7 @@ export const readSettings = environment => {
 	const { data, error } = z.object(SETTINGS).safeParse(env)
 	const problems = [
 		...(error?.issues.map(({ path, message }) => `${path[0]} ${message}`) ?? []),
-		...[incompleteGroups, sharedSecrets, plainHttp].flatMap(check => check(env)),
+		...[incompleteGroups, sharedSecrets, foreignPrefix, plainHttp].flatMap(check => check(env)),
 	]
 	if (problems.length) throw new SetupError(['The bank cannot start:', ...problems].join('\n  '))
 	return data

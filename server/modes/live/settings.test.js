@@ -48,6 +48,8 @@ for (const [name, value, expected] of [
 	['DATABASE_URL', '/var/lib/sandbox', /postgres:\/\//],
 	['BANK_CODE', '12', /three digits/],
 	['BANK_CODE', '000', /three digits/],
+	['KEY_PREFIX', '99', /first 3 to 10 digits/],
+	['KEY_PREFIX', '646180', /must start with BANK_CODE/],
 	['PORT', '80a', /whole number/],
 	['RATE_LIMIT_PER_ADDRESS', '-5', /whole number/],
 	['TLS_PROXY_ADDRESSES', 'true', /proxy's addresses/],
