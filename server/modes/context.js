@@ -14,9 +14,9 @@ const HOUSEKEEPING_MS = 10 * 60_000
  * - `db`: Kysely on PostgreSQL
  * - `reportDb`: the same database, for reads that may take minutes
  * - `clock`: `{now()}`, the only source of time
- * - `config`: `{bankCode, keyPrefix, bankName, foundationName, pinPepper}`
+ * - `config`: `{bankCode, keyPrefix, bankName, foundationName, pinPepper, advisorLine?}`
  * - `network`: the payment networks; see `operations/settlement.js`
- * - `smsGateway`: `{send({id, phone, body, expiresAt, urgent})}`, which rejects unless the gateway took the text
+ * - `smsGateway`: `{send({id, phone, body, validMs, urgent})}`, which rejects unless the gateway took the text
  * - `log`: pino
  */
 export const createContext = ({ db, reportDb = db, clock, config, network, smsGateway, log }) => ({

@@ -20,6 +20,8 @@ const SETTLED_AT_ONCE = 4
 /** When to ask again about an operation that is still pending. No timer ever fails one. */
 export const nextAttempt = now => new Date(+now + ASK_AGAIN_MS)
 
+const submitOrder = async (context, operation) => context.network.submit(await orderFor(operation, context))
+
 const follow = (context, operation, report, inLane = work => work()) =>
 	context.background.run(
 		'asking the network',
@@ -30,13 +32,17 @@ const follow = (context, operation, report, inLane = work => work()) =>
 
 /** Sends a new operation to its network. Resolves to the operation as it then stands, if the network answers. */
 export const sendToNetwork = (context, operation) =>
-	follow(context, operation, context.network.submit(orderFor(operation)))
+	follow(
+		context,
+		operation,
+		submitOrder(context, operation).then(report => ({ ...report, isFirstAnswer: true })),
+	)
 
 /** Asks about the pending operations that are due, and sends any that the network never received. */
 export const sweepPending = context => {
 	const inLane = createLanes(SETTLED_AT_ONCE)
 	const ask = async operation =>
-		(await context.network.status(operation.id)) ?? context.network.submit(orderFor(operation))
+		(await context.network.status(operation.id)) ?? submitOrder(context, operation)
 	return sweepDue(context, { table: 'operations', retryAt: nextAttempt, atOnce: CALLS_AT_ONCE }, operation =>
 		follow(context, operation, ask(operation), inLane),
 	)

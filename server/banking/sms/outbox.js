@@ -29,7 +29,8 @@ export const queueText = (db, { phone, body, now, minutes, urgent = false }) =>
 		.executeTakeFirstOrThrow()
 
 const send = async (context, text) => {
-	if (text.expiresAt > context.clock.now()) await context.smsGateway.send(text)
+	const validMs = text.expiresAt - context.clock.now()
+	if (validMs > 0) await context.smsGateway.send({ ...text, validMs })
 	await context.db.deleteFrom('outgoingTexts').where('id', '=', text.id).execute()
 	return text
 }

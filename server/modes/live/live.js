@@ -17,6 +17,7 @@ export const configOf = settings => ({
 	keyPrefix: settings.KEY_PREFIX ?? settings.BANK_CODE,
 	bankName: settings.BANK_NAME,
 	foundationName: settings.FOUNDATION_NAME,
+	advisorLine: settings.ADVISOR_LINE,
 	pinPepper: settings.PIN_PEPPER,
 })
 

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { NETWORK_TYPES } from '../../../rules/operationTypes.js'
+import { parsePhone } from '../../../rules/phone.js'
 import { SetupError } from '../../platform/setupError.js'
 
 const SECRET_LENGTH = 32
@@ -63,6 +64,10 @@ export const SETTINGS = {
 	KANNEL_PASSWORD: secret,
 	KANNEL_INBOUND_SECRET: secret,
 	SMS_SHORT_CODE: given.regex(/^\d{3,10}$/, 'must be 3 to 10 digits'),
+	ADVISOR_LINE: given
+		.transform(text => parsePhone(text).value)
+		.refine(Boolean, 'must be a Mexican number of ten digits')
+		.optional(),
 
 	SWITCH_URL: serviceUrl.optional(),
 	SWITCH_TYPES: listOf(z.enum(NETWORK_TYPES), `must list some of ${NETWORK_TYPES.join(', ')}`).optional(),

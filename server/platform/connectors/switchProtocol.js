@@ -1,11 +1,11 @@
 import { createHmac } from 'node:crypto'
 import { z } from 'zod'
 import { MAX_CENTS } from '../../../rules/money.js'
-import { OPERATION_STATUSES } from '../../../rules/operations.js'
+import { REPORTED_STATUSES } from '../../../rules/operations.js'
 import { id, slug } from '../identifiers.js'
 
 /** What the switch says of an order, in an answer or in a notice. */
-export const Report = z.object({ id, status: z.enum(OPERATION_STATUSES), reason: slug.nullish() })
+export const Report = z.object({ id, status: z.enum(REPORTED_STATUSES), reason: slug.nullish() })
 
 export const Bill = z.object({ amountCents: z.int().min(0).max(MAX_CENTS) })
 
