@@ -41,17 +41,17 @@ export const parseDestination = text => {
 	return parse ? parse(value) : { problem: 'destination_length' }
 }
 
-/** The interbank key of one of our accounts, under Mexico City's code. */
-export const interbankKeyFor = (bankCode, accountNumber) => {
-	const digits = `${bankCode}180${accountNumber}`
+/** The interbank key of one of our accounts, under Mexico City's code unless the prefix has another. */
+export const interbankKeyFor = (keyPrefix, accountNumber) => {
+	const digits = (keyPrefix + '180'.slice(keyPrefix.length - 3)).slice(0, 6) + accountNumber
 	return digits + keyCheckDigit(digits)
 }
 
 /** The account number at this bank that a destination stands for, or null if it is at another bank. */
-export const ownAccountNumber = (bankCode, destination) => {
+export const ownAccountNumber = (keyPrefix, destination) => {
 	const kind = destinationKind(destination)
 	if (kind === 'account') return destination
-	return kind === 'key' && destination.startsWith(bankCode) ? destination.slice(6, 17) : null
+	return kind === 'key' && destination.startsWith(keyPrefix) ? destination.slice(6, 17) : null
 }
 
 /** A number with all but its last four digits hidden. */

@@ -3,7 +3,9 @@ import { withoutSeparators } from './text.js'
 // +52 or 00 52, then the retired dialling prefixes. The old mobile 1 counts only after the country
 // code: alone, it is how North American numbers are written.
 const MEXICAN = /^(?:(?:\+|00)?52(?:1|01|04[45])?|01|04[45])?(\d{10})$/
-const CUSTOMER_NUMBER = /^\d{8}$/
+
+/** Shorter than a phone number, so that the two cannot be confused. */
+export const CUSTOMER_NUMBER = /^\d{6,9}$/
 
 /** Reads a Mexican phone number as its ten digits. */
 export const parsePhone = text => {

@@ -49,8 +49,8 @@ test('every refusal that a customer can meet is translated', () => {
 	)
 	const codes = captures(forCustomers, /(?:Refusal\(\s*\d+,|refuse\()\s*'(\w+)'/g)
 	expect(codes.length).toBeGreaterThan(20)
-	const onlyForTheCoreSystem = ['payroll_request_settled']
-	expect(codes.filter(code => !STRINGS.errors[code])).toEqual(onlyForTheCoreSystem)
+	const onlyForTheCoreSystem = ['interbank_key_taken', 'key_outside_prefix', 'payroll_request_settled']
+	expect(codes.filter(code => !STRINGS.errors[code]).sort()).toEqual(onlyForTheCoreSystem)
 })
 
 test("an unknown refusal falls back to the API's message, and her own text stays as she typed it", () => {

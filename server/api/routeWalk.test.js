@@ -12,8 +12,10 @@ import { placesIn, validCall, withValue } from '../../tests/support/walk/validCa
 const ROLES = ['customer', 'advisor', 'core']
 const PUBLIC = [
 	'GET /health',
+	'GET /points',
 	'POST /auth/activate',
 	'POST /auth/code',
+	'POST /auth/code/check',
 	'POST /auth/verify',
 	'POST /desk/api/sign-in',
 ]

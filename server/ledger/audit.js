@@ -28,7 +28,48 @@ const CHECKS = {
 
 	'loan balance differs from its unpaid principal': sql`
 		select a.id from accounts a join installments i on i.loan_account_id = a.id
-		group by a.id having -a.balance_cents <> sum(i.amount_cents - greatest(i.paid_cents, i.interest_cents))`,
+		group by a.id having -a.balance_cents
+			<> sum(case when i.written_off then 0 else i.amount_cents - greatest(i.paid_cents, i.interest_cents) end)`,
+
+	'installments were paid other than by the repayments that stand': sql`
+		select id from (select loan_account_id id, sum(paid_cents - opening_paid_cents) cents from installments group by 1) paid
+		left join (
+			select credit_account_id id, sum(amount_cents) cents from entries e
+			where kind in ('credit_payment', 'cash_repayment') and not exists (select from reversals where reversed_id = e.id)
+			group by 1
+		) repaid using (id)
+		where paid.cents <> coalesce(repaid.cents, 0)`,
+
+	'loan is written off with no record of it, or the reverse': sql`
+		select id from (select distinct loan_account_id id from installments where written_off) marked
+		full join (select account_id id from loan_changes where kind = 'write_off') recorded using (id)
+		where marked.id is null or recorded.id is null`,
+
+	'reversal does not mirror one movement': sql`
+		select e.id from entries e
+		left join reversals r on r.reversal_id = e.id
+		left join entries original on original.id = r.reversed_id
+		where (e.kind = 'reversal' or r.reversal_id is not null)
+			and (e.kind, e.debit_account_id, e.credit_account_id, e.bank_account, e.amount_cents) is distinct from
+				('reversal', original.credit_account_id, original.debit_account_id, original.bank_account, original.amount_cents)`,
+
+	'closed account still has money, a debt, a pocket or a direct debit': sql`
+		select id from accounts a where status = 'closed' and (balance_cents <> 0
+			or id in (select loan_account_id from installments where paid_cents < amount_cents and not written_off)
+			or id in (select account_id from pockets where status = 'open')
+			or id in (select account_id from direct_debits where status <> 'cancelled'))`,
+
+	'anonymised customer still has a name, a contact, a way in or a payee': sql`
+		select id from customers c where anonymised_at is not null and (name <> ''
+			or num_nonnulls(phone, email, address, pin_hash, token_hash) > 0
+			or exists (select from payees where customer_id = c.id))`,
+
+	'entry is not in the journal exactly once': sql`
+		select id from (
+			select id, 1 as count from entries
+			union all select entry_id, -1 from journal
+			union all select unnest(entry_ids), -1 from journal_queue
+		) places group by id having sum(count) <> 0`,
 
 	'operation carries a fee': sql`select id from operations where fee_cents <> 0`,
 
@@ -36,9 +77,9 @@ const CHECKS = {
 		select o.id from operations o left join entries e on e.operation_id = o.id
 		group by o.id
 		having coalesce(array_agg(e.amount_cents) filter (where e.debit_account_id = o.source_account_id), '{}')
-				<> case when o.status in ('completed', 'returned') and o.type <> all(${typesThat('staysInAccount')}) then array[o.amount_cents] else '{}' end
+				<> case when o.status in ('completed', 'returned', 'reversed') and o.type <> all(${typesThat('staysInAccount')}) then array[o.amount_cents] else '{}' end
 			or coalesce(array_agg(e.amount_cents) filter (where e.credit_account_id = o.source_account_id), '{}')
-				<> case when o.status = 'returned' then array[o.amount_cents] else '{}' end`,
+				<> case when o.status in ('returned', 'reversed') then array[o.amount_cents] else '{}' end`,
 
 	'entry names an operation that does not exist': sql`
 		select e.id from entries e

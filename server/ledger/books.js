@@ -2,20 +2,24 @@ import groupBy from 'lodash/groupBy.js'
 import { v7 as timeOrderedId } from 'uuid'
 import { bankDate } from '../../rules/calendar.js'
 import { outgoingCentsOn } from '../../rules/limits.js'
+import { outstandingCents } from '../../rules/loans.js'
 import { MOVEMENT_KINDS } from '../../rules/movementKinds.js'
 import { inTransaction } from '../platform/db/kysely.js'
 import { planWithIndexes } from '../platform/db/prepared.js'
 import { HeldRows } from './heldRows.js'
 import { CONTENTS, LOCKS } from './locks.js'
-import { assertWritten, writeChanges } from './tables.js'
+import { assertWritten, writeChanges, writeSchedule } from './tables.js'
 
 /** The bank's own accounts. They only gain entries, and have no balance row for payments to queue on. */
 export const BANK_ACCOUNTS = {
 	cash: { name: 'cash' },
 	foundation: { name: 'foundation' },
+	incoming_transfers: { name: 'incoming_transfers' },
 	interest: { name: 'interest' },
 	lending: { name: 'lending' },
+	opening_balances: { name: 'opening_balances' },
 	settlement: { name: 'settlement' },
+	write_offs: { name: 'write_offs' },
 }
 
 const assertCents = cents => {
@@ -33,7 +37,9 @@ class Books {
 	#changes = {}
 	#held = new HeldRows()
 
-	constructor(db, clock) {
+	constructor(db, clock, afterCommit) {
+		/** Takes a function to call once the transaction has committed, such as one that sends a text. */
+		this.afterCommit = afterCommit
 		this.db = db
 		this.clock = clock
 		this.#readClock()
@@ -130,6 +136,9 @@ class Books {
 	 */
 	post(from, to, amountCents, entry) {
 		if (!MOVEMENT_KINDS[entry.kind]) throw new Error(`This kind of movement has no label: ${entry.kind}`)
+		// A network can return a transfer after its account was closed. The money is still hers.
+		if (entry.kind === 'return' && to.status === 'closed') this.setStatus(to, 'blocked')
+		if (from.status === 'closed' || to.status === 'closed') throw new Error('A closed account takes no entry')
 		if (from !== BANK_ACCOUNTS[from.name]) this.#adjust('accounts', from, 'balanceCents', -amountCents)
 		if (to !== BANK_ACCOUNTS[to.name]) this.#adjust('accounts', to, 'balanceCents', amountCents)
 		const id = timeOrderedId()
@@ -143,6 +152,10 @@ class Books {
 			postedAt: this.now,
 		})
 		return id
+	}
+
+	setStatus(account, status) {
+		this.#change('accounts', account, { status })
 	}
 
 	/** Sets money aside for a pending operation, or releases it if negative. */
@@ -164,6 +177,16 @@ class Books {
 
 	payInstallment(installment, cents) {
 		this.#adjust('installments', installment, 'paidCents', cents)
+	}
+
+	/** Gives a loan other installments, which must owe the principal that its account does. */
+	async replaceSchedule(loanAccount, installments) {
+		const { id, balanceCents } = this.#held.writable('accounts', loanAccount)
+		if (outstandingCents(installments) + balanceCents !== 0)
+			throw new Error(`This schedule is not for the principal of loan ${id}`)
+		if (!this.#changes || this.#changes.installments) throw new Error('Too late to replace a schedule')
+		this.#held.release(row => row.loanAccountId === id)
+		await writeSchedule(this.db, id, installments)
 	}
 
 	addOperation(operation) {
@@ -207,15 +230,17 @@ const withOpenBooks = new WeakSet()
 
 /** Runs `work(books)` in a transaction, and writes its changes. Whatever it throws undoes them. */
 export const withBooks = async (context, work) => {
+	const followUps = []
 	const { value, refusal } = await inTransaction(context.db, async db => {
 		if (withOpenBooks.has(db)) throw new Error('The books of this transaction are already open')
 		await planWithIndexes(db)
 		withOpenBooks.add(db)
-		const books = new Books(db, context.clock)
+		const books = new Books(db, context.clock, followUp => followUps.push(followUp))
 		const outcome = await outcomeOf(work, books).finally(() => withOpenBooks.delete(db))
 		await books.close()
 		return outcome
 	})
+	for (const followUp of followUps) followUp()
 	if (refusal) throw refusal
 	return value
 }

@@ -34,6 +34,11 @@ export class HeldRows {
 		return this.#byId.get(row.id).view
 	}
 
+	/** Lets go of the rows that match, which can then no longer be changed. */
+	release(matches) {
+		for (const [id, { row }] of this.#byId) if (matches(row)) this.#byId.delete(id)
+	}
+
 	has(id) {
 		return this.#byId.has(id)
 	}

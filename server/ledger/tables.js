@@ -7,7 +7,12 @@ const WRITERS = {
 		outgoingDate: 'date',
 		outgoingCents: 'bigint',
 	}),
-	accounts: bulkUpdate('accounts', { balanceCents: 'bigint', pocketedCents: 'bigint', heldCents: 'bigint' }),
+	accounts: bulkUpdate('accounts', {
+		balanceCents: 'bigint',
+		pocketedCents: 'bigint',
+		heldCents: 'bigint',
+		status: 'text',
+	}),
 	pockets: bulkUpdate('pockets', { balanceCents: 'bigint', status: 'text' }),
 	installments: bulkUpdate('installments', { paidCents: 'bigint' }),
 	entries: bulkInsert('entries', {
@@ -60,6 +65,18 @@ const WRITERS = {
 
 /** Writes each kind of change that the books gather. */
 export const writeChanges = writeTogether(WRITERS)
+
+/** Stores a loan's installments in place of any that it had, numbered in the order given. */
+export const writeSchedule = async (db, loanAccountId, installments) => {
+	const rows = installments.map((installment, at) => ({
+		id: crypto.randomUUID(),
+		...installment,
+		loanAccountId,
+		number: at + 1,
+	}))
+	await db.deleteFrom('installments').where('loanAccountId', '=', loanAccountId).execute()
+	await db.insertInto('installments').values(rows).execute()
+}
 
 /** Throws if `record` has a field that `writeChanges` would silently leave out of `table`. */
 export const assertWritten = (table, record) => {

@@ -2,12 +2,12 @@ import { z } from 'zod'
 import { issueActivationCode } from '../../banking/access/activation.js'
 import { setFrozen } from '../../banking/access/session.js'
 import { once } from '../../banking/core/once.js'
-import { id } from '../../platform/identifiers.js'
-import { found, Refusal } from '../../platform/refusal.js'
+import { lockCustomer } from '../../banking/core/customers.js'
+import { Refusal } from '../../platform/refusal.js'
 import { idParams, instant, text } from '../http/fields.js'
 import { customerView } from './customers.js'
 import { keyedCall } from './declare.js'
-import { Customer } from './schemas.js'
+import { Customer, optionallyKeyed } from './schemas.js'
 
 export const accessRoutes = async (app, { context }) => {
 	app.post(
@@ -17,15 +17,14 @@ export const accessRoutes = async (app, { context }) => {
 				summary:
 					'Issue the code for a first or forgotten PIN, to hand over in person. It ends any earlier one',
 				params: idParams,
-				body: z.strictObject({ idempotencyKey: id.optional() }).nullish(),
+				body: optionallyKeyed({}).nullish(),
 				response: { 201: z.object({ code: text, expiresAt: instant }) },
 			},
 		},
-		async ({ routeOptions, params, body }, reply) => {
-			const idempotencyKey = body?.idempotencyKey ?? crypto.randomUUID()
+		async (request, reply) => {
 			let activation
-			await once(context, keyedCall({ routeOptions, params, body: { idempotencyKey } }), async books => {
-				const customer = found((await books.lockCustomers([params.id]))[0])
+			await once(context, keyedCall(request), async books => {
+				const customer = await lockCustomer(books, request.params.id)
 				activation = await issueActivationCode(context, books.db, customer.id)
 				return customer.id
 			})

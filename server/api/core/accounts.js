@@ -1,18 +1,18 @@
 import { z } from 'zod'
-import { parseDigits, textParser } from '../../../rules/text.js'
-import { takeDeposit } from '../../banking/accounts/cash.js'
-import { accountView } from '../../banking/accounts/list.js'
+import { parseDigits } from '../../../rules/text.js'
+import { accountView, listAccounts } from '../../banking/accounts/list.js'
 import { listMovements } from '../../banking/accounts/movements.js'
+import { setAccountStatus } from '../../banking/core/accountStatus.js'
+import { lockCustomer } from '../../banking/core/customers.js'
 import { addAccount } from '../../banking/customers/enrol.js'
 import { openLoan } from '../../banking/loans/open.js'
 import { findById } from '../../platform/db/findById.js'
 import { pageQuery } from '../../platform/db/paging.js'
-import { id } from '../../platform/identifiers.js'
-import { found } from '../../platform/refusal.js'
-import { amount, cents, idParams, instant, pageOf, typed } from '../http/fields.js'
-import { Movement } from '../schemas/accounts.js'
-import { declareCreation, declareList } from './declare.js'
-import { CoreAccount, keyed, NewAccount, NewCoreLoan } from './schemas.js'
+import { idParams, pageOf, typed } from '../http/fields.js'
+import { ACCOUNT_STATUSES, Movement } from '../schemas/accounts.js'
+import { customerView } from './customers.js'
+import { declareChange, declareCreation, declareList } from './declare.js'
+import { AccountWithHolder, CoreAccount, keyed, NewAccount, NewCoreLoan, optionallyKeyed } from './schemas.js'
 
 export const accountRoutes = async (app, { context }) => {
 	const declareOpening = (path, summary, body, open) =>
@@ -22,7 +22,7 @@ export const accountRoutes = async (app, { context }) => {
 			body: keyed(body),
 			record: CoreAccount,
 			create: async (books, request) => {
-				const customer = found((await books.lockCustomers([request.params.id]))[0])
+				const customer = await lockCustomer(books, request.params.id)
 				return (await open(books, customer, request.body)).id
 			},
 			read: async id => accountView(await findById(context.db, 'accounts', id)),
@@ -51,6 +51,33 @@ export const accountRoutes = async (app, { context }) => {
 		view: accountView,
 	})
 
+	const read = async id => {
+		const { customerId } = await findById(context.db, 'accounts', id)
+		const account = (await listAccounts(context, customerId)).find(hers => hers.id === id)
+		return { ...account, holder: customerView(await findById(context.db, 'customers', customerId)) }
+	}
+
+	app.get(
+		'/accounts/:id',
+		{
+			schema: {
+				summary: 'An account and its holder',
+				params: idParams,
+				response: { 200: AccountWithHolder },
+			},
+		},
+		({ params }) => read(params.id),
+	)
+
+	declareChange(app, context, '/accounts/:id/status', {
+		summary: 'Block, unblock or close an account. Closing is final',
+		params: idParams,
+		body: optionallyKeyed({ status: z.enum(ACCOUNT_STATUSES) }),
+		record: AccountWithHolder,
+		change: (books, { params, body }) => setAccountStatus(books, params.id, body.status),
+		read,
+	})
+
 	app.get(
 		'/accounts/:id/movements',
 		{
@@ -64,25 +91,4 @@ export const accountRoutes = async (app, { context }) => {
 		async ({ params, query }) =>
 			listMovements(context.db, (await findById(context.db, 'accounts', params.id)).id, query),
 	)
-
-	declareCreation(app, context, '/accounts/:id/deposits', {
-		summary: 'Credit a savings account with cash, a salary or a transfer from another bank',
-		params: idParams,
-		body: keyed({
-			amountCents: amount,
-			description: typed(textParser(60)).describe('What she reads in her movements'),
-			reference: typed(textParser(40, { optional: true })).nullish(),
-		}),
-		record: z.object({
-			id: id.describe("The movement's id"),
-			accountId: id,
-			amountCents: cents,
-			postedAt: instant,
-		}),
-		create: (books, { params, body }) => takeDeposit(books, params.id, body),
-		read: async id => {
-			const entry = await findById(context.db, 'entries', id)
-			return { ...entry, accountId: entry.creditAccountId }
-		},
-	})
 }

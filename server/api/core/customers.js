@@ -1,11 +1,21 @@
+import omit from 'lodash/omit.js'
 import { z } from 'zod'
 import { parsePhone } from '../../../rules/phone.js'
 import { listAccounts } from '../../banking/accounts/list.js'
+import { anonymise } from '../../banking/core/anonymise.js'
+import { changeDetails } from '../../banking/core/customers.js'
 import { enrolCustomer } from '../../banking/customers/enrol.js'
 import { findById } from '../../platform/db/findById.js'
 import { idParams, typed } from '../http/fields.js'
-import { declareCreation, declareList } from './declare.js'
-import { Customer, customerNumber, CustomerWithAccounts, NewCustomer } from './schemas.js'
+import { declareChange, declareCreation, declareList } from './declare.js'
+import {
+	Customer,
+	CustomerChanges,
+	customerNumber,
+	CustomerWithAccounts,
+	NewCustomer,
+	optionallyKeyed,
+} from './schemas.js'
 
 /** A customer as the core system sees her. */
 export const customerView = customer => ({ ...customer, hasPin: Boolean(customer.pinHash) })
@@ -43,4 +53,24 @@ export const customerRoutes = async (app, { context }) => {
 		},
 		({ params }) => read(params.id),
 	)
+
+	declareChange(app, context, '/customers/:id', {
+		method: 'PATCH',
+		summary: 'Correct her details. A new phone signs her out, and the old number is told',
+		params: idParams,
+		body: CustomerChanges,
+		record: CustomerWithAccounts,
+		change: (books, { params, body }) =>
+			changeDetails(context, books, params.id, omit(body, 'idempotencyKey')),
+		read,
+	})
+
+	declareChange(app, context, '/customers/:id/anonymise', {
+		summary: 'Erase who she is and keep the money records, once her accounts are closed. It cannot be undone',
+		params: idParams,
+		body: optionallyKeyed({}).nullish(),
+		record: CustomerWithAccounts,
+		change: (books, { params }) => anonymise(books, params.id),
+		read,
+	})
 }

@@ -3,10 +3,11 @@ import { pageQuery, readPage } from '../../platform/db/paging.js'
 import { createdOrRepeated, pageOf, sendCreated } from '../http/fields.js'
 
 /** A request as `once` compares it. The form of `call` is stored in fingerprints, and must not change. */
-export const keyedCall = ({ routeOptions, params, body: { idempotencyKey, ...content } }) => ({
-	idempotencyKey,
-	call: [routeOptions.url, params, content],
-})
+export const keyedCall = ({ routeOptions, params, staff, body }) => {
+	// Where the key is optional, a call without one is never a repeat.
+	const { idempotencyKey = crypto.randomUUID(), ...content } = body ?? {}
+	return { idempotencyKey, call: [routeOptions.url, params, content], staffId: staff.id }
+}
 
 /**
  * Declares a call that makes one record. `create(books, request)` returns its id, and runs once for
@@ -18,6 +19,19 @@ export const declareCreation = (app, context, path, { record, create, read, ...s
 		return sendCreated(reply, { record: await read(id), created })
 	})
 
+/**
+ * Declares a call that changes one record, and answers 200 with it. `change(books, request)` returns its id.
+ * With an `idempotencyKey`, a late copy of the call cannot undo a newer change.
+ */
+export const declareChange = (app, context, url, { method = 'POST', record, change, read, ...schema }) =>
+	app.route({
+		method,
+		url,
+		schema: { ...schema, response: { 200: record } },
+		handler: async request =>
+			read((await once(context, keyedCall(request), books => change(books, request))).id),
+	})
+
 /** Declares a paged list of `table`, newest first. `filters` gives a schema for each column that can be matched. */
 export const declareList = (app, context, path, { summary, table, record, filters, by, view }) =>
 	app.get(
@@ -25,8 +39,7 @@ export const declareList = (app, context, path, { summary, table, record, filter
 		{
 			schema: {
 				summary,
-				// Strict, so that a misspelt filter is refused rather than answered with somebody else's record.
-				querystring: filters.partial().extend(pageQuery.shape).strict(),
+				querystring: filters.partial().extend(pageQuery.shape),
 				response: { 200: pageOf(record) },
 			},
 		},

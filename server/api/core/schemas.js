@@ -1,10 +1,11 @@
 import { z } from 'zod'
 import { parseAddress, parseEmail } from '../../../rules/contact.js'
+import { parseInterbankKey } from '../../../rules/destinations.js'
 import { MAX_CENTS } from '../../../rules/money.js'
-import { parsePhone } from '../../../rules/phone.js'
+import { CUSTOMER_NUMBER, parsePhone } from '../../../rules/phone.js'
 import { textParser } from '../../../rules/text.js'
 import { id } from '../../platform/identifiers.js'
-import { amount, cents, date, text, typed } from '../http/fields.js'
+import { amount, cents, date, instant, text, typed } from '../http/fields.js'
 import { Account } from '../schemas/accounts.js'
 import { User } from '../schemas/customers.js'
 import { NewLoan } from '../schemas/loans.js'
@@ -14,7 +15,12 @@ const MOST_AT_ENROLMENT = 10
 /** The body of a call that makes a record. Strict, so that a misspelt field is refused, not dropped. */
 export const keyed = fields => z.strictObject({ idempotencyKey: id, ...fields })
 
-export const customerNumber = z.string().regex(/^\d{8}$/, 'A customer number has 8 digits')
+/** The body of a call that is safe to repeat as it is, and takes a key all the same. */
+export const optionallyKeyed = fields => keyed(fields).partial({ idempotencyKey: true })
+
+export const reason = typed(textParser(200)).describe('Kept for the bank. She does not see it')
+
+export const customerNumber = z.string().regex(CUSTOMER_NUMBER, 'A customer number has 6 to 9 digits')
 
 const productName = typed(textParser(60)).optional()
 
@@ -23,6 +29,9 @@ export const NewAccount = z.discriminatedUnion('type', [
 		type: z.literal('savings'),
 		productName,
 		balanceCents: cents.min(0).max(MAX_CENTS).default(0),
+		interbankKey: typed(parseInterbankKey)
+			.optional()
+			.describe('The one that she has had so far. Without it, the bank draws one'),
 	}),
 	z.strictObject({
 		type: z.literal('insurance'),
@@ -37,12 +46,18 @@ export const NewCoreLoan = NewLoan.strict().refine(loan => loan.kind !== 'group'
 	path: ['groupId'],
 })
 
-export const NewCustomer = keyed({
-	customerNumber: customerNumber.optional().describe('Without it, the bank draws one'),
+const DETAILS = {
 	name: typed(textParser(100)),
-	phone: typed(parsePhone),
+	phone: typed(parsePhone).nullish().describe('Without one she cannot use the app, but counts in her group'),
 	email: typed(parseEmail).nullish(),
 	address: typed(parseAddress).nullish(),
+}
+
+export const CustomerChanges = optionallyKeyed({ ...DETAILS, name: DETAILS.name.optional() })
+
+export const NewCustomer = keyed({
+	customerNumber: customerNumber.optional().describe('Without it, the bank draws one'),
+	...DETAILS,
 	accounts: z.array(NewAccount).max(MOST_AT_ENROLMENT).default([]),
 	loans: z.array(NewCoreLoan).max(MOST_AT_ENROLMENT).default([]),
 })
@@ -50,8 +65,14 @@ export const NewCustomer = keyed({
 export const CoreAccount = Account.extend({ accountNumber: text })
 
 export const Customer = User.omit({ biometricEnabled: true }).extend({
+	phone: text.nullable(),
+	anonymisedAt: instant.nullable(),
 	hasPin: z.boolean(),
 	frozen: z.boolean(),
 })
 
 export const CustomerWithAccounts = Customer.extend({ accounts: z.array(CoreAccount) })
+
+export const AccountWithHolder = CoreAccount.extend({ holder: Customer })
+
+export const loanParams = z.object({ accountId: id })

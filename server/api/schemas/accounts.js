@@ -1,7 +1,10 @@
 import { z } from 'zod'
+import { MOVEMENT_KINDS } from '../../../rules/movementKinds.js'
 import { id } from '../../platform/identifiers.js'
 import { cents, date, instant, text } from '../http/fields.js'
 import { LoanPosition } from './loans.js'
+
+export const ACCOUNT_STATUSES = ['active', 'blocked', 'closed']
 
 export const Account = z.object({
 	id,
@@ -17,7 +20,7 @@ export const Account = z.object({
 	),
 	pocketedCents: cents,
 	heldCents: cents,
-	status: z.enum(['active', 'blocked', 'closed']),
+	status: z.enum(ACCOUNT_STATUSES),
 	openedAt: instant,
 	loan: LoanPosition.nullish(),
 	insurance: z.object({ coverageCents: cents, validUntil: date }).nullable(),
@@ -30,7 +33,8 @@ export const Movement = z.object({
 	amountCents: cents.describe('Positive for money in, negative for money out'),
 	description: text,
 	operationId: id.nullable(),
-	kind: text.describe('An operation type, or deposit, direct_debit, return, disbursement or interest'),
+	kind: text.describe(`One of ${Object.keys(MOVEMENT_KINDS).join(', ')}`),
+	reversalOf: id.nullish().describe('On a reversal, the movement that it undoes'),
 	counterparty: text.nullable(),
 	concept: text.nullable(),
 	reference: text.nullable(),

@@ -45,7 +45,7 @@ test('movements come 30 at a time, newest first, with none repeated or missed', 
 		[30, 30, 5],
 	)
 	assert.equal(new Set(all.map(movement => movement.id)).size, 65)
-	assert.equal(all.at(-1).kind, 'deposit')
+	assert.equal(all.at(-1).kind, 'opening_balance')
 })
 
 test('movements are filtered by direction and by inclusive dates', async () => {

@@ -1,8 +1,11 @@
-import { addDays, startOfBankDate } from '../../../rules/calendar.js'
+import { sql } from 'kysely'
 import { MOVEMENT_KINDS } from '../../../rules/movementKinds.js'
-import { newestFirst, toPage } from '../../platform/db/paging.js'
+import { newestFirst, toPage, withinDates } from '../../platform/db/paging.js'
 
 const SIDES = { in: 'creditAccountId', out: 'debitAccountId' }
+
+const REVERSAL_OF = sql`case when kind = 'reversal' then
+	(select reversed_id from reversals where reversal_id = entries.id) end`.as('reversalOf')
 
 const movementView = accountId => entry => {
 	const incoming = entry.creditAccountId === accountId
@@ -21,10 +24,8 @@ const movementView = accountId => entry => {
 /** One page of an account's movements. Each direction has its own index; together they are merged. */
 export const listMovements = async (db, accountId, { from, to, direction, ...page }) => {
 	const side = column => {
-		let query = db.selectFrom('entries').selectAll().where(column, '=', accountId)
-		if (from) query = query.where('postedAt', '>=', startOfBankDate(from))
-		if (to) query = query.where('postedAt', '<', startOfBankDate(addDays(to, 1)))
-		return newestFirst(query, 'postedAt', page)
+		const query = db.selectFrom('entries').selectAll().select(REVERSAL_OF).where(column, '=', accountId)
+		return newestFirst(withinDates(query, 'postedAt', { from, to }), 'postedAt', page)
 	}
 	const both = () => {
 		const [credits, debits] = Object.values(SIDES).map(column =>

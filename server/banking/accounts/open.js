@@ -1,25 +1,51 @@
-import { interbankKeyFor } from '../../../rules/destinations.js'
+import { interbankKeyFor, ownAccountNumber } from '../../../rules/destinations.js'
 import { BANK_ACCOUNTS } from '../../ledger/books.js'
 import { insertWithRandomNumber } from '../../platform/db/randomNumber.js'
 import { Refusal } from '../../platform/refusal.js'
 import { randomDigits } from '../../platform/secrets.js'
 
-/** Opens an empty account, which the books then hold. */
-export const openAccount = async (context, books, customer, { type, productName, insurance }) => {
-	const account = await insertWithRandomNumber(books.db, 'accounts', () => {
-		const accountNumber = randomDigits(11)
-		return {
-			id: crypto.randomUUID(),
-			customerId: customer.id,
-			type,
-			productName,
-			accountNumber,
-			interbankKey: type === 'savings' ? interbankKeyFor(context.config.bankCode, accountNumber) : null,
-			insurance,
-			status: 'active',
-			openedAt: books.now,
-		}
-	})
+const KEY_DIGITS_BEFORE_ACCOUNT = 6
+const ACCOUNT_DIGITS = 11
+
+// A prefix longer than the bank's and the city's codes fixes the first digits of every account number.
+const drawNumbers = keyPrefix => {
+	const fixed = keyPrefix.slice(KEY_DIGITS_BEFORE_ACCOUNT)
+	const accountNumber = fixed + randomDigits(ACCOUNT_DIGITS - fixed.length)
+	return { accountNumber, interbankKey: interbankKeyFor(keyPrefix, accountNumber) }
+}
+
+const numbersOfKey = async (db, keyPrefix, interbankKey, field) => {
+	const accountNumber = ownAccountNumber(keyPrefix, interbankKey)
+	if (!accountNumber)
+		throw new Refusal(422, 'key_outside_prefix', `This bank's interbank keys start with ${keyPrefix}`, {
+			field,
+		})
+	if (
+		await db.selectFrom('accounts').select('id').where('accountNumber', '=', accountNumber).executeTakeFirst()
+	)
+		throw new Refusal(409, 'interbank_key_taken', 'Another account has this interbank key', { field })
+	return { accountNumber, interbankKey }
+}
+
+/**
+ * Opens an empty account, which the books then hold. A savings account may bring the `interbankKey`
+ * that it has had so far; a refusal of that names `keyField`.
+ */
+export const openAccount = async ({ config: { keyPrefix } }, books, customer, wanted) => {
+	const { type, productName, insurance, interbankKey, keyField } = wanted
+	const account = await insertWithRandomNumber(books.db, 'accounts', async () => ({
+		id: crypto.randomUUID(),
+		customerId: customer.id,
+		type,
+		productName,
+		...(interbankKey
+			? await numbersOfKey(books.db, keyPrefix, interbankKey, keyField)
+			: drawNumbers(keyPrefix)),
+		...(type !== 'savings' && { interbankKey: null }),
+		insurance,
+		status: 'active',
+		openedAt: books.now,
+	}))
 	return books.holdNewAccount(account)
 }
 
@@ -33,9 +59,12 @@ export const accountsOf = (db, customer) =>
 		.orderBy('id')
 		.execute()
 
+/** Where a deposit can come from, and the bank's account that it is booked against. */
+export const DEPOSIT_SOURCES = { cash: BANK_ACCOUNTS.cash, transfer: BANK_ACCOUNTS.incoming_transfers }
+
 /** Credits a locked account with money from outside the bank, and returns the movement's id. */
-export const deposit = (books, account, { amountCents, description, reference }) =>
-	books.post(BANK_ACCOUNTS.cash, account, amountCents, {
+export const deposit = (books, account, { amountCents, description, reference, source = 'cash' }) =>
+	books.post(DEPOSIT_SOURCES[source], account, amountCents, {
 		kind: 'deposit',
 		creditLabel: description,
 		reference,

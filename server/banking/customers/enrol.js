@@ -1,8 +1,10 @@
+import { BANK_ACCOUNTS } from '../../ledger/books.js'
 import { insertWithRandomNumber } from '../../platform/db/randomNumber.js'
 import { Refusal } from '../../platform/refusal.js'
 import { hashPin, randomDigits } from '../../platform/secrets.js'
-import { deposit, openAccount } from '../accounts/open.js'
+import { openAccount } from '../accounts/open.js'
 import { openLoan } from '../loans/open.js'
+import { adoptCallbackOfPhone } from '../support/merge.js'
 
 const PRODUCT_NAMES = { savings: 'Cuenta de ahorro', insurance: 'Seguro de vida' }
 
@@ -29,11 +31,13 @@ const register = async (context, books, { customerNumber, name, phone, email, ad
 	})
 }
 
-/** Gives her a savings account, with any balance that it brings, or an insurance policy. */
-export const addAccount = async (context, books, customer, wanted) => {
-	const { type, productName = PRODUCT_NAMES[type], balanceCents, insurance } = wanted
-	const account = await openAccount(context, books, customer, { type, productName, insurance })
-	if (balanceCents) deposit(books, account, { amountCents: balanceCents, description: 'Saldo inicial' })
+/** Gives her a savings account, with any balance that it brings, or an insurance policy. `path` is its place in the request. */
+export const addAccount = async (context, books, customer, wanted, path = 'account') => {
+	const { type, productName = PRODUCT_NAMES[type], balanceCents } = wanted
+	const keyField = `${path}.interbankKey`
+	const account = await openAccount(context, books, customer, { ...wanted, type, productName, keyField })
+	if (balanceCents)
+		books.post(BANK_ACCOUNTS.opening_balances, account, balanceCents, { kind: 'opening_balance' })
 	return account
 }
 
@@ -43,8 +47,10 @@ export const addAccount = async (context, books, customer, wanted) => {
  */
 export const enrolCustomer = async (context, books, { accounts = [], loans = [], ...identity }) => {
 	const customer = await register(context, books, identity)
+	if (customer.phone) await adoptCallbackOfPhone(books, customer)
 	const opened = []
-	for (const account of accounts) opened.push(await addAccount(context, books, customer, account))
+	for (const [at, account] of accounts.entries())
+		opened.push(await addAccount(context, books, customer, account, `accounts.${at}`))
 	for (const loan of loans) opened.push(await openLoan(context, books, customer, loan))
 	return { ...customer, accounts: opened }
 }

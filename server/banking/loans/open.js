@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js'
-import { outstandingCents } from '../../../rules/loans.js'
+import { loanProgress, outstandingCents } from '../../../rules/loans.js'
 import { BANK_ACCOUNTS } from '../../ledger/books.js'
 import { openAccount } from '../accounts/open.js'
 
@@ -9,13 +9,11 @@ const PRODUCT_NAMES = { group: 'Crédito grupal', individual: 'Crédito individu
 export const openLoan = async (context, books, customer, loan) => {
 	const { kind, productName = PRODUCT_NAMES[kind], groupName, groupId = groupName } = loan
 	const account = await openAccount(context, books, customer, { type: 'credit', productName })
-	const installments = sortBy(loan.installments, 'dueDate').map((installment, at) => ({
+	const installments = sortBy(loan.installments, 'dueDate').map(({ paidCents = 0, ...installment }) => ({
 		interestCents: 0,
-		paidCents: 0,
 		...installment,
-		id: crypto.randomUUID(),
-		loanAccountId: account.id,
-		number: at + 1,
+		paidCents,
+		openingPaidCents: paidCents,
 	}))
 
 	const group = kind === 'group' ? { groupId, groupName } : {}
@@ -23,8 +21,11 @@ export const openLoan = async (context, books, customer, loan) => {
 		.insertInto('loans')
 		.values({ accountId: account.id, kind, ...group })
 		.execute()
-	await books.db.insertInto('installments').values(installments).execute()
-	const principalCents = outstandingCents(installments)
-	if (principalCents) books.post(account, BANK_ACCOUNTS.lending, principalCents, { kind: 'disbursement' })
+	// A half-paid loan shows what she borrowed, and then what she had paid of it.
+	const lentCents = loanProgress(installments).originalCents
+	const repaidCents = lentCents - outstandingCents(installments)
+	if (lentCents) books.post(account, BANK_ACCOUNTS.lending, lentCents, { kind: 'disbursement' })
+	if (repaidCents) books.post(BANK_ACCOUNTS.lending, account, repaidCents, { kind: 'earlier_repayments' })
+	await books.replaceSchedule(account, installments)
 	return account
 }

@@ -29,7 +29,7 @@ const receivingAccount = async (db, customer, accountId) => {
 export const describePayrollRequest = async (context, books, customer, wanted) => {
 	const { employerName, originBank, originInterbankKey } = wanted
 	const account = await receivingAccount(books.db, customer, wanted.accountId)
-	if (ownAccountNumber(context.config.bankCode, originInterbankKey)) {
+	if (ownAccountNumber(context.config.keyPrefix, originInterbankKey)) {
 		throw new Refusal(422, 'own_bank_key', 'This key is ours. Enter the one where your salary goes now', {
 			field: 'originInterbankKey',
 		})

@@ -17,6 +17,30 @@ export const addStaff = async (db, { username, name = username, role, secret = r
 	return secret
 }
 
+/** Every credential, without its secret. */
+export const listStaff = async db => {
+	const staff = await db.selectFrom('staff').selectAll().orderBy('username').execute()
+	return staff.map(({ username, name, role, secretHash }) => ({
+		username,
+		name,
+		role,
+		isActive: Boolean(secretHash),
+	}))
+}
+
+/** Gives a member of staff another secret, or none if it is null, and ends their desk sign-ins. Returns their role. */
+export const replaceSecret = (db, username, secret) =>
+	db.transaction().execute(async transaction => {
+		const { id, role } = await transaction
+			.updateTable('staff')
+			.set({ secretHash: secret && digest(secret) })
+			.where('username', '=', username)
+			.returning(['id', 'role'])
+			.executeTakeFirstOrThrow(() => new SetupError(`Nobody has the username ${username}. See: staff list`))
+		await transaction.deleteFrom('deskSessions').where('advisorId', '=', id).execute()
+		return role
+	})
+
 /** The member of staff with this role and secret, or undefined. */
 export const findStaff = (db, role, secret) =>
 	db

@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import { z } from 'zod'
+import { addDays, startOfBankDate } from '../../../rules/calendar.js'
 
 // A cursor is the instant and id of the last row served, so every page costs the same.
 const CURSOR = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
@@ -9,6 +10,12 @@ export const pageQuery = z.object({
 	cursor: z.string().regex(CURSOR, 'Expected the nextCursor of an earlier page').optional(),
 	limit: z.coerce.number().int().min(1).max(100).default(30),
 })
+
+/** Narrows a query to the bank dates `from` and `to`, both included and each optional. */
+export const withinDates = (query, column, { from, to }) =>
+	query
+		.$if(Boolean(from), some => some.where(column, '>=', startOfBankDate(from)))
+		.$if(Boolean(to), some => some.where(column, '<', startOfBankDate(addDays(to, 1))))
 
 /** Narrows a query to one page, newest first, plus one row that shows whether more follow. */
 export const newestFirst = (query, column, { cursor, limit }) => {

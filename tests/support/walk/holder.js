@@ -26,6 +26,8 @@ export const createHolder = sandbox => {
 			},
 			savings: async () => (await holder.customer()).savings,
 			credit: async () => (await holder.customer()).credit,
+			group: async () => ({ id: (await holder.customer()).loan.groupName }),
+			movement: async () => (await (await holder.customer()).movements()).at(-1),
 			outsidePayee: () => payee('transfer', OUTSIDE_KEY),
 			insidePayee: async () => payee('transfer', (await sandbox.enrol()).savings.accountNumber),
 			billPayee: () => payee('biller', WATER_REFERENCE, { billerId: 'agua' }),

@@ -1,3 +1,4 @@
+import { interbankKeyFor } from '../../../rules/destinations.js'
 import { EXAMPLE_ADVISOR } from '../../../server/modes/sandbox/examples/staff.js'
 import { randomDigits } from '../../../server/platform/secrets.js'
 import { OUTSIDE_KEY, PIN } from '../client.js'
@@ -11,7 +12,9 @@ const RECORD_IN_PATH = {
 	accounts: 'savings',
 	customers: 'customer',
 	'direct-debits': 'debit',
+	groups: 'group',
 	loans: 'credit',
+	movements: 'movement',
 	operations: 'operation',
 	payees: 'outsidePayee',
 	'payroll-requests': 'payrollRequest',
@@ -24,6 +27,7 @@ const RECORD_IN_FIELD = {
 	accountId: 'savings',
 	customerId: 'customer',
 	loanAccountId: 'credit',
+	movementId: 'movement',
 	operationId: 'operation',
 	pocketId: 'pocket',
 	sourceAccountId: 'savings',
@@ -38,6 +42,7 @@ const PAYEE_FOR_TYPE = {
 
 const CONSTANTS = {
 	accountNumber: '12345678901',
+	after: '0',
 	billerId: 'agua',
 	carrier: 'azul',
 	destination: OUTSIDE_KEY,
@@ -52,6 +57,7 @@ const CONSTANTS = {
 	payeeRevision: 1,
 	pin: PIN,
 	reference: WATER_REFERENCE,
+	refusalCode: 'insufficient_funds',
 	termsVersion: '1',
 	username: EXAMPLE_ADVISOR.username,
 }
@@ -62,12 +68,13 @@ const knownValues = (route, holder) => {
 	const made = {
 		activationCode: async () => (await holder.activation()).code,
 		challengeId: async () => (await challenge()).challengeId,
-		code: async () => (await challenge()).code,
+		code: async () => (route.path.endsWith('/banks') ? '998' : (await challenge()).code),
 		cursor: () => `${Date.now()}_${crypto.randomUUID()}`,
 		customerNumber: () => randomDigits(8),
 		from: holder.newPhone,
 		id: () => (segment === 'billers' ? CONSTANTS.billerId : crypto.randomUUID()),
 		identifier: async () => (await holder.customer()).phone,
+		interbankKey: () => interbankKeyFor('999', randomDigits(11)),
 		key: async () => (await holder.operation()).idempotencyKey,
 		phone: holder.newPhone,
 		to: holder.newPhone,
@@ -76,6 +83,7 @@ const knownValues = (route, holder) => {
 	return async (field, siblings, format) => {
 		const record = {
 			...RECORD_IN_FIELD,
+			...(route.path.includes('/loans/{accountId}') && { accountId: 'credit' }),
 			id: RECORD_IN_PATH[segment],
 			payeeId: PAYEE_FOR_TYPE[siblings?.type],
 		}[field]

@@ -1,0 +1,99 @@
+import sortBy from 'lodash/sortBy.js'
+import { v7 as timeOrderedId } from 'uuid'
+import { debtCents, outstandingCents, paidInterestCents, unpaidCents } from '../../../rules/loans.js'
+import { formatPesos } from '../../../rules/money.js'
+import { BANK_ACCOUNTS } from '../../ledger/books.js'
+import { found, Refusal } from '../../platform/refusal.js'
+import { requireAvailable } from '../accounts/cash.js'
+import { payingAccount } from '../accounts/open.js'
+import { repayLoan } from '../loans/repay.js'
+
+const lockLoan = async (books, accountId, otherAccountId) => {
+	const accounts = await books.lockAccounts([accountId, otherAccountId].filter(Boolean))
+	const [loanAccount, other] = [accountId, otherAccountId].map(id => accounts.find(row => row.id === id))
+	return { loanAccount, other, installments: found((await books.readSchedules([accountId]))[accountId]) }
+}
+
+/** Repays a loan, up to all that is unpaid, in cash or from her savings. Returns the movement's id. */
+export const takeRepayment = async (books, accountId, { amountCents, sourceAccountId, reference }) => {
+	const { other, ...loan } = await lockLoan(books, accountId, sourceAccountId)
+	const { loanAccount, installments } = loan
+	const owedCents = debtCents(installments)
+	if (amountCents > owedCents) {
+		const message = `This is more than the ${formatPesos(owedCents)} that is unpaid`
+		throw new Refusal(422, 'above_debt', message, { field: 'amountCents', debtCents: owedCents })
+	}
+	if (loanAccount.status !== 'active')
+		throw new Refusal(422, 'account_cannot_receive', 'This loan is blocked')
+	if (!sourceAccountId)
+		return repayLoan(books, { ...loan, from: BANK_ACCOUNTS.cash }, amountCents, {
+			kind: 'cash_repayment',
+			reference,
+		})
+
+	const field = 'sourceAccountId'
+	const from = payingAccount(found(other?.customerId === loanAccount.customerId && other, field), field)
+	requireAvailable(from, amountCents, 'amountCents')
+	const labels = { debitLabel: loanAccount.productName, creditLabel: from.productName }
+	return repayLoan(books, { ...loan, from }, amountCents, { kind: 'credit_payment', ...labels, reference })
+}
+
+const lockRunningLoan = async (books, accountId) => {
+	const loan = await lockLoan(books, accountId)
+	if (loan.installments.some(unpaidCents)) return loan
+	throw new Refusal(409, 'loan_finished', 'This loan is paid off or written off')
+}
+
+const changeSchedule = async (
+	books,
+	{ loanAccount, installments },
+	next,
+	{ id = timeOrderedId(), ...change },
+) => {
+	const installmentsBefore = JSON.stringify(installments)
+	await books.replaceSchedule(loanAccount, next)
+	await books.db
+		.insertInto('loanChanges')
+		.values({ id, accountId: loanAccount.id, ...change, installmentsBefore, createdAt: books.now })
+		.execute()
+	return id
+}
+
+// What she has paid stays, as installments that are paid in full. One that she paid ahead moves up to
+// the new schedule's first date, since installments are paid, and read, in the order of their dates.
+const paidPart = (installments, today, firstNewDate) =>
+	installments
+		.filter(({ paidCents, amountCents, dueDate }) => paidCents || (!amountCents && dueDate < today))
+		.map(installment => ({
+			...installment,
+			amountCents: installment.paidCents,
+			interestCents: paidInterestCents(installment),
+			dueDate: installment.dueDate < firstNewDate ? installment.dueDate : firstNewDate,
+		}))
+
+/** Replaces all that is unpaid with other installments for the same principal. Returns the change's id. */
+export const reschedule = async (books, accountId, { installments, reason, staffId }) => {
+	const loan = await lockRunningLoan(books, accountId)
+	const added = sortBy(installments, 'dueDate').map(installment => ({ ...installment, paidCents: 0 }))
+	const principalCents = outstandingCents(loan.installments)
+	if (outstandingCents(added) !== principalCents) {
+		const message = `Less their interest, the installments must add up to ${formatPesos(principalCents)}`
+		throw new Refusal(422, 'principal_changed', message, { field: 'installments', principalCents })
+	}
+	const next = [...paidPart(loan.installments, books.today, added[0].dueDate), ...added]
+	return changeSchedule(books, loan, next, { kind: 'reschedule', reason, staffId })
+}
+
+/** Ends a loan, and books its principal as a loss. Returns the change's id, which is also its movement's. */
+export const writeOff = async (books, accountId, { reason, staffId }) => {
+	const loan = await lockRunningLoan(books, accountId)
+	const lostCents = outstandingCents(loan.installments)
+	const id = lostCents
+		? books.post(BANK_ACCOUNTS.write_offs, loan.loanAccount, lostCents, { kind: 'write_off' })
+		: undefined
+	const next = loan.installments.map(installment => ({
+		...installment,
+		writtenOff: unpaidCents(installment) > 0,
+	}))
+	return changeSchedule(books, loan, next, { id, kind: 'write_off', reason, staffId })
+}

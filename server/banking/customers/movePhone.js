@@ -1,0 +1,34 @@
+import { Refusal } from '../../platform/refusal.js'
+import { deliverText, queueText } from '../sms/outbox.js'
+import { adoptCallbackOfPhone } from '../support/merge.js'
+
+const NOTICE_RETRY_MINUTES = 24 * 60
+const UNIQUE_VIOLATION = '23505'
+
+const tellOldNumber = async (context, books, oldPhone, phone) => {
+	const change = phone ? `cambio al que termina en ${phone.slice(-4)}` : 'fue dado de baja'
+	const notice = await queueText(books.db, {
+		phone: oldPhone,
+		body: `Tu celular en ${context.config.bankName} ${change}. Si no fuiste tu, llama a un asesor de inmediato.`,
+		now: books.now,
+		minutes: NOTICE_RETRY_MINUTES,
+	})
+	books.afterCommit(() => deliverText(context, notice))
+}
+
+/** Gives a locked customer another number, or none if it is null, and tells the old one. Returns her new row. */
+export const movePhone = async (context, books, customer, phone) => {
+	const moved = await books.db
+		.updateTable('customers')
+		.set({ phone })
+		.where('id', '=', customer.id)
+		.returningAll()
+		.executeTakeFirstOrThrow()
+		.catch(error => {
+			if (error.code !== UNIQUE_VIOLATION) throw error
+			throw new Refusal(409, 'phone_taken', 'This number belongs to another customer', { field: 'phone' })
+		})
+	if (phone) await adoptCallbackOfPhone(books, moved)
+	if (customer.phone) await tellOldNumber(context, books, customer.phone, phone)
+	return moved
+}
