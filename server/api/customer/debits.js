@@ -1,5 +1,9 @@
 import { z } from 'zod'
-import { createAsCustomer, writeAsCustomer } from '../../banking/access/writeAsCustomer.js'
+import {
+	createAsCustomer,
+	writeAsCustomer,
+	writeDespiteLockOut,
+} from '../../banking/access/writeAsCustomer.js'
 import { findOwn } from '../../banking/customers/findOwn.js'
 import { describeDebit, listDebits, setDebitStatus } from '../../banking/debits/authorizations.js'
 import { listCharges } from '../../banking/debits/charges.js'
@@ -47,17 +51,23 @@ export const debitRoutes = async (app, { context }) => {
 			listCharges(context.db, (await findOwn(context.db, 'directDebits', customer, params.id)).id, query),
 	)
 
-	const changeStatus = (action, status, schema) =>
+	const changeStatus = (action, status, schema, write = writeAsCustomer) =>
 		app.post(
 			`/direct-debits/:id/${action}`,
 			{ schema: { ...schema, params: idParams, response: { 200: DirectDebit } } },
 			request =>
-				writeAsCustomer(context, callerOf(request), (books, customer) =>
+				write(context, callerOf(request), (books, customer) =>
 					setDebitStatus(books, customer, request.params.id, status),
 				),
 		)
 
-	changeStatus('suspend', 'suspended', { summary: "Reject a creditor's charges until she resumes them" })
+	// Whoever locked her out must not also keep her from stopping a charge.
+	changeStatus(
+		'suspend',
+		'suspended',
+		{ summary: "Reject a creditor's charges until she resumes them" },
+		writeDespiteLockOut,
+	)
 	changeStatus('resume', 'active', { summary: 'Resume a suspended direct debit', body: z.object({ pin }) })
 	changeStatus('cancel', 'cancelled', { summary: 'Cancel a direct debit for good' })
 }

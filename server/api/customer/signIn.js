@@ -2,12 +2,22 @@ import { z } from 'zod'
 import { parseActivationCode } from '../../../rules/access.js'
 import { parseIdentifier } from '../../../rules/phone.js'
 import { activate } from '../../banking/access/activation.js'
-import { requestSignInCode, signIn } from '../../banking/access/signIn.js'
+import { checkSignInCode, requestSignInCode, signIn } from '../../banking/access/signIn.js'
 import { id } from '../../platform/identifiers.js'
 import { code, newPin, pin, text, typed } from '../http/fields.js'
 import { User } from '../schemas/customers.js'
 
-const SignedIn = z.object({ token: text, user: User })
+const deviceToken = z
+	.string()
+	.max(200)
+	.nullish()
+	.describe('From her last sign-in on this phone. It gives the phone limits of its own')
+
+const Proof = z.object({ challengeId: id, code, deviceToken })
+const SignedIn = z.object({ token: text, deviceToken: text, user: User })
+
+// For the rate limits.
+const config = { takesTextedCode: true }
 
 export const signInRoutes = async (app, { context }) => {
 	app.post(
@@ -15,19 +25,35 @@ export const signInRoutes = async (app, { context }) => {
 		{
 			schema: {
 				summary: 'Text a one-time code. Known and unknown numbers get the same answer',
-				body: z.object({ identifier: typed(parseIdentifier) }),
+				body: z.object({ identifier: typed(parseIdentifier), deviceToken }),
 				response: { 200: z.object({ challengeId: id }) },
 			},
 		},
-		async ({ body }) => ({ challengeId: await requestSignInCode(context, body.identifier) }),
+		async ({ body }) => ({ challengeId: await requestSignInCode(context, body) }),
+	)
+
+	app.post(
+		'/auth/code/check',
+		{
+			config,
+			schema: {
+				summary: 'Refuse a wrong code before the PIN is asked for. A right one is not spent',
+				body: Proof,
+				response: {
+					200: z.object({ checked: z.boolean().describe('False if it can be judged only with the PIN') }),
+				},
+			},
+		},
+		async ({ body }) => ({ checked: await checkSignInCode(context, body) }),
 	)
 
 	app.post(
 		'/auth/verify',
 		{
+			config,
 			schema: {
 				summary: 'Exchange the code and the PIN for a token',
-				body: z.object({ challengeId: id, code, pin }),
+				body: Proof.extend({ pin }),
 				response: { 200: SignedIn },
 			},
 		},
@@ -37,9 +63,10 @@ export const signInRoutes = async (app, { context }) => {
 	app.post(
 		'/auth/activate',
 		{
+			config,
 			schema: {
 				summary: 'Choose a first or a forgotten PIN, with the texted code and an activation code',
-				body: z.object({ challengeId: id, code, activationCode: typed(parseActivationCode), pin: newPin }),
+				body: Proof.extend({ activationCode: typed(parseActivationCode), pin: newPin }),
 				response: { 200: SignedIn },
 			},
 		},

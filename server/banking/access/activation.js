@@ -3,7 +3,7 @@ import { ACTIVATION_CODE_LENGTH } from '../../../rules/access.js'
 import { addMinutes } from '../../../rules/calendar.js'
 import { Refusal } from '../../platform/refusal.js'
 import { hashPin, peppered, randomDigits, sameHash } from '../../platform/secrets.js'
-import { checkSignInCode, signInIf } from './signIn.js'
+import { signInIf, withSignInCode } from './signIn.js'
 
 const HOURS = 72
 const TRIES = 5
@@ -26,7 +26,13 @@ export const issueActivationCode = async (context, db, customerId) => {
 	return { code, expiresAt }
 }
 
-/** Counts a try at her activation code, and spends it if the try is right. */
+const wrongActivationCode = attemptsLeft =>
+	new Refusal(401, 'wrong_activation_code', 'That activation code is wrong, used or expired', {
+		field: 'activationCode',
+		attemptsLeft,
+	})
+
+/** Counts a try at her activation code, and spends it if the try is right. Otherwise returns the refusal. */
 const redeem = async (context, books, customerId, code) => {
 	const issued = await books.db
 		.updateTable('activationCodes')
@@ -34,25 +40,22 @@ const redeem = async (context, books, customerId, code) => {
 		.where('customerId', '=', customerId)
 		.where('tries', '<', TRIES)
 		.where('expiresAt', '>', books.now)
-		.returning('codeHash')
+		.returning(['codeHash', 'tries'])
 		.executeTakeFirst()
-	if (!issued || !sameHash(issued.codeHash, hashCode(context, customerId, code))) return false
+	if (!issued) return wrongActivationCode(0)
+	if (!sameHash(issued.codeHash, hashCode(context, customerId, code)))
+		return wrongActivationCode(TRIES - issued.tries)
 	await books.db.deleteFrom('activationCodes').where('customerId', '=', customerId).execute()
-	return true
 }
 
 /** Sets her PIN, lifts any lock-out and signs her in, given the texted code and the activation code. */
-export const activate = async (context, { challengeId, code, activationCode, pin }) => {
-	const challenge = await checkSignInCode(context, { challengeId, code })
-	const pinHash = await hashPin(context.config, pin)
-
-	return signInIf(context, challenge, pin, async (books, customer) => {
-		if (!(await redeem(context, books, customer.id, activationCode))) {
-			return new Refusal(401, 'wrong_activation_code', 'That activation code is wrong, used or expired', {
-				field: 'activationCode',
-			})
-		}
-		await books.db.updateTable('customers').set({ pinHash }).where('id', '=', customer.id).execute()
-		books.amend(customer, { failedPinCount: 0, lockedUntil: null })
+export const activate = (context, { activationCode, pin, ...proof }) =>
+	withSignInCode(context, proof, async texted => {
+		const pinHash = await hashPin(context.config, pin)
+		return signInIf(context, texted, pin, async (books, customer) => {
+			const refusal = await redeem(context, books, customer.id, activationCode)
+			if (refusal) return refusal
+			await books.db.updateTable('customers').set({ pinHash }).where('id', '=', customer.id).execute()
+			books.amend(customer, { failedPinCount: 0, lockedUntil: null })
+		})
 	})
-}

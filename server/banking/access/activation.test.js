@@ -113,3 +113,11 @@ test('the code is never texted, logged or stored as it is', async () => {
 	await activate(await sandbox.challenge(customer.phone), code, WRONG_PIN)
 	assert.ok(!JSON.stringify([stored, sandbox.logLines, await sandbox.texts(customer.phone)]).includes(code))
 })
+
+test('a mistyped activation code says how many tries are left', async () => {
+	const customer = await sandbox.enrol()
+	const wrong = (await issue(customer)).replace(/^\d/, digit => (Number(digit) + 1) % 10)
+	const challenge = await sandbox.challenge(customer.phone)
+	for (const attemptsLeft of [4, 3, 2, 1, 0, 0])
+		assert.equal((await activate(challenge, wrong)).body.attemptsLeft, attemptsLeft)
+})

@@ -2,94 +2,124 @@ import { sql } from 'kysely'
 import { addMinutes } from '../../../rules/calendar.js'
 import { inTransaction } from '../../platform/db/kysely.js'
 import { Refusal } from '../../platform/refusal.js'
-import { peppered, randomDigits } from '../../platform/secrets.js'
+import { peppered, randomDigits, sameHash } from '../../platform/secrets.js'
 import { deliverText, queueText } from '../sms/outbox.js'
+import {
+	CODE_MINUTES,
+	hasAskedEnough,
+	isGuessedOut,
+	isLive,
+	mayText,
+	SIGN_IN,
+	WINDOW_MINUTES,
+} from './codeBudgets.js'
 
-const CODE_MINUTES = 5
-const CODE_TRIES = 5
-const WINDOW_MINUTES = 15
-const CODES_PER_WINDOW = 5
+const TRIES_PER_REQUEST = 5
 
-export const wrongCode = () =>
-	new Refusal(401, 'wrong_code', 'That code is wrong or has expired', { field: 'code' })
+export const wrongCode = details =>
+	new Refusal(401, 'wrong_code', 'That code is wrong or has expired', { field: 'code', ...details })
 
 const hashCode = (context, challengeId, code) => peppered(context.config, `code:${challengeId}:${code}`)
 
-const hasRoom = async (db, column, value, now) => {
-	const { count } = await db
-		.selectFrom('oneTimeCodes')
-		.select(db.fn.countAll().as('count'))
-		.where(column, '=', value)
-		.where('createdAt', '>', addMinutes(now, -WINDOW_MINUTES))
-		.executeTakeFirstOrThrow()
-	return count < CODES_PER_WINDOW
-}
+const lock = (db, name) => sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(db)
 
 /**
- * Texts a one-time code to `phone` and returns the id of its challenge. Without a phone it sends
- * nothing and answers alike, limit included, so the caller cannot tell who is a customer.
+ * Stores a request for a one-time code, `{purpose, identifier, phone?, customerId?, deviceId?}`, and returns
+ * its id, the challenge. It texts a new code if there is a phone with room in its budget, and answers alike
+ * if not, so the caller cannot tell who is a customer.
  */
-export const issueCode = async (context, { purpose, identifier, phone, customerId }) => {
+export const issueCode = async (context, request) => {
+	const { purpose, identifier, phone } = request
 	const id = crypto.randomUUID()
 	const code = randomDigits(6)
 	const now = context.clock.now()
 
 	const text = await inTransaction(context.db, async db => {
 		// One lock for each limit. The phone's always comes last, so they cannot deadlock.
-		for (const key of new Set([identifier, phone ?? identifier]))
-			await sql`select pg_advisory_xact_lock(hashtext(${`code:${key}`}))`.execute(db)
-		if (!(await hasRoom(db, 'identifier', identifier, now))) {
+		for (const key of new Set([identifier, phone ?? identifier])) await lock(db, `code:${key}`)
+		// Anybody can ask in her name at sign-in, so a refusal there would let a stranger keep her out.
+		if (purpose !== SIGN_IN && (await hasAskedEnough(db, identifier, now)))
 			throw new Refusal(429, 'too_many_codes', 'Too many codes. Try again in 15 minutes')
-		}
-		const sentTo = phone && (await hasRoom(db, 'phone', phone, now)) ? phone : null
+
+		const sentTo = phone && (await mayText(db, request, now)) ? phone : null
 		await db
 			.insertInto('oneTimeCodes')
-			.values({
-				id,
-				purpose,
-				identifier,
-				phone: sentTo,
-				customerId,
-				codeHash: hashCode(context, id, code),
-				createdAt: now,
-			})
+			.values({ ...request, id, phone: sentTo, codeHash: hashCode(context, id, code), createdAt: now })
 			.execute()
 		if (!sentTo) return undefined
 		const body = `Tu codigo de ${context.config.bankName} es ${code}. Vence en ${CODE_MINUTES} minutos. No lo compartas: nunca te lo pediremos.`
-		return queueText(db, { phone: sentTo, body, now, minutes: CODE_MINUTES })
+		return queueText(db, { phone: sentTo, body, now, minutes: CODE_MINUTES, urgent: true })
 	})
 
 	if (text) deliverText(context, text)
 	return id
 }
 
-/** The challenge, if `code` is its code. A wrong code uses up a try; a right one is not spent yet. */
-export const checkCode = async (context, { purpose, challengeId, code }) => {
-	const codeHash = hashCode(context, challengeId, code)
-	const challenge = await context.db
-		.updateTable('oneTimeCodes')
-		.set({ tries: sql`tries + (code_hash <> ${codeHash})::int` })
-		.where('id', '=', challengeId)
+const findTexted = async (context, db, { purpose, customerId }, code) => {
+	const texted = await db
+		.selectFrom('oneTimeCodes')
+		.select(['id', 'phone', 'customerId', 'codeHash', 'spent', 'createdAt'])
+		.where('customerId', '=', customerId)
 		.where('purpose', '=', purpose)
 		.where('phone', 'is not', null)
-		.where('spent', '=', false)
-		.where('tries', '<', CODE_TRIES)
-		.where('createdAt', '>', addMinutes(context.clock.now(), -CODE_MINUTES))
-		.returningAll()
-		.executeTakeFirst()
-	if (challenge?.codeHash !== codeHash) throw wrongCode()
-	return challenge
+		.execute()
+	const now = context.clock.now()
+	return texted.find(each => isLive(each, now) && sameHash(each.codeHash, hashCode(context, each.id, code)))
+}
+
+/**
+ * One guess at the live codes that were texted to a challenge's customer, whoever asked for them. A wrong
+ * guess uses a try of this challenge and of no other. Resolves to:
+ *
+ * - `texted`: the code, if the guess is right. It is not spent yet
+ * - `isBlind`: its budget has had too many wrong guesses, so the caller must not tell whether this one is
+ *   right. Right or wrong, it then uses a try
+ * - `attemptsLeft`: for this challenge
+ */
+export const guessCode = (context, { purpose, challengeId, code }) =>
+	inTransaction(context.db, async db => {
+		const now = context.clock.now()
+		const request = await db
+			.selectFrom('oneTimeCodes')
+			.selectAll()
+			.where('id', '=', challengeId)
+			.where('purpose', '=', purpose)
+			.where('tries', '<', TRIES_PER_REQUEST)
+			.where('createdAt', '>', addMinutes(now, -CODE_MINUTES))
+			.forUpdate()
+			.executeTakeFirst()
+		if (!request) return { attemptsLeft: 0 }
+
+		// Guesses sent together are counted one by one.
+		await lock(db, `guess:${request.identifier}`)
+		const isBlind = purpose === SIGN_IN && (await isGuessedOut(db, request, now))
+		const texted = await findTexted(context, db, request, code)
+		const tries = request.tries + (isBlind || !texted ? 1 : 0)
+		if (tries > request.tries)
+			await db.updateTable('oneTimeCodes').set({ tries }).where('id', '=', challengeId).execute()
+		return {
+			texted: texted && { ...texted, deviceId: request.deviceId },
+			isBlind,
+			attemptsLeft: TRIES_PER_REQUEST - tries,
+		}
+	})
+
+/** The texted code that a signed-in customer typed, or a thrown `wrong_code`. */
+export const checkCode = async (context, guess) => {
+	const { texted, attemptsLeft } = await guessCode(context, guess)
+	if (!texted) throw wrongCode({ attemptsLeft })
+	return texted
 }
 
 /** Spends a checked code. Of two requests that race for it, one is refused. */
-export const spendCode = (db, challenge) =>
+export const spendCode = (db, texted) =>
 	db
 		.updateTable('oneTimeCodes')
 		.set({ spent: true })
-		.where('id', '=', challenge.id)
+		.where('id', '=', texted.id)
 		.where('spent', '=', false)
 		.returning('id')
-		.executeTakeFirstOrThrow(wrongCode)
+		.executeTakeFirstOrThrow(() => wrongCode())
 
 /** Deletes the codes that no limit counts any more. */
 export const forgetOldCodes = context =>

@@ -13,10 +13,14 @@ const verify = async (customer, pin) =>
 
 test('unlocking answers with her details and the accounts that Home shows', async () => {
 	const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
-	assert.deepEqual(bodyOf(await unlock(customer, PIN)), {
-		user: bodyOf(await customer.get('/profile')),
-		accounts: await customer.list('/accounts'),
-	})
+	const { user, accounts } = bodyOf(await unlock(customer, PIN))
+	assert.deepEqual(
+		{ user, accounts },
+		{
+			user: bodyOf(await customer.get('/profile')),
+			accounts: await customer.list('/accounts'),
+		},
+	)
 })
 
 test('one counter covers sign-in, unlock, confirm and a PIN change', async () => {

@@ -31,6 +31,19 @@ export const authenticate = (context, token) =>
 		.where('tokenExpiresAt', '>', context.clock.now())
 		.executeTakeFirstOrThrow(unauthorized)
 
+/** For each token, whether anybody holds it. */
+export const whichAreSignedIn = async (context, tokens) => {
+	const hashes = tokens.map(digest)
+	const holders = await context.db
+		.selectFrom('customers')
+		.select('tokenHash')
+		.where('tokenHash', 'in', hashes)
+		.where('tokenExpiresAt', '>', context.clock.now())
+		.execute()
+	const held = new Set(holders.map(({ tokenHash }) => tokenHash))
+	return hashes.map(hash => held.has(hash))
+}
+
 /** Ends a token, if anybody still holds it. */
 export const endSession = (context, token) =>
 	context.db.updateTable('customers').set(SIGNED_OUT).where('tokenHash', '=', digest(token)).execute()

@@ -1,62 +1,94 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { commitThenRefuse, withBooks } from '../../ledger/books.js'
 import { Refusal } from '../../platform/refusal.js'
 import { hashPin, sameHash } from '../../platform/secrets.js'
-import { checkCode, issueCode, spendCode, wrongCode } from './codes.js'
+import { SIGN_IN } from './codeBudgets.js'
+import { guessCode, issueCode, spendCode, wrongCode } from './codes.js'
+import { deviceTokenFor, readDeviceToken } from './devices.js'
 import { countPinTry } from './pinCheck.js'
 import { startSession } from './session.js'
 
-const PURPOSE = 'sign_in'
+// Longer than a PIN takes to check, so that the time does not tell a right code from a wrong one.
+const BLIND_REFUSAL_MS = 1000
 
-/** Texts a sign-in code to the customer with this phone or customer number, if there is one. */
-export const requestSignInCode = async (context, identifier) => {
+/** Texts a sign-in code to the customer with this phone or customer number, if there is one with a phone. */
+export const requestSignInCode = async (context, { identifier, deviceToken }) => {
 	const customer = await context.db
 		.selectFrom('customers')
 		.select(['id', 'phone'])
 		.where(row => row.or({ phone: identifier, customerNumber: identifier }))
 		.executeTakeFirst()
+	const device = readDeviceToken(context.config, deviceToken)
 	return issueCode(context, {
-		purpose: PURPOSE,
+		purpose: SIGN_IN,
 		identifier,
 		phone: customer?.phone,
 		customerId: customer?.id,
+		deviceId: device && device.customerId === customer?.id ? device.deviceId : undefined,
 	})
 }
 
-/** The challenge from `requestSignInCode`, if `code` is its code. */
-export const checkSignInCode = (context, { challengeId, code }) =>
-	checkCode(context, { purpose: PURPOSE, challengeId, code })
+const guessSignInCode = async (context, { challengeId, code }) => {
+	const guess = await guessCode(context, { purpose: SIGN_IN, challengeId, code })
+	if (!guess.isBlind && !guess.texted) throw wrongCode({ attemptsLeft: guess.attemptsLeft })
+	return guess
+}
+
+/** Refuses a wrong code before she is asked for her PIN. False if that cannot be told without the PIN. */
+export const checkSignInCode = async (context, proof) => !(await guessSignInCode(context, proof)).isBlind
 
 /**
- * Spends a checked challenge for `{token, user}`, unless `secondFactor(books, customer)` returns a
+ * Runs `finish(texted)` if the code is right. Once strangers have used up the guesses, she still gets in:
+ * the code and her second factor are judged as one secret, and every refusal is the same.
+ */
+export const withSignInCode = async (context, proof, finish) => {
+	const { texted, isBlind, attemptsLeft } = await guessSignInCode(context, proof)
+	if (!isBlind) return finish(texted)
+
+	const evenTime = sleep(BLIND_REFUSAL_MS)
+	try {
+		if (texted) return await finish(texted)
+	} catch (error) {
+		if (!(error instanceof Refusal)) throw error
+	}
+	await evenTime
+	throw wrongCode({ attemptsLeft, checked: false })
+}
+
+/**
+ * Spends a texted code for `{token, deviceToken, user}`, unless `secondFactor(books, customer)` returns a
  * refusal. That runs under her row lock, and what it counted stays counted.
  */
-export const signInIf = (context, challenge, pin, secondFactor) =>
+export const signInIf = (context, texted, pin, secondFactor) =>
 	withBooks(context, async books => {
-		const [customer] = await books.lockCustomers([challenge.customerId])
-		if (customer.phone !== challenge.phone) throw wrongCode()
+		const [customer] = await books.lockCustomers([texted.customerId])
+		if (customer.phone !== texted.phone) throw wrongCode()
 		if (customer.frozen) throw new Refusal(403, 'access_frozen', 'Your access is paused. Call an advisor')
 		const refusal = await secondFactor(books, customer)
 		if (refusal) commitThenRefuse(refusal)
 
-		await spendCode(books.db, challenge)
-		const token = await startSession(context, books.db, customer.id, pin)
-		return { token, user: { ...customer, biometricEnabled: false } }
+		await spendCode(books.db, texted)
+		return {
+			token: await startSession(context, books.db, customer.id, pin),
+			deviceToken: deviceTokenFor(context.config, customer.id, texted.deviceId),
+			user: { ...customer, biometricEnabled: false },
+		}
 	})
 
 /** Exchanges a code and a PIN for a token. A wrong PIN does not spend the code. */
-export const signIn = async (context, { challengeId, code, pin }) => {
-	const challenge = await checkSignInCode(context, { challengeId, code })
-	const { pinHash } = await context.db
-		.selectFrom('customers')
-		.select('pinHash')
-		.where('id', '=', challenge.customerId)
-		.executeTakeFirstOrThrow()
-	if (!pinHash)
-		throw new Refusal(409, 'activation_required', 'Choose your PIN with your activation code first')
+export const signIn = (context, { pin, ...proof }) =>
+	withSignInCode(context, proof, async texted => {
+		const { pinHash } = await context.db
+			.selectFrom('customers')
+			.select('pinHash')
+			.where('id', '=', texted.customerId)
+			.executeTakeFirstOrThrow()
+		if (!pinHash)
+			throw new Refusal(409, 'activation_required', 'Choose your PIN with your activation code first')
 
-	// The slow hash runs before the lock is taken; the verdict is reached under it.
-	const offered = await hashPin(context.config, pin, pinHash)
-	return signInIf(context, challenge, pin, (books, customer) =>
-		countPinTry(books, customer, sameHash(customer.pinHash, offered)),
-	)
-}
+		// The slow hash runs before the lock is taken; the verdict is reached under it.
+		const offered = await hashPin(context.config, pin, pinHash)
+		return signInIf(context, texted, pin, (books, customer) =>
+			countPinTry(books, customer, sameHash(customer.pinHash, offered)),
+		)
+	})

@@ -3,15 +3,21 @@ import { unauthorized } from '../../platform/refusal.js'
 import { digest } from '../../platform/secrets.js'
 import { accessRefusal, offeredPin } from './pinCheck.js'
 
+/** Runs `work(books, customer)` under the row lock of a token's holder, even while she is locked out. */
+export const writeDespiteLockOut = (context, { token }, work) =>
+	withBooks(context, async books => {
+		const [customer] = await books.lockSignedIn([digest(token)])
+		if (!customer) throw unauthorized()
+		return work(books, customer)
+	})
+
 /**
  * Runs `work(books, customer)` for a `caller`, `{token, pin?, idempotencyKey?}`, under her row lock,
  * so that her writes happen one at a time. It is refused while she is locked out, and any `pin` is checked.
  * `pinOf(customer)` can name another PIN to check.
  */
 export const writeAsCustomer = (context, caller, work, pinOf = () => caller.pin) =>
-	withBooks(context, async books => {
-		const [customer] = await books.lockSignedIn([digest(caller.token)])
-		if (!customer) throw unauthorized()
+	writeDespiteLockOut(context, caller, (books, customer) => {
 		const offered = offeredPin(context.config, caller.token, pinOf(customer))
 		const refusal = accessRefusal(books, customer, offered)
 		return refusal ? commitThenRefuse(refusal) : work(books, customer)

@@ -43,10 +43,10 @@ const liveContext = ({ db, reportDb, log, settings }) =>
 		}),
 	})
 
-const guardWith = settings => app => {
+const guardWith = (context, settings) => app => {
 	addSecurityHeaders(app)
 	addAccessLog(app)
-	return addRateLimits(app, {
+	return addRateLimits(app, context, {
 		perAddress: settings.RATE_LIMIT_PER_ADDRESS,
 		perCustomer: settings.RATE_LIMIT_PER_CUSTOMER,
 		signIn: settings.RATE_LIMIT_SIGN_IN,
@@ -63,7 +63,7 @@ export const buildLive = async ({ db, reportDb, migrationDb = db, log, settings,
 	await holdLastingSettings(context)
 
 	const app = await buildApp(context, {
-		guard: guardWith(settings),
+		guard: guardWith(context, settings),
 		https: tls,
 		trustProxy: settings.TLS_PROXY_ADDRESSES,
 	})

@@ -81,7 +81,8 @@ test('a customer over her limit is told to wait, is not charged, and does not ho
 test('an address is limited as the proxy reports it, but never for health, texts or notices', async () => {
 	const post = { method: 'POST' }
 	assert.deepEqual(await statusesFrom('192.0.2.1', 6, '/auth/code', post), [400, 400, 400, 400, 400, 429])
-	assert.deepEqual(await statusesFrom('192.0.2.9, 192.0.2.1', 1, '/auth/verify', post), [429])
+	assert.deepEqual(await statusesFrom('192.0.2.9, 192.0.2.1', 1, '/auth/code', post), [429])
+	assert.deepEqual(await statusesFrom('192.0.2.1', 1, '/auth/verify', post), [400])
 	assert.deepEqual(await statusesFrom('192.0.2.2', 1, '/auth/code', post), [400])
 
 	assert.deepEqual((await statusesFrom('192.0.2.3', 101, '/nowhere')).slice(-2), [404, 429])

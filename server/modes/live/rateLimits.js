@@ -1,6 +1,9 @@
 import rateLimit from '@fastify/rate-limit'
 import { bearerToken } from '../../api/http/caller.js'
 import { rateLimited } from '../../api/http/errors.js'
+import { readDeviceToken } from '../../banking/access/devices.js'
+import { whichAreSignedIn } from '../../banking/access/session.js'
+import { createBatcher } from '../../platform/batcher.js'
 import { digest } from '../../platform/secrets.js'
 
 const MINUTE_MS = 60_000
@@ -10,30 +13,64 @@ const MOST_CALLERS = 100_000
 // a query, and a refusal there would hold up a call for help or a payment's result.
 const isExempt = url => url === '/health' || url?.startsWith('/sms/') || url?.startsWith('/switch/')
 
-/** Limits requests a minute, counted in this process, before any of them reaches the database. */
-export const addRateLimits = async (app, { perAddress, perCustomer, signIn }) => {
+const isCustomers = ({ schema }) => schema?.security?.[0].customer
+const isSignIn = ({ method, schema }) => method === 'POST' && schema && !schema.security
+const isHelp = ({ url }) => url.startsWith('/support-requests')
+
+/**
+ * Limits requests a minute, counted in this process. A carrier puts many phones behind one address, so an
+ * address's limit stops only those who cannot show who they are, with a token or a device token.
+ */
+export const addRateLimits = async (app, context, { perAddress, perCustomer, signIn }) => {
 	await app.register(rateLimit, { global: false })
-	const limitOf = (max, options) =>
-		app.createRateLimit({ max, timeWindow: MINUTE_MS, cache: MOST_CALLERS, ...options })
+
+	/** Makes `request → seconds to wait`, which counts the request, and gives 0 within the limit. */
+	const limitOf = (max, options) => {
+		const count = app.createRateLimit({ max, timeWindow: MINUTE_MS, cache: MOST_CALLERS, ...options })
+		return async request => {
+			const { isExceeded, ttlInSeconds } = await count(request)
+			return isExceeded ? Math.max(ttlInSeconds, 1) : 0
+		}
+	}
 	const byAddress = limitOf(perAddress)
 	const bySignInAddress = limitOf(signIn)
-	// A customer holds one token at a time, so her token stands for her.
-	const byCustomer = limitOf(perCustomer, { keyGenerator: request => digest(bearerToken(request)) })
+	const byDevice = limitOf(perCustomer, { keyGenerator: ({ body }) => body.deviceToken })
+	// A customer holds one token at a time, so her token stands for her. Help is counted apart.
+	const byToken = limitOf(perCustomer, {
+		keyGenerator: request => `${isHelp(request.routeOptions)}:${digest(bearerToken(request))}`,
+	})
+	// Gathered, so that a flood of made-up tokens takes one connection at most.
+	const isSignedIn = createBatcher(tokens => whichAreSignedIn(context, tokens))
 
-	const narrowerLimit = ({ method, schema }) => {
-		if (schema?.security) return schema.security[0].customer && byCustomer
-		return method === 'POST' && bySignInAddress
+	const customersWait = async request => {
+		// Her own limit first, so that one runaway phone does not use up the address that she shares.
+		const ownWait = await byToken(request)
+		if (ownWait) return ownWait
+		const addressWait = await byAddress(request)
+		return addressWait && (await isSignedIn(bearerToken(request))) ? 0 : addressWait
+	}
+
+	const signInWait = async request => {
+		if (readDeviceToken(context.config, request.body?.deviceToken)) return byDevice(request)
+		// Only the first step has the narrow limit, so that it never refuses a code that the bank has texted.
+		const isFirstStep = !request.routeOptions.config.takesTextedCode
+		return (isFirstStep && (await bySignInAddress(request))) || byAddress(request)
+	}
+
+	const refuseIfWaiting = (reply, seconds) => {
+		if (!seconds) return
+		reply.header('retry-after', seconds)
+		throw rateLimited()
 	}
 
 	app.addHook('onRequest', async (request, reply) => {
 		const route = request.routeOptions
-		if (isExempt(route.url)) return
-		// The narrower first, so that one runaway phone does not use up the address that she shares.
-		for (const limit of [narrowerLimit(route), byAddress]) {
-			const count = limit && (await limit(request))
-			if (!count?.isExceeded) continue
-			reply.header('retry-after', count.ttlInSeconds)
-			throw rateLimited()
-		}
+		if (isExempt(route.url) || isSignIn(route)) return
+		refuseIfWaiting(reply, await (isCustomers(route) ? customersWait : byAddress)(request))
+	})
+	// Later, since a device token comes in the body.
+	app.addHook('preValidation', async (request, reply) => {
+		const route = request.routeOptions
+		if (isSignIn(route) && !isExempt(route.url)) refuseIfWaiting(reply, await signInWait(request))
 	})
 }

@@ -76,7 +76,7 @@ export const SETTINGS = {
 
 	RATE_LIMIT_PER_CUSTOMER: perMinute.default(300),
 	RATE_LIMIT_PER_ADDRESS: perMinute.default(12_000),
-	RATE_LIMIT_SIGN_IN: perMinute.default(120),
+	RATE_LIMIT_SIGN_IN: perMinute.default(1200),
 	LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'must be info, warn or error').default('info'),
 }
 
