@@ -11,7 +11,7 @@ const EMAIL = /^[\w%+'-]+(\.[\w%+'-]+)*@([a-z\d]([a-z\d-]*[a-z\d])?\.)+[a-z]{2,}
 export const parseEmail = text => {
 	const typed = tidyText(text).toLowerCase()
 	if (!typed) return { value: null }
-	if (typed.length > EMAIL_LENGTH) return { problem: 'too_long' }
+	if (typed.length > EMAIL_LENGTH) return { problem: 'too_long', maxLength: EMAIL_LENGTH }
 	const value = typed.replace(WRAPPED, '')
 	return EMAIL.test(value) ? { value } : { problem: 'email_invalid' }
 }

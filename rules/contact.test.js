@@ -26,7 +26,7 @@ test('a slip in an e-mail is refused, not guessed at', () => {
 		'a@example.com\r\nBcc: b@example.com',
 	])
 		assert.deepEqual(parseEmail(typed), { problem: 'email_invalid' }, typed)
-	assert.deepEqual(parseEmail(`${'a'.repeat(250)}@example.com`), { problem: 'too_long' })
+	assert.deepEqual(parseEmail(`${'a'.repeat(250)}@example.com`), { problem: 'too_long', maxLength: 254 })
 })
 
 test('an address becomes one line, and either field may be emptied', () => {

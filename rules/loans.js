@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js'
+import { addDays } from './calendar.js'
 
 // Installments are `{number, dueDate, amountCents, interestCents, paidCents, writtenOff}`, oldest first.
 
@@ -58,7 +59,9 @@ export const loanPosition = (installments, today) => {
 	const current = unpaid.filter(({ dueDate }) => dueDate === nextDueDate)
 	const arrearsCents = debtCents(unpaid.filter(({ dueDate }) => dueDate < today))
 	const nextDueCents = debtCents(current)
-	const nextIsAhead = nextDueDate !== null && nextDueDate > periodInstallment(installments, today).dueDate
+	const periodDate = periodInstallment(installments, today).dueDate
+	const nextIsAhead = nextDueDate !== null && nextDueDate > periodDate
+	const weekAway = [addDays(periodDate, -7), addDays(periodDate, 7)]
 	const position = {
 		outstandingCents: outstandingCents(unpaid),
 		debtCents: debtCents(unpaid),
@@ -67,6 +70,7 @@ export const loanPosition = (installments, today) => {
 		nextDueDate,
 		nextNumbers: current.map(({ number }) => number),
 		nextIsAhead,
+		isWeekly: installments.some(({ dueDate }) => weekAway.includes(dueDate)),
 		dueNowCents: arrearsCents + (nextIsAhead ? 0 : nextDueCents),
 		totalDueCents: arrearsCents + nextDueCents,
 	}

@@ -29,6 +29,7 @@ test('total due is the arrears and what is left of the current installment', () 
 		nextDueDate: '2027-01-08',
 		nextNumbers: [2],
 		nextIsAhead: false,
+		isWeekly: true,
 		dueNowCents: 400_00,
 		totalDueCents: 400_00,
 	}))

@@ -34,3 +34,7 @@ export const PROBLEMS = {
 	airtime_limit: 'A single airtime purchase is at most $500.00',
 	nothing_due: 'Nothing is due on this loan',
 }
+
+/** The sentence for what a parser found wrong, `{problem, maxLength?}`. */
+export const problemMessage = ({ problem, maxLength }) =>
+	maxLength ? `${PROBLEMS[problem]}. Use at most ${maxLength} characters` : PROBLEMS[problem]

@@ -1,15 +1,19 @@
 import deburr from 'lodash/deburr.js'
 
-// Control characters, direction marks and the like that ride along with pasted text. The
-// zero-width joiner stays, since emoji are built with it.
-const INVISIBLE = /(?![\t-\r\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu
-const SEPARATORS = /[\s.()\-\u2010-\u2015\u2212\u200d]/g
+// Control characters, direction marks, variation selectors and the like that ride along with pasted
+// text. The three that emoji are built with stay in text, and leave numbers along with their separators.
+const INVISIBLE = /(?![\t-\r]|\u200d|\ufe0e|\ufe0f)[\p{Cc}\p{Cf}\p{Cs}\p{Default_Ignorable_Code_Point}]/gu
+const EMOJI_PARTS = /\u200d|\ufe0e|\ufe0f|\u20e3/g
+const SEPARATORS = /[\s.()\-\u2010-\u2015\u2212]/g
 
 /** Text as it was meant: composed accents, single spaces, nothing invisible. */
 export const tidyText = text => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
 
+/** Text in which only what shows counts, for reading numbers from. */
+export const plainText = text => tidyText(text.replace(EMOJI_PARTS, '')).normalize('NFKC')
+
 /** A number as typed or pasted, without the spaces, dots, dashes and brackets that group it. */
-export const withoutSeparators = text => tidyText(text).normalize('NFKC').replace(SEPARATORS, '')
+export const withoutSeparators = text => plainText(text).replace(SEPARATORS, '')
 
 /** Text for searching and comparing: lower case, no accents. */
 export const foldText = text => deburr(tidyText(text)).toLowerCase()
@@ -26,7 +30,7 @@ export const textParser =
 	text => {
 		const value = tidyText(text)
 		if (!/[^\s\p{Cf}\p{M}]/u.test(value)) return optional ? { value: null } : { problem: 'required' }
-		return [...value].length > maxLength ? { problem: 'too_long' } : { value }
+		return [...value].length > maxLength ? { problem: 'too_long', maxLength } : { value }
 	}
 
 /** Reads a number that is made of digits alone. */

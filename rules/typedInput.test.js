@@ -14,7 +14,7 @@ import { formatPesos, MAX_CENTS, parseAmount } from './money.js'
 import { sortByName } from './order.js'
 import { formatPhone, parseIdentifier, parsePhone } from './phone.js'
 import { parseNewPin } from './pin.js'
-import { PROBLEMS } from './problems.js'
+import { problemMessage, PROBLEMS } from './problems.js'
 import { parseConcept, toAscii } from './text.js'
 
 /** Each case is [as typed or pasted, the value or the name of the problem]. */
@@ -88,8 +88,32 @@ reads('a date', parseDate, [
 
 // prettier-ignore
 reads('a concept', parseConcept, [
-	['  Renta\n de\u0000 enero ', 'Renta de enero'], [' ', null], ['\u200d', null], ['a\ud800', 'a'], ['x'.repeat(41), 'too_long'],
+	['  Renta\n de\u0000 enero ', 'Renta de enero'], [' ', null], ['\u200d', null], ['a\ud800', 'a'],
 ])
+
+test('text that is too long names its limit', () => {
+	const answer = parseConcept('x'.repeat(41))
+	assert.deepEqual(answer, { problem: 'too_long', maxLength: 40 })
+	assert.equal(problemMessage(answer), 'This is too long. Use at most 40 characters')
+})
+
+test('no invisible character changes a pasted number, and an emoji keeps its own', () => {
+	for (const mark of [
+		'\ufe0d',
+		'\ufe00',
+		'\ufe0f',
+		'\u{e0100}',
+		'\u034f',
+		'\u3164',
+		'\u200d',
+		'\ufe0f\u20e3',
+	]) {
+		assert.deepEqual(parseInterbankKey(`0121800012${mark}34567899`), { value: '012180001234567899' })
+		assert.deepEqual(parsePhone(`55 5550${mark} 0171`), { value: '5555500171' })
+		assert.deepEqual(parseAmount(`12${mark}0.50`), { value: 120_50 })
+	}
+	assert.deepEqual(parseConcept('\u2764\ufe0f'), { value: '\u2764\ufe0f' })
+})
 
 const electricity = { referenceRegex: '^(?:(\\d{12})|\\d{2}(\\d{12})\\d{16})$' }
 // prettier-ignore

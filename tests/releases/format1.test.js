@@ -6,11 +6,13 @@ import { test } from 'node:test'
 import { sql } from 'kysely'
 import isObject from 'lodash/isObject.js'
 import mapValues from 'lodash/mapValues.js'
+import { orderFor } from '../../server/banking/operations/orders.js'
 import { buildLive } from '../../server/modes/live/live.js'
 import { readSettings } from '../../server/modes/live/settings.js'
 import { EXAMPLE_CORE } from '../../server/modes/sandbox/examples/staff.js'
 import { SANDBOX_CONFIG } from '../../server/modes/sandbox/sandbox.js'
 import { openEmbedded } from '../../server/platform/db/embedded.js'
+import { findById } from '../../server/platform/db/findById.js'
 import { createLog } from '../../server/platform/log.js'
 import { bodyOf, eventually, httpClient, PIN, verdict } from '../support/client.js'
 import { openTestDatabase } from '../support/database.js'
@@ -50,11 +52,20 @@ test('every table has its rows', async () => {
 	}
 })
 
+const PAYEES_TODAY = {
+	Beto: { bankName: 'BBVA' },
+	Lupe: { holderName: 'Ma. Guadalupe E.', last4: '8005' },
+	Primo: { bankName: 'Ualá' },
+	Tía: { bankName: 'Banco del Bienestar' },
+}
+
 /** An earlier answer, with what the bank has since learned to say better. */
 const asSaidToday = earlier => {
 	// A group's paid total now starts at its first installment.
 	if (earlier.group) return { ...earlier, group: { ...earlier.group, paidCents: 150_00 } }
-	return earlier
+	return earlier.items?.[0]?.alias
+		? { items: earlier.items.map(payee => ({ ...payee, ...PAYEES_TODAY[payee.alias] })) }
+		: earlier
 }
 
 test('her token reads all that it read then', async () => {
@@ -75,6 +86,33 @@ test('every stored idempotency key ends as it did, and moves no money again', as
 test("an advisor's sign-in works, and the open callback is in the queue", async () => {
 	const { callbacks } = bodyOf(await httpClient(sandbox.url, known.deskToken).get('/desk/api/queue'))
 	assert.ok(callbacks.items.some(({ id }) => id === known.openCallbackId))
+})
+
+test("a pending transfer's order gains its payer and its bank's code", async () => {
+	const { context } = sandbox
+	const order = await orderFor(await findById(context.db, 'operations', known.pendingOperationId), context)
+	assert.deepEqual(
+		[order.bankCode, order.payerInterbankKey],
+		['166', (await customer.account()).interbankKey],
+	)
+})
+
+test("a card is paid under its bank's code, and one that names no bank once she has chosen it", async () => {
+	const cards = (await customer.list('/payees')).filter(({ destination }) => destination.length === 16)
+	assert.deepEqual(
+		cards.map(({ alias, bankCode, needsBank }) => [alias, bankCode, needsBank]),
+		[
+			['Primo', '138', false],
+			['Tía', '166', false],
+			['Vecina', null, true],
+		],
+	)
+	const { id } = cards[2]
+	const pay = async () =>
+		verdict(await customer.pay({ type: 'transfer_interbank', payeeId: id, amountCents: 1_00 }))
+	assert.equal(await pay(), '422 bank_required')
+	bodyOf(await customer.patch(`/payees/${id}`, { bankCode: '677' }))
+	assert.equal(await pay(), '201')
 })
 
 test('a pending payment settles, and a waiting text leaves', async () => {

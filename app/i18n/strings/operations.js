@@ -26,11 +26,14 @@ export default {
 		],
 		scan: ['Escanear código de barras', 'Scan the barcode'],
 		stopScan: ['Cerrar la cámara', 'Close the camera'],
-		aim: ['Apunta al código de barras de tu recibo.', 'Point at the barcode on your bill.'],
+		aim: [
+			'Acerca el código de barras hasta que casi llene el ancho del recuadro.',
+			'Bring the barcode closer until it almost fills the width of the frame.',
+		],
 		scanProblems: {
 			other: [
-				'Ese código no es de {{biller}}. Busca otro o escribe la referencia.',
-				'That barcode is not from {{biller}}. Look for another, or type the reference.',
+				'No leímos un código completo de {{biller}}. Céntralo en el recuadro, busca otro o escribe la referencia.',
+				'We did not read a whole barcode from {{biller}}. Centre it in the frame, look for another, or type the reference.',
 			],
 			denied: [
 				'La app no tiene permiso para usar la cámara. Escribe la referencia.',
@@ -96,6 +99,10 @@ export default {
 		amount_not_sold: ['Esta compañía no vende ese monto', 'This carrier does not sell that amount'],
 		bill_not_found: ['El servicio no reconoce esta referencia', 'The biller does not know this reference'],
 		bill_paid: ['Este recibo no tiene adeudo', 'Nothing is due on this bill'],
+		bill_pending: [
+			'Ya hay un pago de este recibo en proceso. No lo pagues otra vez',
+			'A payment for this bill is still pending. Do not pay it again',
+		],
 		bill_amount_changed: ['El monto del recibo cambió', "The bill's amount has changed"],
 		biller_unavailable: [
 			'El servicio no responde. Inténtalo más tarde',

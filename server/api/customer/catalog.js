@@ -1,7 +1,6 @@
 import { z } from 'zod'
 import { parseReference } from '../../../rules/bills.js'
 import { sortByName } from '../../../rules/order.js'
-import { BANKS } from '../../banking/catalog/banks.js'
 import { quoteBill } from '../../banking/catalog/bills.js'
 import { findInCatalog, readCatalog } from '../../banking/catalog/store.js'
 import { slug } from '../../platform/identifiers.js'
@@ -16,7 +15,7 @@ export const catalogRoutes = async (app, { context }) => {
 		}))
 	const allOf = table => () => readCatalog(context.db, table)
 
-	list('/banks', 'The banks that a card can belong to', Bank, () => BANKS)
+	list('/banks', 'The banks that a card or an interbank key can belong to', Bank, allOf('banks'))
 	list('/billers', 'The billers that can be paid', Biller, allOf('billers'))
 	list('/carriers', 'The carriers and the airtime amounts that they sell', Carrier, allOf('carriers'))
 

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { parseAlias, textParser } from '../../../rules/text.js'
 import { PAYEE_KINDS } from '../../banking/payees/describe.js'
+import { ownPayeeDetails } from '../../banking/payees/ownDetails.js'
 import { addPayee, deletePayee, editPayee, listPayees } from '../../banking/payees/payees.js'
 import { id, slug } from '../../platform/identifiers.js'
 import { callerOf } from '../http/caller.js'
@@ -14,6 +15,7 @@ import {
 	typed,
 	typedText,
 } from '../http/fields.js'
+import { bankCode } from '../schemas/catalog.js'
 
 const kind = z.enum(PAYEE_KINDS)
 
@@ -24,9 +26,11 @@ const Payee = z.object({
 	alias: text,
 	destination: text,
 	last4: text,
-	revision: z.int().describe('Rises when the destination changes'),
+	revision: z.int().describe('Rises when the destination or its bank changes'),
 	bankName: text.nullable(),
-	holderName: text.nullable().describe('First name and initial. Only an account at this bank has one'),
+	bankCode: text.nullable().describe('Null at this bank'),
+	needsBank: z.boolean().describe('A card that cannot be paid until its bank is chosen'),
+	holderName: text.nullable().describe('Given names and an initial. Only an account at this bank has one'),
 	billerId: text.nullable(),
 	carrier: text.nullable(),
 	createdAt: instant,
@@ -35,12 +39,13 @@ const Payee = z.object({
 const PayeeFields = z.object({
 	alias: typed(parseAlias),
 	destination: typedText,
-	bankName: typed(textParser(60, { optional: true })).nullish(),
+	bankCode: bankCode.nullish().describe("A card's bank, from `GET /banks`"),
+	bankName: typed(textParser(60, { optional: true }))
+		.nullish()
+		.describe('In place of `bankCode`: any of its names'),
 	billerId: slug.nullish(),
 	carrier: slug.nullish(),
 })
-
-const payeeView = payee => ({ ...payee, userId: payee.customerId, last4: payee.destination.slice(-4) })
 
 export const payeeRoutes = async (app, { context }) => {
 	app.get(
@@ -53,8 +58,22 @@ export const payeeRoutes = async (app, { context }) => {
 			},
 		},
 		async ({ customer, query }) => ({
-			items: (await listPayees(context.db, customer, query.kind)).map(payeeView),
+			items: await listPayees(context.db, customer, query.kind),
 		}),
+	)
+
+	app.get(
+		'/accounts/:id/receiving-details',
+		{
+			schema: {
+				summary: 'What others need to pay into one of her savings accounts',
+				params: idParams,
+				response: {
+					200: z.object({ holderName: text, bankName: text, interbankKey: text, accountNumber: text }),
+				},
+			},
+		},
+		({ customer, params }) => ownPayeeDetails(context, customer, params.id),
 	)
 
 	app.post(
@@ -66,10 +85,7 @@ export const payeeRoutes = async (app, { context }) => {
 				response: createdOrRepeated(Payee),
 			},
 		},
-		async (request, reply) => {
-			const { record, created } = await addPayee(context, callerOf(request), request.body)
-			return sendCreated(reply, { record: payeeView(record), created })
-		},
+		async (request, reply) => sendCreated(reply, await addPayee(context, callerOf(request), request.body)),
 	)
 
 	app.patch(
@@ -82,7 +98,7 @@ export const payeeRoutes = async (app, { context }) => {
 				response: { 200: Payee },
 			},
 		},
-		async request => payeeView(await editPayee(context, callerOf(request), request.params.id, request.body)),
+		request => editPayee(context, callerOf(request), request.params.id, request.body),
 	)
 
 	app.delete(
@@ -94,6 +110,6 @@ export const payeeRoutes = async (app, { context }) => {
 				response: { 200: Payee },
 			},
 		},
-		async request => payeeView(await deletePayee(context, callerOf(request), request.params.id)),
+		request => deletePayee(context, callerOf(request), request.params.id),
 	)
 }

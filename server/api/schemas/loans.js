@@ -18,6 +18,7 @@ export const LoanPosition = z.object({
 	nextDueDate: date.nullable(),
 	nextNumbers: z.array(z.int()).describe('The unpaid installments that fall on `nextDueDate`'),
 	nextIsAhead: z.boolean().describe('Whether the present period is paid, and `nextDueDate` is a later one'),
+	isWeekly: z.boolean().describe('Whether the present period is a week'),
 	dueNowCents: cents.describe('Arrears and what is left of the present period'),
 	totalDueCents: cents.describe('Arrears and `nextDueCents`: the most that one payment in the app takes'),
 })

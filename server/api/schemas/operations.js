@@ -81,7 +81,14 @@ export const Operation = z.object({
 	sourceAccountId: id,
 	payeeId: id.nullable(),
 	recipient: z
-		.object({ name: text, bankName: text.nullish(), last4: text.nullish(), holderName: text.nullish() })
+		.object({
+			name: text,
+			bankName: text.nullish(),
+			last4: text.nullish(),
+			holderName: text.nullish(),
+			alias: text.nullish().describe('Her name for a saved biller'),
+			groupName: text.nullish(),
+		})
 		.describe('The recipient as it was when she paid'),
 	amountCents: cents,
 	feeCents: cents.describe('Always 0'),
@@ -102,6 +109,7 @@ export const Operation = z.object({
 	carrier: text.optional(),
 	pocketId: id.optional(),
 	direction: direction.optional(),
+	closesPocket: z.boolean().optional().describe('The move out that closing a pocket makes'),
 })
 
 export const Preview = z.object({
@@ -113,4 +121,5 @@ export const Preview = z.object({
 	repeatedAt: instant
 		.nullable()
 		.describe('When the same amount last went to this recipient, if in the last 10 minutes'),
+	pendingAt: instant.nullable().describe('When she made a payment to this recipient that is still pending'),
 })

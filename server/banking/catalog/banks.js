@@ -1,13 +1,19 @@
-import { clabe } from 'clabe-validator'
+import { foldText } from '../../../rules/text.js'
+import { readCatalog } from './store.js'
 
-// The banks that issue most debit cards, by their code on the interbank network.
-const CARD_ISSUERS = [2, 12, 14, 21, 30, 36, 42, 44, 58, 62, 72, 127, 130, 137, 138, 166, 167, 638, 722, 728]
+const bankWithCode = (db, code) =>
+	db.selectFrom('banks').selectAll().where('code', '=', code).executeTakeFirst()
 
-/** The name of the bank that an interbank key belongs to, or null if its code is new to us. */
-export const bankNameOfKey = key => clabe.banksMap[Number(key.slice(0, 3))]?.tag ?? null
+/** `{code, name}` of the bank that an interbank key belongs to. The name is null if the code is new to us. */
+export const bankOfKey = async (db, interbankKey) => {
+	const code = interbankKey.slice(0, 3)
+	return (await bankWithCode(db, code)) ?? { code, name: null }
+}
 
-/** The banks to choose from for a card or a payroll account. */
-export const BANKS = CARD_ISSUERS.map(code => ({
-	code: String(code).padStart(3, '0'),
-	name: clabe.banksMap[code].tag,
-}))
+/** The bank with this code, or else with this name or a former one, ignoring case and accents. */
+export const findBank = async (db, { bankCode, bankName }) => {
+	if (bankCode) return bankWithCode(db, bankCode)
+	const banks = await readCatalog(db, 'banks')
+	const isWanted = name => foldText(name) === foldText(bankName ?? '')
+	return banks.find(({ name }) => isWanted(name)) ?? banks.find(({ otherNames }) => otherNames.some(isWanted))
+}

@@ -7,7 +7,8 @@ import { schedulesOf } from './schedules.js'
 /**
  * Counts and totals for a group, up to the end of each member's present period. A member has paid
  * once she owes nothing up to there. She counts once however many loans she has had in the group,
- * and a loan that is paid and past its last date counts only when the whole group's are.
+ * and a loan that is paid and past its last date counts only when the whole group's are. One that is
+ * written off does not count.
  */
 export const groupStatus = async (db, groupId, today) => {
 	const { rows } = await sql`
@@ -24,6 +25,7 @@ export const groupStatus = async (db, groupId, today) => {
 				where loan_account_id = l.account_id and due_date <= coalesce(period.due_date, 'infinity')
 			) totals
 			where l.group_id = ${groupId}
+				and not exists (select from installments where loan_account_id = l.account_id and written_off)
 		), members as (
 			select sum(paid) as paid, sum(due) as due from positions
 			where running = (select bool_or(running) from positions)

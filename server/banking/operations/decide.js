@@ -19,7 +19,8 @@ const trackingKeyOf = id =>
 /** Today, unless a server whose clock is ahead has already started her next day's count. */
 const limitDateFor = ({ outgoingDate }, today) => (outgoingDate > today ? outgoingDate : today)
 
-const record = (books, { payment, customer, source }, plan, fingerprint) => {
+/** Stores the operation of a plan, and completes it or holds its money. */
+export const recordOperation = (books, { payment, customer, source }, plan, fingerprint) => {
 	const id = timeOrderedId()
 	const operation = {
 		id,
@@ -51,6 +52,7 @@ const record = (books, { payment, customer, source }, plan, fingerprint) => {
 	if (operation.limitDate) books.countOutgoing(customer, operation.limitDate, operation.amountCents)
 	if (plan.complete) plan.complete(books, operation)
 	else books.hold(source, operation.amountCents)
+	plan.begin?.()
 	return operation
 }
 
@@ -59,7 +61,7 @@ const endKey = (context, books, request, fingerprint) => {
 	try {
 		return {
 			fingerprint,
-			operation: record(books, request, planOperation(context, books.today, request), fingerprint),
+			operation: recordOperation(books, request, planOperation(context, books.today, request), fingerprint),
 		}
 	} catch (error) {
 		if (!(error instanceof Refusal)) throw error

@@ -1,16 +1,20 @@
 import { sql } from 'kysely'
 import { columnList, prepared } from '../../platform/db/prepared.js'
+import { paymentsSince } from '../catalog/bills.js'
 
-const byId = rows => new Map(rows.map(row => [row.id, row]))
+const byId = (rows, key = 'id') => new Map(rows.map(row => [row[key], row]))
 
-const rowsById = async (db, table, ids) => {
+const rowsById = async (db, table, ids, key = 'id') => {
 	const wanted = ids.filter(Boolean)
 	if (!wanted.length) return new Map()
-	return byId((await sql`select * from ${sql.table(table)} where id = any(${wanted})`.execute(db)).rows)
+	return byId(
+		(await sql`select * from ${sql.table(table)} where ${sql.ref(key)} = any(${wanted})`.execute(db)).rows,
+		key,
+	)
 }
 
 // prettier-ignore
-const PAYEE_FIELDS = ['id', 'revision', 'kind', 'alias', 'destination', 'bankName', 'accountId', 'holderName', 'billerId', 'carrier']
+const PAYEE_FIELDS = ['id', 'revision', 'kind', 'alias', 'destination', 'identity', 'bankName', 'bankCode', 'accountId', 'holderFullName', 'billerId', 'carrier']
 
 // Equality in a form that no index serves, or the planner may read all of her rows to find one.
 const IS_HERS = 'customer_id is not distinct from r.customer_id'
@@ -21,7 +25,7 @@ const readKeysAndPayees = prepared(`
 		(select json_build_object('fingerprint', fingerprint, 'refusal', refusal)
 			from closed_keys k where (k.customer_id, k.idempotency_key) = (r.customer_id, r.key)) as closed,
 		(select row_to_json(payee) from (
-			select ${columnList(PAYEE_FIELDS)} from payees where id = r.payee_id and ${IS_HERS}
+			select ${columnList(PAYEE_FIELDS)} from named_payees where id = r.payee_id and ${IS_HERS}
 		) payee) as payee
 	from unnest($1::uuid[], $2::uuid[], $3::uuid[]) with ordinality as r(customer_id, key, payee_id, position)
 	order by position`)
@@ -60,6 +64,8 @@ export const loadRequests = async (books, requests) => {
 	const pockets = byId(await books.readPockets(inPayments('pocketId')))
 	const billers = await rowsById(db, 'billers', [...inPayments('billerId'), ...inPayees('billerId')])
 	const carriers = await rowsById(db, 'carriers', [...inPayments('carrier'), ...inPayees('carrier')])
+	const loans = await rowsById(db, 'loans', loanIds, 'accountId')
+	const billPayments = await paymentsSince(db, requests.map(({ quote }) => quote).filter(Boolean))
 
 	return requests.map(({ customer, payment, quote }, at) => {
 		const { payee, ending } = known[at]
@@ -73,6 +79,8 @@ export const loadRequests = async (books, requests) => {
 			source: own(accounts.get(payment.sourceAccountId)),
 			payeeAccount: accounts.get(payee?.accountId),
 			loanAccount: own(accounts.get(payment.loanAccountId)),
+			loan: loans.get(payment.loanAccountId),
+			billPayments,
 			installments: schedules[payment.loanAccountId],
 			pocket: own(pockets.get(payment.pocketId)),
 			biller: billers.get(payee?.billerId ?? payment.billerId),

@@ -276,6 +276,7 @@ test('the preview stores nothing, and warns of the same payment for ten minutes'
 		availableAfterCents: 900_00,
 		dailyLeftCents: 50_000_00,
 		repeatedAt: null,
+		pendingAt: null,
 	})
 	const paid = bodyOf(await customer.pay(WATER))
 	assert.equal((await preview(100_00)).repeatedAt, paid.createdAt)

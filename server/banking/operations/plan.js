@@ -1,3 +1,4 @@
+import { addDays, startOfBankDate } from '../../../rules/calendar.js'
 import { availableCents, dailyLeftCents, spendingProblem } from '../../../rules/limits.js'
 import { formatPesos } from '../../../rules/money.js'
 import { NETWORK_TYPES } from '../../../rules/operationTypes.js'
@@ -12,7 +13,7 @@ export const planOperation = ({ config, network }, today, request) => {
 	const source = payingAccount(found(request.source, 'sourceAccountId'), 'sourceAccountId')
 	// She may have edited the payee while this request was on its way, or before retrying it.
 	if (payee && payment.payeeRevision !== undefined && payment.payeeRevision !== payee.revision) {
-		throw new Refusal(422, 'payee_changed', "This payee's number has changed", { field: 'payeeId' })
+		throw new Refusal(422, 'payee_changed', "This payee's number or bank has changed", { field: 'payeeId' })
 	}
 	const plan = {
 		type: payment.type,
@@ -27,9 +28,16 @@ export const planOperation = ({ config, network }, today, request) => {
 	const leftCents = plan.outsideLimit ? undefined : dailyLeftCents(customer, today)
 	const problem = spendingProblem({ amountCents: plan.amountCents, fundsCents: plan.fundsCents, leftCents })
 	if (problem === 'daily_limit') {
-		const message = `${PROBLEMS[problem]}. You can still send ${formatPesos(leftCents)} today`
-		throw new Refusal(422, problem, message, { field: 'amountCents', leftCents })
+		const advice = leftCents
+			? `You can still send ${formatPesos(leftCents)} today`
+			: 'It starts again at midnight, Mexico City time'
+		const resetsAt = startOfBankDate(addDays(today, 1)).toISOString()
+		throw new Refusal(422, problem, `${PROBLEMS[problem]}. ${advice}`, {
+			field: 'amountCents',
+			leftCents,
+			resetsAt,
+		})
 	}
-	if (problem) throw ruleRefusal(problem, 'amountCents')
+	if (problem) throw ruleRefusal(problem, 'amountCents', { availableCents: plan.fundsCents })
 	return plan
 }

@@ -5,7 +5,10 @@ import { shortName } from '../../../rules/names.js'
 import { BANK_ACCOUNTS } from '../../ledger/books.js'
 import { found, Refusal, ruleRefusal, unlessRefused, valueOf } from '../../platform/refusal.js'
 import { isActiveSavings } from '../accounts/open.js'
+import { billDestination, billPaid, billPending } from '../catalog/bills.js'
 import { unknownBiller, unknownCarrier } from '../catalog/store.js'
+import { repayLoan } from '../loans/repay.js'
+import { needsBank, recognitionOf } from '../payees/view.js'
 
 /** The ledger entry for an operation's money leaving her account. */
 export const entryFor = operation => ({
@@ -24,8 +27,9 @@ const payeeOfKind = (payee, kind) => {
 }
 
 const transfer = ({ payment, customer, source, payee, payeeAccount }) => {
-	const { alias, bankName, holderName, destination } = payeeOfKind(payee, 'transfer')
-	const recipient = { name: alias, bankName, holderName, last4: destination.slice(-4) }
+	const { alias, destination } = payeeOfKind(payee, 'transfer')
+	const recipient = { name: alias, ...recognitionOf(payee) }
+	if (needsBank(payee)) throw ruleRefusal('bank_required', 'payeeId')
 	if (!payeeAccount) {
 		if (payment.type === 'transfer_interbank') return { recipient, destination }
 		throw refuse('wrong_payee', 'This payee is at another bank', 'payeeId')
@@ -48,7 +52,7 @@ const transfer = ({ payment, customer, source, payee, payeeAccount }) => {
 	}
 }
 
-const creditPayment = ({ payment, source, loanAccount, installments }, { today }) => {
+const creditPayment = ({ payment, source, loanAccount, loan, installments }, { today }) => {
 	const position = loanPosition(found(loanAccount && installments, 'loanAccountId'), today)
 	const { amountCents, ...split } = splitPayment(position, payment.amountCents)
 	if (amountCents === 0) throw ruleRefusal('nothing_due', 'loanAccountId')
@@ -59,39 +63,41 @@ const creditPayment = ({ payment, source, loanAccount, installments }, { today }
 	)
 	return {
 		amountCents,
-		recipient: { name: loanAccount.productName, last4: loanAccount.accountNumber.slice(-4) },
+		recipient: {
+			name: loanAccount.productName,
+			last4: loanAccount.accountNumber.slice(-4),
+			groupName: loan.groupName,
+		},
 		destination: loanAccount.id,
 		details: { loanAccountId: loanAccount.id, split: { ...split, lateNumbers } },
-		complete: (books, operation) => {
-			books.post(source, loanAccount, amountCents, {
+		complete: (books, operation) =>
+			repayLoan(books, { from: source, loanAccount, installments }, amountCents, {
 				...entryFor(operation),
 				creditLabel: source.productName,
-			})
-			for (const { installment, cents, interestCents } of allocatePayment(installments, amountCents)) {
-				books.payInstallment(installment, cents)
-				if (interestCents)
-					books.post(loanAccount, BANK_ACCOUNTS.interest, interestCents, { kind: 'interest' })
-			}
-		},
+			}),
 	}
 }
 
-const bill = ({ payment, payee, biller, quote }) => {
+const bill = ({ payment, payee, biller, quote, billPayments }) => {
 	if (payment.payeeId) payeeOfKind(payee, 'biller')
 	if (!biller) throw unknownBiller()
 	const reference = valueOf(parseReference(biller, payee?.destination ?? payment.reference), 'reference')
+	const destination = billDestination(biller, reference)
 
 	if (biller.amountMode === 'fixed_from_biller') {
-		const { amountCents } = quote?.reference === reference ? unlessRefused(quote.answer) : {}
+		if (billPayments.has(destination))
+			throw billPayments.get(destination) === 'pending' ? billPending() : billPaid()
+		const { amountCents } = quote?.destination === destination ? unlessRefused(quote.answer) : {}
 		if (amountCents !== payment.amountCents) {
 			throw refuse('bill_amount_changed', "The bill's amount has changed", 'amountCents', { amountCents })
 		}
 	}
 	return {
-		recipient: { name: biller.name },
-		destination: `${biller.id}:${reference}`,
+		recipient: { name: biller.name, alias: payee?.alias },
+		destination,
 		reference,
 		details: { billerId: biller.id },
+		begin: () => billPayments.set(destination, 'pending'),
 	}
 }
 
@@ -132,11 +138,12 @@ const pocketMove = ({ payment, source, pocket }) => {
  * What is particular to each type. Given a loaded request, each throws a refusal or returns:
  *
  * - `recipient`, for the receipt, and `destination`, equal for any two payments to one recipient
- * - `complete(books, operation)`, unless the operation waits for a network
+ * - `complete(books, operation)`, unless the operation waits for a network. Then `begin()` can tell
+ *   the rest of its batch
  * - where they differ from the usual: `type`, `amountCents`, `fundsCents`, `outsideLimit`,
  *   `reference` and `details`
  *
- * None changes anything until `complete` is called.
+ * None changes anything until one of those two is called.
  */
 export const PLANS = {
 	transfer_internal: transfer,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import { addMinutes } from '../../../rules/calendar.js'
 import { availableCents, dailyLeftCents, REPEAT_WARNING_MINUTES } from '../../../rules/limits.js'
 import { FEE_CENTS } from '../../../rules/money.js'
@@ -7,15 +8,19 @@ import { loadRequests } from './load.js'
 import { planOperation } from './plan.js'
 import { quoteFor } from './submit.js'
 
-const lastRepeat = (books, customer, { destination, amountCents }) =>
-	books.db
-		.selectFrom('operations')
-		.select('createdAt')
-		.where(row => row.and({ customerId: customer.id, destination, amountCents }))
-		.where('createdAt', '>', addMinutes(books.now, -REPEAT_WARNING_MINUTES))
-		.where('status', 'in', ['pending', 'completed'])
-		.orderBy('createdAt', 'desc')
-		.executeTakeFirst()
+/** When she last made this same payment, if lately, and since when any payment to its recipient is pending. */
+const slipWarnings = async (books, customer, { destination, amountCents }) => {
+	const { rows } = await sql`
+		select
+			(select max(created_at) from operations
+				where (customer_id, destination, amount_cents) = (${customer.id}, ${destination}, ${amountCents})
+					and created_at > ${addMinutes(books.now, -REPEAT_WARNING_MINUTES)}
+					and status in ('pending', 'completed')) as repeated_at,
+			(select max(created_at) from operations
+				where (customer_id, destination, status) = (${customer.id}, ${destination}, 'pending')) as pending_at
+	`.execute(books.db)
+	return rows[0]
+}
 
 /** What a payment would do, from the same plan that a submit follows. Nothing is stored. */
 export const previewOperation = async (context, { token, customer, payment }) => {
@@ -32,7 +37,7 @@ export const previewOperation = async (context, { token, customer, payment }) =>
 			}),
 			dailyLeftCents: dailyLeftCents(customer, books.today),
 			split: plan.details?.split,
-			repeatedAt: (await lastRepeat(books, customer, plan))?.createdAt ?? null,
+			...(await slipWarnings(books, customer, plan)),
 		}
 	})
 }

@@ -3,13 +3,12 @@ import { parseReference } from '../../../rules/bills.js'
 import { createBatcher } from '../../platform/batcher.js'
 import { unlessRefused } from '../../platform/refusal.js'
 import { authenticate } from '../access/session.js'
-import { quoteBill } from '../catalog/bills.js'
+import { billDestination, quoteBill } from '../catalog/bills.js'
 import { findInCatalog } from '../catalog/store.js'
 import { decideBatch } from './decide.js'
 import { loadKeysAndPayees } from './load.js'
 import { sendToNetwork } from './pending.js'
-
-const NETWORK_WAIT_MS = 2000
+import { NETWORK_WAIT_MS } from './settlement.js'
 
 /** Asks the biller ahead of the transaction. What is wrong with the request is for the decision to say. */
 export const quoteFor = async (context, token, payment) => {
@@ -20,7 +19,9 @@ export const quoteFor = async (context, token, payment) => {
 	const biller = await findInCatalog(context.db, 'billers', payee?.billerId ?? payment.billerId)
 	if (ending || !biller) return undefined
 	const { value: reference } = parseReference(biller, payee?.destination ?? payment.reference ?? '')
-	return reference && { reference, answer: await quoteBill(context, biller, reference) }
+	if (!reference) return undefined
+	const asked = { destination: billDestination(biller, reference), askedAt: context.clock.now() }
+	return { ...asked, answer: await quoteBill(context, biller, reference) }
 }
 
 /** Makes `submit(token, payment) → {operation, created}`, the way in for every operation. */

@@ -2,5 +2,7 @@
 export const operationView = operation => {
 	const view = { userId: operation.customerId, ...operation.details, ...operation }
 	if (view.status !== 'completed' && view.status !== 'returned') view.trackingKey = null
+	// Some switches send a return cause as a number, without its leading zero.
+	if (/^\d$/.test(view.reason)) view.reason = `0${view.reason}`
 	return view
 }

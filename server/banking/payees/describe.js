@@ -1,11 +1,10 @@
 import { parseReference } from '../../../rules/bills.js'
 import { destinationKind, ownAccountNumber, parseDestination } from '../../../rules/destinations.js'
-import { shortName } from '../../../rules/names.js'
 import { parsePhone } from '../../../rules/phone.js'
 import { commitThenRefuse } from '../../ledger/books.js'
 import { Refusal, ruleRefusal, valueOf } from '../../platform/refusal.js'
 import { isActiveSavings } from '../accounts/open.js'
-import { bankNameOfKey } from '../catalog/banks.js'
+import { bankOfKey, findBank } from '../catalog/banks.js'
 import { findInCatalog, unknownBiller, unknownCarrier } from '../catalog/store.js'
 
 const field = 'destination'
@@ -35,8 +34,7 @@ const atThisBank = async (context, books, customer, destination, accountNumber) 
 	await countLookup(books, customer, accountNumber)
 	const account = await books.db
 		.selectFrom('accounts')
-		.innerJoin('customers', 'customers.id', 'accounts.customerId')
-		.select(['accounts.id', 'type', 'status', 'name'])
+		.select(['id', 'type', 'status'])
 		.where('accountNumber', '=', accountNumber)
 		.executeTakeFirst()
 	if (!account || !isActiveSavings(account)) {
@@ -50,20 +48,23 @@ const atThisBank = async (context, books, customer, destination, accountNumber) 
 		identity: accountNumber,
 		bankName,
 		accountId: account.id,
-		holderName: shortName(account.name),
+		bankCode: null,
 	}
 }
 
+export const isCard = destination => destinationKind(destination) === 'card'
+
 const KINDS = {
-	transfer: (context, books, customer, payee) => {
+	transfer: async (context, books, customer, payee) => {
 		const destination = valueOf(parseDestination(payee.destination), field)
-		const accountNumber = ownAccountNumber(context.config.bankCode, destination)
+		const accountNumber = ownAccountNumber(context.config.keyPrefix, destination)
 		if (accountNumber) return atThisBank(context, books, customer, destination, accountNumber)
 
-		const isCard = destinationKind(destination) === 'card'
-		if (isCard && !payee.bankName) throw ruleRefusal('bank_required', 'bankName')
-		const bankName = isCard ? payee.bankName : bankNameOfKey(destination)
-		return { destination, identity: destination, bankName, accountId: null, holderName: null }
+		const bank = isCard(destination)
+			? await findBank(books.db, payee)
+			: await bankOfKey(books.db, destination)
+		if (!bank) throw ruleRefusal('bank_required', payee.bankCode ? 'bankCode' : 'bankName')
+		return { destination, identity: destination, bankCode: bank.code, bankName: bank.name, accountId: null }
 	},
 
 	biller: async (context, books, customer, payee) => {
@@ -99,6 +100,5 @@ export const describePayee = async (context, books, customer, payee) => {
 			}),
 		)
 	}
-	const revision = (payee.revision ?? 0) + (columns.identity === payee.identity ? 0 : 1)
-	return { kind: payee.kind, alias: payee.alias, revision, ...columns }
+	return { kind: payee.kind, alias: payee.alias, ...columns }
 }

@@ -21,7 +21,7 @@ test('a wrong destination is refused on its field, and nothing is stored', async
 })
 
 test('a key with an unknown bank code is accepted', async () => {
-	const payee = await (await sandbox.customer()).addPayee({ destination: '738180000000000014' })
+	const payee = await (await sandbox.customer()).addPayee({ destination: '799180000000000011' })
 	assert.equal(payee.bankName, null)
 })
 
@@ -80,4 +80,74 @@ test('an edit follows the same rules as a new payee', async () => {
 		'409 duplicate_payee',
 	)
 	assert.equal((await customer.patch(`/payees/${id}`, { alias: ' Lupe ' })).body.alias, 'Lupe')
+})
+
+const CARD = '4111111111111111'
+
+test("the banks are Banxico's participants, under the names that people know", async () => {
+	const banks = await (await sandbox.customer()).list('/banks')
+	const nameOf = wanted => banks.find(({ code }) => code === wanted).name
+	assert.equal(banks.length, 94)
+	assert.deepEqual(['166', '138', '661'].map(nameOf), ['Banco del Bienestar', 'Ualá', 'Klar'])
+})
+
+test("a card's bank is given by its code, its name or a former name, and no other", async () => {
+	const customer = await sandbox.customer()
+	assert.equal(
+		verdict(await add(customer, { destination: CARD, bankName: 'Caja del pueblo' })),
+		'422 bank_required',
+	)
+	assert.equal(verdict(await add(customer, { destination: CARD, bankCode: '000' })), '422 bank_required')
+	for (const bank of [{ bankCode: '138' }, { bankName: 'uala' }, { bankName: 'ABC CAPITAL' }]) {
+		const { id, bankCode, bankName } = await customer.addPayee({ destination: CARD, ...bank })
+		assert.deepEqual([bankCode, bankName], ['138', 'Ualá'])
+		await customer.delete(`/payees/${id}`)
+	}
+})
+
+test('an account or a key that is edited into a card needs its bank chosen', async () => {
+	const [customer, { savings }] = [await sandbox.customer(), await sandbox.enrol()]
+	for (const destination of [savings.accountNumber, OUTSIDE_KEY]) {
+		const { id } = await customer.addPayee({ destination })
+		assert.equal(verdict(await customer.patch(`/payees/${id}`, { destination: CARD })), '422 bank_required')
+		const { body } = await customer.patch(`/payees/${id}`, { destination: CARD, bankCode: '661' })
+		assert.deepEqual([body.bankName, body.holderName], ['Klar', null])
+		await customer.delete(`/payees/${id}`)
+	}
+})
+
+test("a payment that she reviewed is refused once its card's bank has changed, but not its name", async () => {
+	const customer = await sandbox.customer()
+	const { id, revision } = await customer.addPayee({ destination: CARD, bankCode: '127' })
+	const pay = async () =>
+		verdict(await customer.pay({ type: 'transfer_interbank', payeeId: id, payeeRevision: revision }))
+	await customer.patch(`/payees/${id}`, { alias: 'Mamá', destination: CARD })
+	assert.equal(await pay(), '201')
+	await customer.patch(`/payees/${id}`, { bankName: 'Klar' })
+	assert.equal(await pay(), '422 payee_changed')
+})
+
+test('a payee added by our own key shows the last digits that its holder sees', async () => {
+	const [customer, holder] = [
+		await sandbox.customer(),
+		await sandbox.customer({ name: 'Ma. Guadalupe Ejemplo' }),
+	]
+	const payee = await customer.addPayee({ destination: holder.savings.interbankKey })
+	const { recipient } = (await customer.pay({ type: 'transfer_internal', payeeId: payee.id })).body
+	const { maskedNumber } = await holder.account()
+	for (const { holderName, last4 } of [payee, recipient])
+		assert.deepEqual([holderName, `•••• ${last4}`], ['Ma. Guadalupe E.', maskedNumber])
+})
+
+test('she is given her name, bank and numbers to be paid at, for savings alone', async () => {
+	const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
+	const { interbankKey, accountNumber } = customer.savings
+	const detailsOf = ({ id }) => customer.get(`/accounts/${id}/receiving-details`)
+	assert.deepEqual((await detailsOf(customer.savings)).body, {
+		holderName: 'Rosa Prueba',
+		bankName: 'Microcrédito',
+		interbankKey,
+		accountNumber,
+	})
+	assert.equal(verdict(await detailsOf(customer.credit)), '422 account_cannot_receive')
 })

@@ -1,0 +1,20 @@
+import { shortName } from '../../../rules/names.js'
+
+/** What she checks before paying a row of `named_payees`. At this bank, the digits are those that its holder sees. */
+export const recognitionOf = ({ identity, bankName, bankCode, holderFullName }) => ({
+	bankName,
+	bankCode,
+	holderName: holderFullName && shortName(holderFullName),
+	last4: identity.slice(-4),
+})
+
+/** Whether a payee is a card that was saved under a name which is no bank's, so that no network can reach it. */
+export const needsBank = ({ kind, accountId, bankCode }) => kind === 'transfer' && !accountId && !bankCode
+
+/** A row of `named_payees` as the API shows it. */
+export const payeeView = payee => ({
+	...payee,
+	...recognitionOf(payee),
+	userId: payee.customerId,
+	needsBank: needsBank(payee),
+})
