@@ -1,3 +1,4 @@
+import querystring from 'node:querystring'
 import { z } from 'zod'
 import { receiveText } from '../../banking/sms/inbox.js'
 import { unauthorized } from '../../platform/refusal.js'
@@ -23,27 +24,47 @@ const passwordOf = ({ headers }) => {
 }
 
 // One accent outside the GSM alphabet, as in "ayúda", makes a phone send the whole text as UTF-16.
-const decode = async ({ headers }, bytes) =>
-	new TextDecoder(/utf-16|ucs-?2/i.test(headers['content-type']) ? 'utf-16be' : 'utf-8').decode(bytes)
+const decode = (bytes, charset) =>
+	new TextDecoder(/utf-16|ucs-?2/i.test(charset) ? 'utf-16be' : 'utf-8').decode(bytes)
+
+// Kannel escapes the text's bytes, which a parser of queries would misread as UTF-8.
+const bytesInQuery = url => querystring.unescapeBuffer(/[?&]text=([^&]*)/.exec(url)?.[1] ?? '', true)
 
 /**
- * The route that Kannel posts incoming texts to, with `secret` as its HTTP Basic password. It answers
- * only once the text is stored. A failure is a 5xx, on which Kannel delivers the text again.
+ * The routes that a gateway delivers incoming texts to, with `secret` as its HTTP Basic password. They
+ * answer only once the text is stored. After any other answer, Kannel delivers the text again.
  */
 export const inboundSmsRoutes = async (app, { context, secret }) => {
 	if (!secret) throw new Error('The route for incoming texts needs a secret')
 	app.removeAllContentTypeParsers()
-	app.addContentTypeParser('*', { parseAs: 'buffer' }, decode)
+	app.addContentTypeParser('*', { parseAs: 'buffer' }, async ({ headers }, bytes) =>
+		decode(bytes, headers['content-type']),
+	)
+	app.addHook('onRequest', async request => {
+		if (!sameHash(digest(passwordOf(request)), digest(secret))) throw unauthorized()
+	})
+
+	// bearerbox, which keeps a text on disk until it is taken, can only GET, and reads only the answer's body.
+	app.get(
+		'/sms/inbound',
+		{
+			schema: {
+				summary: 'Kannel delivers a text, in the query. Its secret is the HTTP Basic password',
+				querystring: TextEnvelope.extend({ charset: z.string().max(40), text: z.string() }),
+			},
+		},
+		async ({ query: { id, from, charset }, url }, reply) => {
+			await receiveText(context, { id, from, text: decode(bytesInQuery(url), charset) })
+			return reply.code(202).header('cache-control', 'no-store').send('stored')
+		},
+	)
 
 	app.post(
 		'/sms/inbound',
 		{
 			bodyLimit: TEXT_BODY_LIMIT,
-			onRequest: async request => {
-				if (!sameHash(digest(passwordOf(request)), digest(secret))) throw unauthorized()
-			},
 			schema: {
-				summary: 'The SMS gateway delivers a text, as the body. Its secret is the HTTP Basic password',
+				summary: 'An SMS gateway delivers a text, as the body. Its secret is the HTTP Basic password',
 				querystring: TextEnvelope,
 			},
 		},

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../../../rules/calendar.js'
+
 // Under the outbox's retry interval, so that a text is never being handed over twice at once.
 const TIMEOUT_MS = 10_000
 
@@ -10,13 +12,19 @@ export const createKannelGateway = ({ url, username, password, shortCode, timeou
 	if (endpoint.pathname === '/') endpoint.pathname = '/cgi-bin/sendsms'
 
 	return {
-		send: async ({ phone, body }) => {
+		send: async ({ phone, body, expiresAt, urgent }) => {
+			// Kannel counts in whole minutes. Rounding up could deliver a code that no longer works.
+			const validity = Math.floor((expiresAt - Date.now()) / MINUTE_MS)
+			if (validity < 1) return
+
 			const query = new URLSearchParams({
 				username,
 				password,
 				from: shortCode,
 				to: `+52${phone}`,
 				text: body,
+				validity,
+				priority: urgent ? 3 : 0,
 			})
 			const response = await fetch(new URL(`?${query}`, endpoint), {
 				redirect: 'error',

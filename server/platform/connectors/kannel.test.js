@@ -4,7 +4,8 @@ import { createServer } from 'node:http'
 import { test } from 'node:test'
 import { createKannelGateway } from './kannel.js'
 
-const TEXT = { phone: '5550100001', body: 'Folio KR-4821 & 100% +1' }
+const inSeconds = seconds => new Date(Date.now() + seconds * 1000)
+const TEXT = { phone: '5550100001', body: 'Folio KR-4821 & 100% +1', expiresAt: inSeconds(299), urgent: true }
 
 // A stand-in for smsbox. live/kannel.test.js runs the real one.
 const gatewayTo = async (t, answer, options) => {
@@ -29,7 +30,15 @@ test('a text and a password arrive whole, whatever their characters', async t =>
 		from: '55010',
 		to: '+525550100001',
 		text: TEXT.body,
+		validity: '4',
+		priority: '3',
 	})
+})
+
+test('a text with less than a minute to live is not handed over', async t => {
+	const answer = t.mock.fn((request, response) => response.writeHead(202).end())
+	await (await gatewayTo(t, answer)).send({ ...TEXT, expiresAt: inSeconds(59) })
+	assert.equal(answer.mock.callCount(), 0)
 })
 
 test("only Kannel's 202 counts as taken", async t => {
