@@ -46,7 +46,6 @@ after(async () => {
 })
 
 const soon = read => eventually(read, 60)
-const inTenMinutes = () => new Date(Date.now() + 10 * MINUTE_MS)
 const firstTextTo = phone => soon(() => kannel.texts(phone).at(-1))
 const requestsFrom = phone =>
 	db.selectFrom('supportRequests').selectAll().where('unidentifiedPhone', '=', phone).execute()
@@ -140,7 +139,7 @@ test('texts in both directions wait while the link to the carrier is down', asyn
 	const [texter, customer] = [randomPhone(), randomPhone()]
 	await kannel.carrier.linkDown()
 	const delivered = kannel.text(`+52${texter}`, 'AYUDA')
-	await context.smsGateway.send({ phone: customer, body: 'Hola', expiresAt: inTenMinutes() })
+	await context.smsGateway.send({ phone: customer, body: 'Hola', validMs: 10 * MINUTE_MS })
 	assert.deepEqual([await requestsFrom(texter), kannel.texts(customer)], [[], []])
 
 	await kannel.carrier.linkUp()
@@ -179,7 +178,7 @@ test('a reply waits out an outage of the gateway', async () => {
 
 test('a wrong sendsms password is a failure that does not name the password', async () => {
 	const gateway = createKannelGateway({ ...kannel.gateway, password: 'not-the-password' })
-	await assert.rejects(gateway.send({ phone: randomPhone(), body: 'Hola', expiresAt: inTenMinutes() }), {
+	await assert.rejects(gateway.send({ phone: randomPhone(), body: 'Hola', validMs: 10 * MINUTE_MS }), {
 		message: 'Kannel refused a text with status 403',
 	})
 })

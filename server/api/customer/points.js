@@ -19,7 +19,7 @@ export const pointRoutes = async (app, { context }) => {
 		'/points',
 		{
 			schema: {
-				summary: `Up to ${MOST_POINTS} branches and ATMs: the nearest first, or by any part of a city's name`,
+				summary: `Up to ${MOST_POINTS} branches and ATMs: the nearest first, or by a city or neighbourhood as people write it`,
 				querystring: PointQuery,
 				response: { 200: listOf(Point) },
 			},

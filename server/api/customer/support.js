@@ -23,7 +23,7 @@ export const supportRoutes = async (app, { context }) => {
 		},
 		({ customer, query }) =>
 			readPage(context.db, 'supportRequests', {
-				match: { customerId: customer.id, kind: query.kind },
+				match: { customerId: customer.id, kind: query.kind, mergedInto: null },
 				page: query,
 				view: request => requestView(request, customer),
 			}),

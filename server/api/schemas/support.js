@@ -83,9 +83,6 @@ export const RequestFacts = z.object({
 export const SupportRequest = RequestFacts.extend({
 	userId: id,
 	operationId: id.nullable().describe('The operation that she attached last'),
-	mergedInto: id
-		.nullable()
-		.describe('The request that carries on for this one, if two of hers were made one'),
 	idempotencyKey: id.nullable().describe('The key of the call that opened it'),
 })
 

@@ -1,8 +1,7 @@
 import { sql } from 'kysely'
-import { cityKey } from '../../../rules/points.js'
+import { EARTH_DIAMETER_METERS, readingsOfPlace, searchPoints } from '../../../rules/points.js'
 
 export const MOST_POINTS = 50
-const EARTH_DIAMETER_METERS = 12_742_000
 
 // The haversine formula. Differences are rounded to a tenth of a metre, since PostgreSQL refuses a
 // product too small for a float.
@@ -12,11 +11,21 @@ const metersFrom = (lat, lng) => {
 		${haversine('latitude', lat)} + cosd(latitude) * cosd(${lat}) * ${haversine('longitude', lng)}))))`
 }
 
-/** Branches and ATMs: the nearest to a place first, or those of a city. */
-export const findPoints = (db, { lat, lng, city }) => {
+// Only a first sieve for `searchPoints`, so that a search does not read every point. It lets "cd" be "ciudad".
+const mayMatch = typed => {
+	const words = readingsOfPlace(typed).map(
+		reading => reading.split(' ').find(word => word !== 'ciudad') ?? '',
+	)
+	const described = sql`city_key || ' ' || lower(translate(name || ' ' || address, 'ÁÉÍÓÚÜÑáéíóúüñ', 'aeiouunaeiouun'))`
+	return row => row.or(words.map(word => sql`strpos(${described}, ${word}) > 0`))
+}
+
+/** Branches and ATMs: the nearest to a place first, or those of a city or a neighbourhood. */
+export const findPoints = async (db, { lat, lng, city }) => {
 	let query = db.selectFrom('points').selectAll()
-	if (city) query = query.where(sql`strpos(city_key, ${cityKey(city)}) > 0`)
 	if (lat !== undefined)
 		query = query.select(metersFrom(lat, lng).as('distanceMeters')).orderBy('distanceMeters')
-	return query.orderBy('cityKey').orderBy('kind', 'desc').orderBy('name').limit(MOST_POINTS).execute()
+	query = query.orderBy('cityKey').orderBy('kind', 'desc').orderBy('name')
+	if (!city) return query.limit(MOST_POINTS).execute()
+	return searchPoints(await query.where(mayMatch(city)).execute(), city).slice(0, MOST_POINTS)
 }

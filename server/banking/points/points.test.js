@@ -51,6 +51,24 @@ test('a city is found by any part of its name, ignoring case and accents', async
 		assert.deepEqual(await citiesFor(typed), [], typed)
 })
 
+test('a place is found with its state, and a neighbourhood by the name or address of its point', async () => {
+	const namesFor = async city =>
+		(await rosa.list(`/points?city=${encodeURIComponent(city)}`)).map(({ name }) => name)
+	for (const [typed, names] of [
+		['Puebla, Pue.', ['El Carmen']],
+		['Guadalajara Jalisco', ['San Juan de Dios', 'Oblatos']],
+		['Monterrey, N.L., México', ['Alameda']],
+		['Coyoacán', ['Coyoacán']],
+		['coyoacan, ciudad de méxico', ['Coyoacán']],
+		['los fresnos', ['Coyoacán']],
+		['San Luis Potosí', []],
+		['Toluca, México', []],
+		['Tehuacán, Puebla', []],
+	])
+		assert.deepEqual(await namesFor(typed), names, typed)
+	assert.deepEqual(await citiesFor('México, CDMX'), ['Ciudad de México'])
+})
+
 test('half a place, or one off the globe, is refused', async () => {
 	for (const query of ['lat=19', 'lat=19&lng=', 'lat=%20&lng=%20', 'lat=91&lng=0', 'lat=a&lng=b'])
 		assert.equal((await rosa.get(`/points?${query}`)).body.field, 'lat', query)

@@ -1,3 +1,4 @@
+import inRange from 'lodash/inRange.js'
 import { ACTIVATION_CODE_LENGTH } from '../../../rules/access.js'
 import { parseCard, parseInterbankKey } from '../../../rules/destinations.js'
 import { parsePhone } from '../../../rules/phone.js'
@@ -6,8 +7,9 @@ import { PIN_LENGTH } from '../../../rules/pin.js'
 export const HIDDEN = '••••••'
 
 const SECRET_LENGTHS = [PIN_LENGTH, ACTIVATION_CODE_LENGTH]
-const CARD_LENGTHS = [15, 16]
-// Eighteen digits are an interbank key, and twenty or thirty a bill's barcode.
+const CVV_LENGTH = 3
+const CARD_LENGTH = 16
+const CARD_LENGTHS = [15, CARD_LENGTH]
 const BARCODE_LENGTHS = [20, 30]
 
 const GAP = String.raw`[\s.,:;/\\_*|()\-\u2010-\u2015\u2212]{1,3}`
@@ -24,6 +26,7 @@ const NAMED_SECRET = new RegExp(
 const DAY = String.raw`(?:0?[1-9]|[12]\d|3[01])`
 const MONTH = '(?:0?[1-9]|1[0-2])'
 const alone = pattern => String.raw`(?<!\d[-./,:]?)(?:${pattern})(?![-./,:]?\d)`
+// Dates, times, amounts, grouped phones and a request's reference.
 const HARMLESS = new RegExp(
 	`(${[
 		alone(String.raw`${DAY}[-./]${MONTH}[-./](?:20\d\d|[23]\d)|${MONTH}/${DAY}/(?:20\d\d|[23]\d)`),
@@ -32,6 +35,7 @@ const HARMLESS = new RegExp(
 		alone(String.raw`\d{1,3}(?:,\d{3}){1,2}(?:\.\d\d?)?|\d{1,7}\.\d\d`),
 		String.raw`\$ ?(?:\d{1,3}(?:[ ,]\d{3}){1,2}|\d{1,7})(?:\.\d\d?)?(?!\d)`,
 		String.raw`(?<!\d)(?:\d{1,3} \d{3}|\d{1,7})(?= ?(?:pesos|mxn))`,
+		alone(String.raw`\(?[2-9]\d\)?[ -]\d{4}[ -]\d{4}|\(?[2-9]\d\d\)?[ -]\d{3}[ -]\d{4}`),
 		String.raw`\b[a-z]{2}-\d{4}(?![-./]?\d)`,
 	].join('|')})`,
 	'i',
@@ -39,39 +43,45 @@ const HARMLESS = new RegExp(
 
 const digitsOf = run => run.replace(/\D/g, '')
 const isPhone = digits => Boolean(parsePhone(digits).value)
+const isInterbankKey = digits => Boolean(parseInterbankKey(digits).value)
+const isCard = digits => /^[2-6]/.test(digits) && Boolean(parseCard(digits).value)
 
 /** Hides the groups of a run that make up a card number by its check digit, whatever stands beside them. */
 const hideCards = run => {
-	if (parseInterbankKey(digitsOf(run)).value) return run
+	if (isInterbankKey(digitsOf(run))) return run
 	const groups = [...run.matchAll(/\d+/g)]
 	for (const [first, { index: start }] of groups.entries()) {
 		let digits = ''
-		for (const { 0: group, index } of groups.slice(first, first + CARD_LENGTHS[1])) {
+		for (const { 0: group, index } of groups.slice(first, first + CARD_LENGTH)) {
 			digits += group
-			if (parseCard(digits).value)
+			if (isCard(digits))
 				return run.slice(0, start) + HIDDEN + run.slice(index + group.length).replace(RUN, hideCards)
 		}
 	}
 	return run
 }
 
-const hideNamed = run => (digitsOf(run).length < 3 || isPhone(digitsOf(run)) ? run : HIDDEN)
+// Longer digits after a name are left to the rules below: "olvidé mi nip 5512345678" gives a phone.
+const hideNamed = run =>
+	inRange(digitsOf(run).length, CVV_LENGTH, ACTIVATION_CODE_LENGTH + 1) ? HIDDEN : run
 
-/** Whether digits may be a secret, or a mistyped card, with or without its expiry date. */
-const maySpellSecret = run => {
-	const digits = digitsOf(run)
-	if (SECRET_LENGTHS.includes(digits.length)) return !/^\d{3}(, \d{3})+$/.test(run)
-	if (isPhone(digits) || parseInterbankKey(digits).value) return false
-	if (digits === run && BARCODE_LENGTHS.includes(digits.length))
-		return Boolean(parseCard(digits.slice(0, 16)).value)
-	return digits.length >= CARD_LENGTHS[0] || (digits.length === 2 * PIN_LENGTH && /^(\d+)\1$/.test(digits))
+/** Whether digits may be a secret or two, or a mistyped card, with or without its expiry date. */
+const maySpellSecret = part => {
+	const digits = digitsOf(part)
+	const isListOfAmounts = /^\d{3}(, \d{3})+$/.test(part)
+	if (isListOfAmounts || isInterbankKey(digits)) return false
+	if (digits.length === 2 * PIN_LENGTH) return !/\d{3}/.test(part) || /^(\d+)\1$/.test(digits)
+	if (digits === part && BARCODE_LENGTHS.includes(digits.length)) return isCard(digits.slice(0, CARD_LENGTH))
+	return SECRET_LENGTHS.includes(digits.length) || digits.length >= CARD_LENGTHS[0]
 }
 
-// An unbroken group of a PIN's length or more stands by itself: "482915 5512345678" is a PIN and a phone.
-const hideInRun = run =>
-	isPhone(digitsOf(run)) || parseInterbankKey(digitsOf(run)).value
-		? run
-		: run.replace(/\d{6,}|\d{1,5}(?:\D+\d{1,5}(?!\d))*/g, part => (maySpellSecret(part) ? HIDDEN : part))
+const hideInRun = run => {
+	const digits = digitsOf(run)
+	if (isPhone(digits) || isInterbankKey(digits)) return run
+	if (CARD_LENGTHS.includes(digits.length) && !run.split(/\D+/).some(isPhone)) return HIDDEN
+	// An unbroken group of a PIN's length or more stands by itself: "482915 5512345678" is a PIN and a phone.
+	return run.replace(/\d{6,}|\d{1,5}(?:\D+\d{1,5}(?!\d))*/g, part => (maySpellSecret(part) ? HIDDEN : part))
+}
 
 /**
  * A text without its card numbers, PINs and codes, however they are spaced. Dates, times, amounts, phones,

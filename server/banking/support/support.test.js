@@ -16,6 +16,7 @@ test('a callback is due in 30 minutes, and a second tap returns the same one', a
 	const first = await tap(customer, { dueBy: '2099-01-01T00:00:00.000Z' })
 	assert.equal(first.status, 201)
 	assert.equal(first.body.status, 'open')
+	assert.equal(first.body.fromApp, true)
 	assert.equal(first.body.phone, customer.phone)
 	assert.equal(waitOf(first.body), 30 * MINUTE_MS)
 

@@ -12,9 +12,9 @@ export const createKannelGateway = ({ url, username, password, shortCode, timeou
 	if (endpoint.pathname === '/') endpoint.pathname = '/cgi-bin/sendsms'
 
 	return {
-		send: async ({ phone, body, expiresAt, urgent }) => {
+		send: async ({ phone, body, validMs, urgent }) => {
 			// Kannel counts in whole minutes. Rounding up could deliver a code that no longer works.
-			const validity = Math.floor((expiresAt - Date.now()) / MINUTE_MS)
+			const validity = Math.floor(validMs / MINUTE_MS)
 			if (validity < 1) return
 
 			const query = new URLSearchParams({

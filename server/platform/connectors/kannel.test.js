@@ -4,8 +4,7 @@ import { createServer } from 'node:http'
 import { test } from 'node:test'
 import { createKannelGateway } from './kannel.js'
 
-const inSeconds = seconds => new Date(Date.now() + seconds * 1000)
-const TEXT = { phone: '5550100001', body: 'Folio KR-4821 & 100% +1', expiresAt: inSeconds(299), urgent: true }
+const TEXT = { phone: '5550100001', body: 'Folio KR-4821 & 100% +1', validMs: 299_000, urgent: true }
 
 // A stand-in for smsbox. live/kannel.test.js runs the real one.
 const gatewayTo = async (t, answer, options) => {
@@ -37,7 +36,7 @@ test('a text and a password arrive whole, whatever their characters', async t =>
 
 test('a text with less than a minute to live is not handed over', async t => {
 	const answer = t.mock.fn((request, response) => response.writeHead(202).end())
-	await (await gatewayTo(t, answer)).send({ ...TEXT, expiresAt: inSeconds(59) })
+	await (await gatewayTo(t, answer)).send({ ...TEXT, validMs: 59_000 })
 	assert.equal(answer.mock.callCount(), 0)
 })
 
