@@ -1,27 +1,38 @@
 import { QueryClientProvider } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { StatusBar, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { Toaster } from 'sonner-native'
+import { toast } from 'sonner-native'
 import { queryClient } from './api/cache'
 import { Root } from './navigation/Root'
 import { PrivacyCover } from './screens/access/PrivacyCover'
 import { useAway, watchAbsence } from './session/absence'
 import { watchConnectivity } from './session/connectivity'
+import { restoreBalancesHidden } from './session/hiddenBalances'
 import { restoreLanguage } from './session/language'
 import { restoreSession } from './session/session'
-import { QuestionDialog } from './shell/ask'
+import { dismissQuestion, QuestionDialog } from './shell/ask'
 import { CrashGuard } from './shell/CrashGuard'
-import { TYPE, useColors, useIsDark } from './theme'
+import { Toasts } from './shell/Toasts'
+import { useColors, useIsDark } from './theme'
+
+// Android can end the activity and keep JavaScript, so the stores may still hold her last visit.
+const launch = async () => {
+	await Promise.all([restoreLanguage(), restoreBalancesHidden()])
+	await restoreSession()
+	dismissQuestion()
+	toast.dismiss()
+}
 
 export const App = () => {
 	const isDark = useIsDark()
 	const colors = useColors()
 	const away = useAway()
+	const [launched, setLaunched] = useState(false)
 
 	useEffect(() => {
-		restoreLanguage().then(restoreSession)
+		launch().then(() => setLaunched(true))
 		return watchConnectivity()
 	}, [])
 	useEffect(() => watchAbsence(), [])
@@ -32,19 +43,12 @@ export const App = () => {
 				<StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
 				<CrashGuard>
 					<QueryClientProvider client={queryClient}>
-						<Root />
+						{launched && <Root />}
 						{/* A dialog has a window of its own, above the cover. */}
-						{!away && <QuestionDialog />}
+						{launched && !away && <QuestionDialog />}
 					</QueryClientProvider>
 				</CrashGuard>
-				<Toaster
-					position="top-center"
-					theme={isDark ? 'dark' : 'light'}
-					toastOptions={{
-						titleStyle: [TYPE.smallLabel, { color: colors.text, fontWeight: 'normal' }],
-						style: { backgroundColor: colors.mutedTint },
-					}}
-				/>
+				<Toasts />
 				{away && <PrivacyCover />}
 			</SafeAreaProvider>
 		</GestureHandlerRootView>

@@ -8,6 +8,12 @@ const OFFSET_MS = -6 * 60 * MINUTE_MS
 /** The bank's calendar date (`YYYY-MM-DD` in America/Mexico_City) at an instant. */
 export const bankDate = instant => new Date(+new Date(instant) + OFFSET_MS).toISOString().slice(0, 10)
 
+/** The bank's time of day (`HH:mm`) at an instant. */
+export const bankClock = instant => new Date(+new Date(instant) + OFFSET_MS).toISOString().slice(11, 16)
+
+/** Whether this device's time zone agrees with the bank's at an instant. */
+export const isOnBankTime = instant => new Date(instant).getTimezoneOffset() * MINUTE_MS === -OFFSET_MS
+
 /** The instant at which a bank date begins. */
 export const startOfBankDate = date => new Date(Date.parse(date) - OFFSET_MS)
 

@@ -1,11 +1,6 @@
-import { fields, firstPageOf, keepOnPhone, listQuery, pagedQuery } from './cache'
+import { fields, firstPageOf, keepOnPhone, pagedQuery } from './cache'
 import { client } from './client'
-
-// prettier-ignore
-const keptAccount = fields(
-	'id', 'type', 'productName', 'maskedNumber', 'availableCents', 'balanceCents', 'pocketedCents',
-	'heldCents', 'status', 'openedAt', 'loan', 'insurance',
-)
+import { homeQuery } from './home'
 
 // prettier-ignore
 const keptMovement = fields(
@@ -13,16 +8,12 @@ const keptMovement = fields(
 	'concept', 'reference',
 )
 
-// prettier-ignore
-const keptLoan = fields(
-	'accountId', 'kind', 'groupName', 'outstandingCents', 'arrearsCents', 'nextDueCents', 'nextDueDate',
-	'totalDueCents', 'periodNumber', 'installments', 'group',
-)
-
 keepOnPhone(['movements', 'all'], firstPageOf(keptMovement))
-keepOnPhone(['loan'], keptLoan)
+// A loan holds no account number.
+keepOnPhone(['loan'], loan => loan)
 
-export const accountsQuery = listQuery('accounts', '/accounts', keptAccount)
+/** Her accounts. They are Home's, so every screen shows the same balance. */
+export const accountsQuery = { ...homeQuery, select: home => home.accounts }
 
 /** The accounts that can pay. */
 export const payingAccounts = accounts =>

@@ -19,9 +19,8 @@ export const keeperOf = queryKey => queryClient.getQueryDefaults(queryKey).meta?
 export const KEPT_QUERIES = { predicate: ({ queryKey }) => Boolean(keeperOf(queryKey)) }
 
 // A write that went unanswered may have happened all the same, so what the phone holds may be wrong.
-client.observe(({ request: { method, url }, error }) => {
-	if (error?.unanswered && method !== 'get' && url !== '/operations/preview')
-		queryClient.invalidateQueries(KEPT_QUERIES)
+client.observe(({ error }) => {
+	if (error?.mayHaveHappened) queryClient.invalidateQueries(KEPT_QUERIES)
 })
 
 /**
@@ -63,9 +62,17 @@ export const pagedQuery = (queryKey, path, params) => ({
 export const refresh = (...names) =>
 	Promise.all(names.map(name => queryClient.invalidateQueries({ queryKey: [name] })))
 
+/** Changes what a query holds, if anything. It keeps its age, since the bank has not confirmed the rest. */
+export const amendCached = (queryKey, change) => {
+	const { data, dataUpdatedAt, isInvalidated } = queryClient.getQueryState(queryKey) ?? {}
+	if (data === undefined) return
+	queryClient.setQueryData(queryKey, change(data), { updatedAt: dataUpdatedAt })
+	if (isInvalidated) queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' })
+}
+
 /** Changes a cached list at once, as after a write whose answer is known, and then refetches it. */
 export const updateList = (name, change) => {
-	queryClient.setQueryData([name], items => items && change(items))
+	amendCached([name], change)
 	refresh(name)
 }
 
@@ -78,13 +85,10 @@ export const withRecord = record => items =>
 /** Lets go of all but the first page of the paged queries whose key starts with `name`. */
 export const keepFirstPage = name => {
 	for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: [name] })) {
-		if (!(data?.pages.length > 1)) continue
-		const { dataUpdatedAt, isInvalidated } = queryClient.getQueryState(queryKey)
-		queryClient.setQueryData(
-			queryKey,
-			firstPageOf(item => item),
-			{ updatedAt: dataUpdatedAt },
-		)
-		if (isInvalidated) queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' })
+		if (data?.pages.length > 1)
+			amendCached(
+				queryKey,
+				firstPageOf(item => item),
+			)
 	}
 }

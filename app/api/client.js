@@ -3,10 +3,16 @@ import { createClient } from './createClient'
 
 export const client = createClient({ baseURL: config.apiUrl })
 
-let clockOffsetMs = 0
+let offsetMs
 client.observe(({ bankTime }) => {
-	if (bankTime) clockOffsetMs = bankTime - Date.now()
+	if (bankTime) offsetMs = bankTime - Date.now()
 })
 
-/** The time by the bank's clock, as of its last answer. The phone's own clock can be wrong. */
-export const bankNow = () => Date.now() + clockOffsetMs
+/** How far the bank's clock is ahead of the phone's, which can be wrong. */
+export const bankClockOffset = () => offsetMs ?? 0
+
+/** Goes by an offset from an earlier run of the app, until the bank answers. */
+export const assumeBankClockOffset = savedMs => void (offsetMs ??= savedMs)
+
+/** The time by the bank's clock, as of its last answer. */
+export const bankNow = () => Date.now() + bankClockOffset()

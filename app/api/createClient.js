@@ -23,18 +23,22 @@ const isFromApi = ({ status, data }) =>
 	typeof data === 'object' && data !== null && (status < 300 || typeof data.code === 'string')
 
 /**
- * Makes the API client. Each call resolves to the answer's JSON or rejects with an `CallError`, and
- * takes axios options last. `observe(listener)` hears `{request, error?, bankTime?, signedIn}` after every call.
+ * Makes the API client. Each call resolves to the answer's JSON or rejects with a `CallError`, and
+ * takes axios options last. The error of a write that went unanswered has `mayHaveHappened`.
+ * `observe(listener)` hears `{request, error?, bankTime?, signedIn}` after every call.
  */
 export const createClient = options => {
 	const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, ...options })
 	const listeners = new Set()
 	let token = null
+	let writesOnTheirWay = 0
 
-	const send = async request => {
+	const send = async ({ isWrite = false, ...request }) => {
 		const sentWith = token
 		const headers = sentWith ? { authorization: `Bearer ${sentWith}` } : {}
+		if (isWrite) writesOnTheirWay++
 		const response = await http.request({ ...request, headers }).catch(() => undefined)
+		if (isWrite) writesOnTheirWay--
 		// A late reply to a sign-in that has ended must not reach the next customer's screens.
 		if (sentWith && sentWith !== token) throw noAnswer()
 
@@ -42,17 +46,23 @@ export const createClient = options => {
 		const error = answered
 			? response.status >= 300 && new CallError(response.status, response.data)
 			: noAnswer()
+		if (error) error.mayHaveHappened = isWrite && error.unanswered
 		const bankTime = answered && Number(response.headers['bank-time'])
 		for (const listener of listeners) listener({ request, error, bankTime, signedIn: Boolean(sentWith) })
 		if (error) throw error
 		return response.data
 	}
 
+	const write = request => send({ ...request, isWrite: true })
+
 	return {
 		get: (url, params, more) => send({ method: 'get', url, params, ...more }),
-		post: (url, data = {}, more) => send({ method: 'post', url, data, ...more }),
-		patch: (url, data, more) => send({ method: 'patch', url, data, ...more }),
-		delete: (url, more) => send({ method: 'delete', url, ...more }),
+		/** A POST that changes none of her records, so that a lost answer leaves nothing in doubt. */
+		query: (url, data = {}, more) => send({ method: 'post', url, data, ...more }),
+		post: (url, data = {}, more) => write({ method: 'post', url, data, ...more }),
+		patch: (url, data, more) => write({ method: 'patch', url, data, ...more }),
+		delete: (url, more) => write({ method: 'delete', url, ...more }),
+		isWriting: () => writesOnTheirWay > 0,
 		setToken: value => (token = value),
 		observe: listener => {
 			listeners.add(listener)

@@ -4,6 +4,7 @@ import { dehydrate, QueryClient } from '@tanstack/react-query'
 import { config } from '../config'
 import { storage } from '../device/storage'
 import { keeperOf, KEPT_QUERIES, queryClient } from './cache'
+import { assumeBankClockOffset, bankClockOffset } from './client'
 
 const nameFor = customerId => `cache:${customerId}`
 
@@ -12,7 +13,13 @@ const keptPart = saved => {
 	const kept = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })
 	for (const { queryKey, state } of saved.clientState.queries)
 		kept.setQueryData(queryKey, keeperOf(queryKey)(state.data), { updatedAt: state.dataUpdatedAt })
-	return { ...saved, clientState: dehydrate(kept) }
+	return { ...saved, clientState: dehydrate(kept), clockOffsetMs: bankClockOffset() }
+}
+
+// The saved times are the phone's, and their age is shown by the bank's clock.
+const withItsClock = saved => {
+	assumeBankClockOffset(saved.clockOffsetMs)
+	return saved
 }
 
 let stopSaving
@@ -30,7 +37,7 @@ export const openCache = async customerId => {
 			removeItem: storage.remove,
 		},
 		serialize: keptPart,
-		deserialize: saved => saved,
+		deserialize: withItsClock,
 	})
 	const options = { queryClient, persister, buster: config.version }
 

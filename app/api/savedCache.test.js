@@ -1,14 +1,14 @@
 import { waitFor } from '@testing-library/react-native'
 import { storage } from '../device/storage'
-import { FIXTURES } from '../testing/standIn'
-import { accountsQuery } from './accounts'
+import { FIXTURES, HOME } from '../testing/standIn'
 import { queryClient } from './cache'
+import { homeQuery } from './home'
 import { operationsQuery, rememberOperation } from './operations'
 import { openCache, wipeCache } from './savedCache'
 
 const savedText = async () => JSON.stringify(await storage.read('cache:her'))
 const untilSaved = text => waitFor(async () => expect(await savedText()).toContain(text))
-const { items: accounts } = FIXTURES['GET /accounts']
+const { accounts } = HOME
 
 beforeEach(() => openCache('her'))
 afterEach(() => wipeCache('her'))
@@ -20,9 +20,9 @@ test('only the fields that a query names reach plain storage: no place, no full 
 		longitude: -99.1332,
 		added: 'later',
 	}
-	rememberOperation(operation, { type: operation.type })
+	rememberOperation(operation)
 	queryClient.setQueryData(operationsQuery.queryKey, { pages: [{ items: [operation] }], pageParams: [null] })
-	queryClient.setQueryData(accountsQuery.queryKey, accounts)
+	queryClient.setQueryData(homeQuery.queryKey, { ...HOME, attention: [operation] })
 	await untilSaved(accounts[0].maskedNumber)
 
 	expect(await savedText()).toContain(operation.reference)
@@ -31,21 +31,21 @@ test('only the fields that a query names reach plain storage: no place, no full 
 })
 
 test('what was kept comes back with its time, and is stale', async () => {
-	queryClient.setQueryData(accountsQuery.queryKey, accounts, { updatedAt: 1000 })
+	queryClient.setQueryData(homeQuery.queryKey, HOME, { updatedAt: 1000 })
 	await untilSaved(accounts[0].maskedNumber)
 	const saved = await storage.read('cache:her')
 	await wipeCache('her')
 	await storage.write('cache:her', saved)
 
 	await openCache('her')
-	expect(queryClient.getQueryState(accountsQuery.queryKey)).toMatchObject({
+	expect(queryClient.getQueryState(homeQuery.queryKey)).toMatchObject({
 		dataUpdatedAt: 1000,
 		isInvalidated: true,
 	})
 })
 
 test('a save that was waiting its turn does not bring back a wiped cache', async () => {
-	queryClient.setQueryData(accountsQuery.queryKey, accounts)
+	queryClient.setQueryData(homeQuery.queryKey, HOME)
 	await wipeCache('her')
 	await new Promise(resolve => setTimeout(resolve, 1500))
 	expect(await storage.read('cache:her')).toBeNull()

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useColors, useIsDark } from '../theme'
+import { GuardedScreen } from './GuardedScreen'
 
 const Stack = createNativeStackNavigator()
 
@@ -13,7 +14,9 @@ export const Navigator = ({ screens, ...container }) => {
 		<NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...container}>
 			<Stack.Navigator screenOptions={{ headerShown: false }}>
 				{Object.entries(screens).map(([name, screen]) => (
-					<Stack.Screen key={name} name={name} component={screen} />
+					<Stack.Screen key={name} name={name}>
+						{props => <GuardedScreen screen={screen} {...props} />}
+					</Stack.Screen>
 				))}
 			</Stack.Navigator>
 		</NavigationContainer>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { SPACE, useColors } from '../theme'
 import { Icon, Text, Touchable } from '../ui'
+import { GuardedScreen } from './GuardedScreen'
 
 const Tab = createBottomTabNavigator()
 
@@ -45,7 +46,9 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
 export const createTabs = tabs => () => (
 	<Tab.Navigator tabBar={props => <TabBar tabs={tabs} {...props} />} screenOptions={{ headerShown: false }}>
 		{tabs.map(({ route, screen }) => (
-			<Tab.Screen key={route} name={route} component={screen} />
+			<Tab.Screen key={route} name={route}>
+				{props => <GuardedScreen screen={screen} {...props} />}
+			</Tab.Screen>
 		))}
 	</Tab.Navigator>
 )

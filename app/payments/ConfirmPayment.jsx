@@ -1,21 +1,22 @@
-import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { needsPin } from '../../rules/operationTypes'
 import { recentLocation, warmLocation } from '../device/location'
 import { useOnline } from '../session/connectivity'
 import { ErrorNotice, PinEntry, WriteButton } from '../shell'
-import { usePayer } from './PayerProvider'
+import { useOpenPayment, usePayer } from './PayerProvider'
+import { accepts, isOnItsWay } from './payerStates'
 
 const DOUBLE_TAP_MS = 500
 
 /**
- * The button that sends an intent, by way of the PIN boxes where its type needs them. `onOutcome`
- * hears every outcome but a denial, which is shown here. `children` are the other actions on offer.
+ * The button that sends an intent, by way of the PIN boxes where its type needs them. A denial
+ * is shown here. `children` are the other actions on offer.
  */
-export const ConfirmPayment = ({ intent, label, onOutcome, children }) => {
+export const ConfirmPayment = ({ intent, label, children }) => {
 	const { t } = useTranslation()
 	const payer = usePayer()
+	const open = useOpenPayment()
 	const online = useOnline()
 	const takesPin = needsPin(intent.payment.type)
 	const [askingPin, setAskingPin] = useState(false)
@@ -30,25 +31,26 @@ export const ConfirmPayment = ({ intent, label, onOutcome, children }) => {
 	// Fetched while she reads the review. The payment takes it if it is there, and never waits for it.
 	useEffect(() => void warmLocation(), [])
 
-	const send = async pin => {
-		const outcome = await payer.pay(intent, { pin, ...recentLocation() })
-		if (outcome.denied) throw outcome.denied
+	const send = pin => payer.confirm(intent, { pin, ...recentLocation() })
+	const sendWithPin = async pin => {
+		await send(pin)
+		const { denial } = payer.store.getState()
+		if (denial) throw denial
 		setAskingPin(false)
-		onOutcome(outcome)
 	}
-	const withoutPin = useMutation({ mutationFn: () => send() })
 
+	const isReady = accepts(open, 'confirm', intent.key)
 	return (
 		<>
-			<ErrorNotice error={withoutPin.error} />
+			<ErrorNotice error={!takesPin && open.intent?.key === intent.key && open.denial} />
 			{askingPin ? (
-				<PinEntry onSubmit={send} busyLabel={t('review.sending')} editable={online} />
+				<PinEntry onSubmit={sendWithPin} busyLabel={t('review.sending')} editable={online && isReady} />
 			) : (
 				<WriteButton
 					label={label}
-					disabled={!armed}
-					busy={withoutPin.isPending}
-					onPress={takesPin ? () => setAskingPin(true) : withoutPin.mutate}
+					disabled={!armed || !(isReady || isOnItsWay(open.state))}
+					busy={isOnItsWay(open.state)}
+					onPress={takesPin ? () => setAskingPin(true) : send}
 				/>
 			)}
 			{children}

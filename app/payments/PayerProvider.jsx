@@ -2,28 +2,19 @@ import { createContext, use, useEffect, useState } from 'react'
 import { toast } from 'sonner-native'
 import { useStore } from 'zustand'
 import { client } from '../api/client'
+import { onHome } from '../api/home'
 import { rememberOperation } from '../api/operations'
+import { savePayeeOrWait, saveWaitingPayees } from '../api/payeesToSave'
 import { paymentCalls } from '../api/paymentCalls'
-import { addPayee } from '../api/payees'
-import { buzz } from '../device/haptics'
 import { secureStore } from '../device/secureStore'
+import { i18n } from '../i18n'
 import { ROUTES } from '../routes'
 import { useOnline } from '../session/connectivity'
-import { leavePaymentFor } from './leavePaymentFor'
+import { useSession } from '../session/session'
+import { signedInNavigation } from '../shell/navigation'
 import { createPayer } from './payer'
 
 const PayerContext = createContext()
-
-const showReceipt = (operation, { payment, payeeToSave, key, returnTo }) => {
-	rememberOperation(operation, payment)
-	// One about an earlier payment would be read as being about this one.
-	toast.dismiss()
-	buzz(operation.status === 'rejected' ? 'Warning' : 'Success')
-	leavePaymentFor(ROUTES.RECEIPT, { operationId: operation.id }, returnTo)
-	// The payment is what matters. A payee that could not be saved can be added again.
-	if (payeeToSave && operation.status !== 'rejected')
-		addPayee({ ...payeeToSave, idempotencyKey: key }).catch(() => {})
-}
 
 // The record is kept under her id and outlives a sign-out, so it waits for her and for nobody else.
 const payerFor = customerId => {
@@ -35,28 +26,53 @@ const payerFor = customerId => {
 			write: record => secureStore.write(name, record),
 			remove: () => secureStore.remove(name),
 		},
-		onOperation: showReceipt,
 	})
 }
 
-/** Gives the signed-in screens her payer, and looks up an open payment at the start and on reconnecting. */
+const sayNotSaved = ({ alias }, willRetry) =>
+	useSession.getState().status === 'open' &&
+	toast.warning(i18n.t(willRetry ? 'payment.payeeSavedLater' : 'payment.payeeNotSaved', { alias }))
+
+const takeOperation = async (operation, { key, payeeToSave }) => {
+	rememberOperation(operation)
+	if (!payeeToSave || operation.status === 'rejected') return
+	const error = await savePayeeOrWait({ ...payeeToSave, idempotencyKey: key })
+	if (error) sayNotSaved(payeeToSave, error.unanswered)
+}
+
+/** Runs a payer for as long as her screens are there. Returns the function that stops it. */
+const run = payer => {
+	// What an earlier run of the app left open is the first thing that she sees, unless she has moved on.
+	let isFromBefore = true
+	const stops = [
+		payer.store.subscribe(({ state, intent, outcome }) => {
+			if (outcome?.operation) takeOperation(outcome.operation, intent)
+			if (state === 'idle' || state === 'retrying' || state === 'cancelling') isFromBefore = false
+			const isAtHome = signedInNavigation.getCurrentRoute()?.name === ROUTES.HOME_TAB
+			if (isFromBefore && isAtHome && (state === 'ended' || state === 'cleared'))
+				signedInNavigation.navigate(ROUTES.UNCONFIRMED)
+		}),
+		onHome(() => {
+			payer.check()
+			saveWaitingPayees(sayNotSaved)
+		}),
+		payer.stop,
+	]
+	payer.start({ isNewSignIn: useSession.getState().isNewSignIn })
+	useSession.setState({ isNewSignIn: false })
+	return () => stops.forEach(stop => stop())
+}
+
+/** Gives the signed-in screens her payer, which checks on reconnecting and whenever Home is read. */
 export const PayerProvider = ({ customerId, ready, children }) => {
 	const [payer] = useState(() => payerFor(customerId))
 	const online = useOnline()
-
-	useEffect(() => {
-		// If the keychain cannot be read now, paying reads it again and refuses to go on without it.
-		if (ready) payer.resume().catch(() => {})
-	}, [payer, ready, online])
-
-	// After a sign-out the token is someone else's, and the record waits for her next payer.
-	useEffect(() => payer.pause, [payer])
-
+	useEffect(() => void (online && payer.check()), [payer, online])
+	useEffect(() => (ready ? run(payer) : undefined), [payer, ready])
 	return <PayerContext value={payer}>{children}</PayerContext>
 }
 
 export const usePayer = () => use(PayerContext)
 
-/** The intent that she must settle before any other payment, or null. */
-export const useUnconfirmed = () =>
-	useStore(usePayer().store, ({ open, unconfirmed }) => (unconfirmed ? open : null))
+/** The payer's `{state, intent, denial, outcome}`. */
+export const useOpenPayment = () => useStore(usePayer().store)

@@ -1,52 +1,53 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../rules/money'
-import { operationQuery } from '../api/operations'
-import { needsAttention, recentPaymentsQuery } from '../api/recentPayments'
+import { homeQuery } from '../api/home'
 import { ROUTES } from '../routes'
 import { Row, RowGroup } from '../ui'
 import { recipientOf, STATUS_LOOKS } from './labels'
-import { useUnconfirmed } from './PayerProvider'
+import { useOpenPayment } from './PayerProvider'
+import { isInDoubt, needsHer } from './payerStates'
 
-const FOLLOW_MS = 10_000
+const WARNING = { icon: 'triangle-exclamation', tone: 'warning' }
 
-const OperationReminder = ({ operation }) => {
-	const { t } = useTranslation()
-	const navigation = useNavigation()
-	const { id, status, amountCents } = operation
-	useQuery({ ...operationQuery(id, FOLLOW_MS), initialData: operation, enabled: useIsFocused() })
-	return (
-		<Row
-			{...STATUS_LOOKS[status]}
-			title={`${t(`receipt.status.${status}`)}: ${formatPesos(amountCents)}`}
-			detail={recipientOf(operation).name}
-			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id })}
-		/>
-	)
+const operationRow = (t, operation) => ({
+	...STATUS_LOOKS[operation.status],
+	title: `${t(`receipt.status.${operation.status}`)}: ${formatPesos(operation.amountCents)}`,
+	detail: recipientOf(operation).name,
+})
+
+const openPaymentRow = (t, { state, intent, outcome }) => {
+	if (outcome?.operation) return operationRow(t, outcome.operation)
+	if (!intent) return { ...WARNING, title: t('unreadable.title'), detail: t('unconfirmed.reminder') }
+	const titled = words => `${words}: ${formatPesos(intent.payment.amountCents)}`
+	if (outcome)
+		return { ...STATUS_LOOKS.rejected, title: titled(t('payment.notMade')), detail: intent.to?.name }
+	if (isInDoubt(state))
+		return { ...WARNING, title: titled(t('unconfirmed.title')), detail: t('unconfirmed.reminder') }
+	return { ...STATUS_LOOKS.pending, title: titled(t('onItsWay.title')), detail: intent.to?.name }
 }
 
-/** Leads to each payment that is unconfirmed or pending, or that failed after she left its receipt. */
+/** Leads to the payment that this phone still holds, and to each that the bank says needs her attention. */
 export const PaymentReminders = () => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const intent = useUnconfirmed()
-	const waiting = useQuery(recentPaymentsQuery).data?.filter(needsAttention) ?? []
-	if (!intent && !waiting.length) return null
+	const open = useOpenPayment()
+	const { attention = [] } = useQuery(homeQuery).data ?? {}
+	const waiting = attention.filter(({ id }) => id !== open.outcome?.operation?.id)
+	if (!needsHer(open.state) && !waiting.length) return null
 
 	return (
 		<RowGroup>
-			{intent && (
-				<Row
-					icon="triangle-exclamation"
-					tone="warning"
-					title={`${t('unconfirmed.title')}: ${formatPesos(intent.payment.amountCents)}`}
-					detail={t('unconfirmed.reminder')}
-					onPress={() => navigation.navigate(ROUTES.UNCONFIRMED)}
-				/>
+			{needsHer(open.state) && (
+				<Row {...openPaymentRow(t, open)} onPress={() => navigation.navigate(ROUTES.UNCONFIRMED)} />
 			)}
-			{waiting.map(({ operation }) => (
-				<OperationReminder key={operation.id} operation={operation} />
+			{waiting.map(operation => (
+				<Row
+					key={operation.id}
+					{...operationRow(t, operation)}
+					onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: operation.id })}
+				/>
 			))}
 		</RowGroup>
 	)

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { FEE_CENTS, formatPesos } from '../../rules/money'
+import { useBalanceFormat } from '../shell'
 import { Badge, Card, Fact, HeroAmount, Stack } from '../ui'
 import { PartyFacts, SplitFacts } from './PaymentFacts'
 
 /** What a payment will do. The bank's `figures` replace the phone's as soon as they arrive. */
 export const PaymentSummary = ({ intent, figures }) => {
 	const { t } = useTranslation()
+	const formatBalance = useBalanceFormat()
 	const { payment, from, to } = intent
 	const {
 		amountCents,
@@ -32,7 +34,7 @@ export const PaymentSummary = ({ intent, figures }) => {
 				<Fact strong label={t('payment.total')} value={formatPesos(amountCents + feeCents)} />
 				<Fact
 					label={t('payment.availableAfter')}
-					value={availableAfterCents >= 0 && formatPesos(availableAfterCents)}
+					value={availableAfterCents >= 0 && formatBalance(availableAfterCents)}
 				/>
 			</Card>
 		</Stack>

@@ -1,16 +1,19 @@
 import { useQuery } from '@tanstack/react-query'
-import { useEffect, useRef } from 'react'
+import maxBy from 'lodash/maxBy'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FEE_CENTS } from '../../rules/money'
 import { accountsQuery } from '../api/accounts'
-import { operationQuery } from '../api/operations'
-import { amendRecentPayment } from '../api/recentPayments'
-import { Loaded, Page } from '../shell'
+import { listedOperation, markOperationSeen, operationQuery } from '../api/operations'
+import { useOnline } from '../session/connectivity'
+import { Loaded, Page, useIsInSight } from '../shell'
 import { Button } from '../ui'
 import { accountParty, productName, recipientOf } from './labels'
 import { PaymentHelpButton } from './PaymentHelpButton'
 import { Receipt } from './Receipt'
 import { ReceiptActions } from './ReceiptActions'
+
+const UNEVENTFUL = ['pending', 'completed']
 
 const between = (account, other, incoming) => {
 	const own = account && accountParty(account)
@@ -35,24 +38,27 @@ const fromMovement = ({ kind, amountCents, counterparty, postedAt, concept, refe
 
 /**
  * The receipt of an `operationId`, which it follows to its end, or of a `movement` that has no
- * operation of hers. The `operation` or `movement` that she tapped stands in until the bank answers.
+ * operation of hers. The copy in the list that she tapped stands in until the bank answers.
  */
 export const ReceiptScreen = ({ navigation, route }) => {
 	const { t } = useTranslation()
 	const { operationId, movement } = route.params
 	const view = useRef()
+	const online = useOnline()
+	const [listed] = useState(() => listedOperation(operationId))
 	const query = useQuery({
 		...operationQuery(operationId),
 		enabled: Boolean(operationId),
 		// Opened from a list, it may have been returned since she last saw it.
-		refetchOnMount: movement || route.params.operation ? 'always' : true,
+		refetchOnMount: movement || listed ? 'always' : true,
 	})
-	const operation = query.data ?? route.params.operation
-	const seenStatus = operation?.status
-	useEffect(
-		() => void (seenStatus && amendRecentPayment(operationId, { seenStatus })),
-		[operationId, seenStatus],
-	)
+	const newest = maxBy([query, listed], 'dataUpdatedAt')
+	const operation = newest.data
+
+	const seesBadEnding = useIsInSight() && Boolean(operation) && !UNEVENTFUL.includes(operation.status)
+	useEffect(() => {
+		if (seesBadEnding && online) markOperationSeen(operationId).catch(() => {})
+	}, [seesBadEnding, online, operationId])
 	const accountId = operation?.sourceAccountId ?? movement?.accountId
 	const account = useQuery(accountsQuery).data?.find(({ id }) => id === accountId)
 
@@ -65,13 +71,13 @@ export const ReceiptScreen = ({ navigation, route }) => {
 	return (
 		<Page
 			title={t('receipt.title')}
-			query={query}
+			query={{ data: operation, dataUpdatedAt: newest.dataUpdatedAt, isRefetchError: query.isError }}
 			onBack={undefined}
 			action={<Button kind="plain" label={t('common.done')} onPress={navigation.goBack} />}
 			footer={receipt && <ReceiptActions view={view} reference={receipt.reference} />}
 		>
 			{receipt ? <Receipt ref={view} receipt={receipt} /> : <Loaded query={query} />}
-			<PaymentHelpButton operationId={operationId ?? undefined} />
+			<PaymentHelpButton operationId={operationId ?? undefined} movementId={movement?.id} />
 		</Page>
 	)
 }

@@ -1,71 +1,83 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
-import { refresh } from '../api/cache'
-import { previewQuery } from '../api/operations'
-import { lastRepeatOf, recentPaymentsQuery } from '../api/recentPayments'
+import { refreshMoney } from '../api/home'
+import { knownRepeatOf, previewQuery } from '../api/operations'
 import { newKey } from '../device/random'
-import { formatTime } from '../i18n/dates'
+import { formatDateTime, formatTime } from '../i18n/dates'
 import { ROUTES } from '../routes'
-import { Page } from '../shell'
+import { Page, useIsInSight } from '../shell'
 import { Button, Notice } from '../ui'
 import { ConfirmPayment } from './ConfirmPayment'
 import { leavePaymentFor } from './leavePaymentFor'
-import { usePayer, useUnconfirmed } from './PayerProvider'
+import { useOpenPayment, usePayer } from './PayerProvider'
+import { isInDoubt, needsHer } from './payerStates'
 import { PaymentRefusal } from './PaymentRefusal'
 import { PaymentSummary } from './PaymentSummary'
+import { useEnding } from './useEnding'
+
+const warningOf = (t, { repeatedAt, pendingAt }) => {
+	if (repeatedAt)
+		return {
+			title: t('review.repeatTitle'),
+			message: t('review.repeatMessage', { time: formatTime(repeatedAt) }),
+		}
+	if (pendingAt)
+		return {
+			title: t('review.pendingTitle'),
+			message: t('review.pendingMessage', { time: formatDateTime(pendingAt) }),
+		}
+}
 
 /** The one review for all seven types. Reach it through `useStartReview`. */
 export const ReviewScreen = ({ navigation, route }) => {
 	const { t } = useTranslation()
 	const payer = usePayer()
-	const unconfirmed = useUnconfirmed()
+	const open = useOpenPayment()
+	const isInSight = useIsInSight()
 	const { draft } = route.params
 	const [key] = useState(() => newKey())
-	const [refused, setRefused] = useState()
+	const ending = useEnding(key)
 	const preview = useQuery(previewQuery(draft.payment))
+	const [knownRepeat] = useState(() => knownRepeatOf(draft.payment))
+	const isSent = open.intent?.key === key
 	// The bank may cap a loan payment lower than the phone did. She sends the amount that she sees.
 	const amountCents = preview.data?.amountCents ?? draft.payment.amountCents
-	const intent = { ...draft, key, payment: { ...draft.payment, amountCents } }
-	const recent = useQuery(recentPaymentsQuery).data
-	// A preview that arrives late can be refused because of this very payment.
-	const isSent = useStore(payer.store, ({ open }) => open?.key === key)
-	const refusal =
-		refused ?? (!isSent && [404, 422].includes(preview.error?.status) ? preview.error : undefined)
-	const repeatedAt = preview.data ? preview.data.repeatedAt : lastRepeatOf(draft.payment, recent)
+	const intent = isSent ? open.intent : { ...draft, key, payment: { ...draft.payment, amountCents } }
+	// A preview that arrives late can be refused, or warn, because of this very payment.
+	const isForeseen = !isSent && !ending && [404, 422].includes(preview.error?.status)
+	const refusal = isForeseen ? preview.error : ending?.refusal
+	const warning =
+		!refusal && !ending && !(isSent && needsHer(open.state)) && warningOf(t, preview.data ?? knownRepeat)
 
-	useEffect(() => () => void payer.leave(key).catch(() => {}), [payer, key])
-	useEffect(() => void (unconfirmed && leavePaymentFor(ROUTES.UNCONFIRMED)), [unconfirmed])
+	const mustLeave = isInSight && (isSent ? isInDoubt(open.state) : needsHer(open.state))
+	useEffect(() => void (mustLeave && leavePaymentFor(ROUTES.UNCONFIRMED)), [mustLeave])
+	useEffect(
+		() => () => {
+			// While it is on its way its steps go too, so that she is stopped before the next payment's first.
+			if (payer.leave(key) && needsHer(payer.store.getState().state)) leavePaymentFor()
+		},
+		[payer, key],
+	)
 	// A refusal means that what the phone knew was out of date.
-	useEffect(() => void (refusal && refresh('accounts', 'bill', 'pockets')), [refusal])
+	useEffect(() => void (refusal && refreshMoney()), [refusal])
 
 	const footer = refusal ? (
 		<Button kind="secondary" label={t('review.change')} onPress={navigation.goBack} />
 	) : (
-		<ConfirmPayment
-			intent={intent}
-			label={t('common.confirm')}
-			onOutcome={outcome => setRefused(outcome.refusal)}
-		/>
+		!ending && <ConfirmPayment intent={intent} label={t('common.confirm')} />
 	)
 
 	return (
 		<Page
 			title={t('review.title')}
 			subtitle={intent.step && t('payment.step', { step: intent.step })}
-			scrollToTopOn={refusal?.code ?? repeatedAt}
+			scrollToTopOn={refusal?.code ?? warning?.title}
 			footer={footer}
 		>
-			{refusal && <PaymentRefusal error={refusal} />}
-			{repeatedAt && !refusal && (
-				<Notice
-					tone="warning"
-					title={t('review.repeatTitle')}
-					message={t('review.repeatMessage', { time: formatTime(repeatedAt) })}
-				/>
-			)}
-			<PaymentSummary intent={intent} figures={preview.data} />
+			{refusal && <PaymentRefusal intent={intent} error={refusal} />}
+			{warning && <Notice tone="warning" {...warning} />}
+			<PaymentSummary intent={intent} figures={refusal ? { availableAfterCents: undefined } : preview.data} />
 		</Page>
 	)
 }

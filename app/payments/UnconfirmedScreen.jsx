@@ -1,57 +1,114 @@
-import { useMutation } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
-import { Page, WriteButton } from '../shell'
+import { ROUTES } from '../routes'
+import { signOut } from '../session/session'
+import { Page, useIsInSight, WriteButton } from '../shell'
 import { Button, FieldError, Notice } from '../ui'
 import { ConfirmPayment } from './ConfirmPayment'
-import { usePayer, useUnconfirmed } from './PayerProvider'
+import { useOpenPayment, usePayer } from './PayerProvider'
+import { isInDoubt } from './payerStates'
 import { PaymentHelpButton } from './PaymentHelpButton'
 import { PaymentRefusal } from './PaymentRefusal'
 import { PaymentSummary } from './PaymentSummary'
+import { useEnding } from './useEnding'
 
-/** A payment that went unanswered: she retries it with the same key, or voids it. */
-export const UnconfirmedScreen = ({ navigation }) => {
+/** She retries it with the same idempotency key, or voids it. */
+const RetryOrCancel = ({ intent, state }) => {
 	const { t } = useTranslation()
 	const payer = usePayer()
-	const [intent] = useState(useUnconfirmed())
-	const [outcome, setOutcome] = useState({})
+	const [hasTried, setHasTried] = useState(false)
+	const { denial } = useOpenPayment()
+	if (state !== 'unconfirmed' && !hasTried) setHasTried(true)
 
-	const cancel = useMutation({
-		mutationFn: payer.cancel,
-		onSuccess: result => {
-			if (!result?.voided) return setOutcome({ ...result })
-			toast.success(t('unconfirmed.cancelled'))
-			navigation.popToTop()
-		},
-	})
-
-	const footer = outcome.refusal ? (
-		<Button label={t('common.done')} onPress={navigation.popToTop} />
-	) : (
+	return (
 		<>
-			<FieldError message={outcome.unconfirmed && t('unconfirmed.stillUnknown')} />
-			<ConfirmPayment intent={intent} label={t('unconfirmed.retry')} onOutcome={setOutcome}>
+			<FieldError message={hasTried && state === 'unconfirmed' && !denial && t('unconfirmed.stillUnknown')} />
+			<ConfirmPayment intent={intent} label={t('unconfirmed.retry')}>
 				<WriteButton
 					kind="plain"
 					label={t('unconfirmed.cancel')}
-					busy={cancel.isPending}
-					onPress={cancel.mutate}
+					disabled={state === 'retrying'}
+					busy={state === 'cancelling'}
+					onPress={() => payer.cancel(intent)}
 				/>
 			</ConfirmPayment>
 		</>
 	)
+}
+
+const OpenPayment = ({ navigation, intent }) => {
+	const { t } = useTranslation()
+	const { state } = useOpenPayment()
+	const ending = useEnding(intent.key)
+	const isCancelled = useIsInSight() && ending?.voided
+	useEffect(() => {
+		if (!isCancelled) return
+		toast.success(t('unconfirmed.cancelled'))
+		navigation.popToTop()
+	}, [isCancelled, navigation, t])
+
+	const summary = <PaymentSummary intent={intent} figures={{ availableAfterCents: undefined }} />
+	if (ending?.refusal)
+		return (
+			<Page
+				title={t('payment.notMade')}
+				footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}
+			>
+				<PaymentRefusal intent={intent} error={ending.refusal} />
+				{summary}
+			</Page>
+		)
+	if (ending) return <Page title={t('receipt.title')} />
+
+	const words = isInDoubt(state) ? 'unconfirmed' : 'onItsWay'
+	return (
+		<Page
+			title={t(`${words}.title`)}
+			footer={isInDoubt(state) && <RetryOrCancel intent={intent} state={state} />}
+		>
+			<Notice tone="warning" title={t(`${words}.headline`)} message={t(`${words}.message`)}>
+				<PaymentHelpButton intent={intent} />
+			</Notice>
+			{summary}
+		</Page>
+	)
+}
+
+/** The keychain cannot give back her last payment. After a new sign-in she is shown her latest ones instead. */
+const LostRecord = ({ navigation }) => {
+	const { t } = useTranslation()
+	const payer = usePayer()
+	const { state } = useOpenPayment()
+	const isInSight = useIsInSight()
+	useEffect(() => {
+		if (!isInSight || state === 'unreadable') return
+		if (state !== 'cleared') return navigation.goBack()
+		navigation.replace(ROUTES.HISTORY)
+		toast.warning(t('unreadable.cleared'), { duration: 10_000 })
+		payer.see()
+	}, [isInSight, state, navigation, payer, t])
 
 	return (
-		<Page title={t('unconfirmed.title')} footer={intent && footer}>
-			{outcome.refusal ? (
-				<PaymentRefusal error={outcome.refusal} />
-			) : (
-				<Notice tone="warning" title={t('unconfirmed.headline')} message={t('unconfirmed.message')}>
-					<PaymentHelpButton />
-				</Notice>
-			)}
-			{intent && <PaymentSummary intent={intent} figures={{ availableAfterCents: undefined }} />}
+		<Page
+			title={t('unreadable.title')}
+			footer={<Button label={t('unreadable.signInAgain')} onPress={signOut} />}
+		>
+			<Notice tone="warning" message={t('unreadable.message')}>
+				<PaymentHelpButton />
+			</Notice>
 		</Page>
+	)
+}
+
+/** The payment that stops the next one: on its way, unconfirmed, ended out of her sight, or unreadable. */
+export const UnconfirmedScreen = ({ navigation }) => {
+	const open = useOpenPayment()
+	const [intent, setIntent] = useState(open.intent)
+	if (open.intent && !intent) setIntent(open.intent)
+	return intent ? (
+		<OpenPayment navigation={navigation} intent={intent} />
+	) : (
+		<LostRecord navigation={navigation} />
 	)
 }

@@ -1,34 +1,54 @@
 import { CallError } from '../api/createClient'
 import { createPayer } from './payer'
+import { TRANSITIONS } from './payerStates'
 
 const intentWith = key => ({ key, payment: { type: 'donation', amountCents: 100_00 } })
 const [FIRST, SECOND] = ['first', 'second'].map(intentWith)
 const PIN = { pin: '482915' }
 
 const operationOf = ({ key }) => ({ id: `operation of ${key}`, idempotencyKey: key })
+const MADE = { operation: operationOf(FIRST) }
 const answer = (status, code, details) => new CallError(status, { code, message: code, ...details })
 const TIMEOUT = answer(undefined, 'unreachable')
 const WRONG_PIN = answer(403, 'wrong_pin')
-const noFunds = ({ key }) => answer(422, 'insufficient_funds', { idempotencyKey: key })
+const NO_FUNDS = answer(422, 'insufficient_funds', { idempotencyKey: FIRST.key })
 
-/** Has the next call of a mock wait. Gives a promise that it was made, with `reply` to answer it. */
+/** Has the next call of a mock wait. Gives a promise that it was made, with `reply` and `fail` to answer it. */
 const stall = mock =>
-	new Promise(called => mock.mockImplementationOnce(() => new Promise(reply => called({ reply }))))
+	new Promise(called =>
+		mock.mockImplementationOnce(() => new Promise((reply, fail) => called({ reply, fail }))),
+	)
 
-let saved, calls, vault, onOperation, payer
-const start = () => createPayer({ calls, vault, onOperation })
+let saved, calls, vault, payer
+const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms)
+const restart = async options => {
+	payer?.stop()
+	payer = createPayer({ calls, vault })
+	await payer.start(options)
+	await settle()
+}
+const confirm = async (intent = FIRST) => {
+	await payer.confirm(intent, PIN)
+	await settle()
+}
+const open = () => payer.store.getState()
 const sentKeys = () => calls.submit.mock.calls.map(([request]) => request.idempotencyKey)
 
-const leaveUnconfirmed = async () => {
-	calls.submit.mockRejectedValueOnce(TIMEOUT)
-	expect(await payer.pay(FIRST, PIN)).toEqual({ unconfirmed: true })
+const failWith = error => {
+	calls.submit.mockRejectedValueOnce(error)
+	return confirm()
 }
-
+const hang = () => {
+	const sending = stall(calls.submit)
+	confirm()
+	return sending
+}
 const expectUnconfirmed = () => {
-	expect(payer.store.getState()).toEqual({ open: FIRST, unconfirmed: true })
+	expect(open()).toMatchObject({ state: 'unconfirmed', intent: FIRST })
 	expect(saved).toEqual({ intent: FIRST, answered: false })
 }
 
+jest.useFakeTimers()
 beforeEach(() => {
 	saved = null
 	calls = {
@@ -41,25 +61,30 @@ beforeEach(() => {
 		write: jest.fn(async record => void (saved = record)),
 		remove: jest.fn(async () => void (saved = null)),
 	}
-	onOperation = jest.fn()
-	payer = start()
+	return restart()
+})
+
+test('every transition leads to a named state, and every state can be reached', () => {
+	const reached = new Set(Object.values(TRANSITIONS).flatMap(Object.values)).add('stopped')
+	expect([...reached].sort()).toEqual(Object.keys(TRANSITIONS).sort())
 })
 
 describe('a timeout is not a failure', () => {
-	test('the key and the payment are saved before they leave, and the PIN is not', async () => {
-		const sending = stall(calls.submit)
-		const outcome = payer.pay(FIRST, PIN)
-		const { reply } = await sending
+	test('the payment is saved, without its PIN, before it leaves and until she has seen its end', async () => {
+		const { reply } = await hang()
 		expect(saved).toEqual({ intent: FIRST, answered: false })
-		reply(operationOf(FIRST))
-		expect(await outcome).toEqual({ operation: operationOf(FIRST) })
-		expect(saved).toBeNull()
+		reply(MADE.operation)
+		await settle()
+		expect([open().outcome, saved.intent]).toEqual([MADE, FIRST])
+		payer.see()
+		await settle()
+		expect([open(), saved]).toEqual([{ state: 'idle' }, null])
 	})
 
-	test.each(['read', 'write'])('nothing is sent if the vault cannot %s', async call => {
-		vault[call].mockRejectedValueOnce(new Error('Keystore unavailable'))
-		await expect(payer.pay(FIRST, PIN)).rejects.toThrow('Keystore unavailable')
-		expect(sentKeys()).toEqual([])
+	test('nothing is sent if the vault cannot save it', async () => {
+		vault.write.mockRejectedValueOnce(new Error('Keystore unavailable'))
+		await confirm()
+		expect([open().denial.message, sentKeys()]).toEqual(['Keystore unavailable', []])
 	})
 
 	test.each([
@@ -68,86 +93,90 @@ describe('a timeout is not a failure', () => {
 		['JSON that is not an operation', async () => ({})],
 	])('after %s the key is looked up at once, and a 404 settles nothing', async (name, reply) => {
 		calls.submit.mockImplementationOnce(reply)
-		expect(await payer.pay(FIRST, PIN)).toEqual({ unconfirmed: true })
+		await confirm()
 		expect(calls.lookUp.mock.calls).toEqual([[FIRST.key]])
 		expectUnconfirmed()
 	})
 
 	test.each([
-		['on reconnecting', () => payer],
-		['at the next start or sign-in', start],
-	])('it is looked up %s, and never resent', async (when, payerThen) => {
-		await leaveUnconfirmed()
-		calls.lookUp.mockResolvedValue(operationOf(FIRST))
-		await payerThen().resume()
-		expect(onOperation.mock.calls).toEqual([[operationOf(FIRST), FIRST]])
-		expect(sentKeys()).toEqual([FIRST.key])
+		['by itself', () => settle(2000)],
+		['on reconnecting', () => payer.check()],
+		['at the next start or sign-in', restart],
+	])('after a lost reply and a lost look-up it settles %s, and is never resent', async (when, goOn) => {
+		calls.lookUp.mockRejectedValueOnce(TIMEOUT).mockResolvedValue(MADE.operation)
+		await failWith(TIMEOUT)
+		await goOn()
+		expect([open().outcome, sentKeys()]).toEqual([MADE, [FIRST.key]])
+	})
+
+	test('look-ups back off to one a minute, and end with her screens', async () => {
+		await failWith(TIMEOUT)
+		await settle(62_000 + 3 * 60_000)
+		expect(calls.lookUp).toHaveBeenCalledTimes(1 + 5 + 3)
+		payer.stop()
+		expect(jest.getTimerCount()).toBe(0)
 	})
 
 	test.each([401, 403, 423, 429])('a retry sends the same key, and a %i does not settle it', async status => {
-		await leaveUnconfirmed()
-		calls.submit.mockRejectedValueOnce(answer(status, 'denied'))
-		expect((await payer.pay(FIRST, PIN)).denied.status).toBe(status)
-		await payer.leave(FIRST.key)
+		await failWith(TIMEOUT)
+		await failWith(answer(status, 'denied'))
+		payer.leave(FIRST.key)
 		expectUnconfirmed()
 		expect(sentKeys()).toEqual([FIRST.key, FIRST.key])
 	})
 
 	test('cancel voids the key, and settles nothing until the bank says so', async () => {
-		await leaveUnconfirmed()
+		await failWith(TIMEOUT)
 		calls.voidKey.mockRejectedValueOnce(TIMEOUT)
-		expect(await payer.cancel()).toEqual({ unconfirmed: true })
+		await payer.cancel(FIRST)
 		expectUnconfirmed()
-		expect(await payer.cancel()).toEqual({ voided: true })
-		expect(saved).toBeNull()
+		await payer.cancel(FIRST)
+		expect(open().outcome).toEqual({ voided: true })
 	})
 
 	test('cancelling a payment that had charged her gives the receipt', async () => {
-		await leaveUnconfirmed()
-		calls.voidKey.mockResolvedValue({ voided: false, operation: operationOf(FIRST) })
-		expect(await payer.cancel()).toEqual({ operation: operationOf(FIRST) })
-		expect(onOperation).toHaveBeenCalledTimes(1)
+		await failWith(TIMEOUT)
+		calls.voidKey.mockResolvedValue({ voided: false, ...MADE })
+		await payer.cancel(FIRST)
+		expect(open().outcome).toEqual(MADE)
 	})
 
 	test('no new payment starts until it is settled', async () => {
-		await leaveUnconfirmed()
-		expect(await start().pay(SECOND, PIN)).toEqual({ unconfirmed: true })
+		await failWith(TIMEOUT)
+		await restart()
+		await confirm(SECOND)
 		expect(sentKeys()).toEqual([FIRST.key])
 		expectUnconfirmed()
 	})
 
 	test.each([
 		['leaving the review', () => payer.leave(FIRST.key)],
-		['the next start', () => start().resume()],
-		['the next payment', () => payer.pay(SECOND, PIN)],
+		['the next start', restart],
 	])('if every attempt was answered, %s voids the key quietly', async (name, goOn) => {
-		calls.submit.mockRejectedValueOnce(WRONG_PIN)
-		await payer.pay(FIRST, PIN)
-		await payer.resume()
+		await failWith(WRONG_PIN)
+		await payer.check()
 		expect(calls.voidKey).not.toHaveBeenCalled()
 		await goOn()
-		expect(calls.voidKey.mock.calls).toEqual([[FIRST.key]])
-		expect(saved).toBeNull()
+		await settle()
+		expect([calls.voidKey.mock.calls, open(), saved]).toEqual([[[FIRST.key]], { state: 'idle' }, null])
 	})
 
-	test('a quiet void that was lost is made again on reconnecting', async () => {
-		calls.submit.mockRejectedValueOnce(answer(429, 'too_many_requests'))
-		calls.voidKey.mockRejectedValueOnce(TIMEOUT)
-		await payer.pay(FIRST, PIN)
-		await payer.leave(FIRST.key)
-		calls.voidKey.mockResolvedValue({ voided: false, operation: operationOf(FIRST) })
-		await payer.resume()
-		expect(onOperation.mock.calls).toEqual([[operationOf(FIRST), FIRST]])
+	test('a quiet void that was lost is made again', async () => {
+		calls.voidKey.mockRejectedValueOnce(TIMEOUT).mockResolvedValue({ voided: false, ...MADE })
+		await failWith(answer(429, 'too_many_requests'))
+		payer.leave(FIRST.key)
+		await settle(2000)
+		expect(open().outcome).toEqual(MADE)
 	})
 })
 
 describe('"nothing was charged"', () => {
+	beforeEach(() => failWith(TIMEOUT))
+
 	test('is said at once for a refusal that names the key', async () => {
-		await leaveUnconfirmed()
-		calls.submit.mockRejectedValueOnce(noFunds(FIRST))
-		expect((await payer.pay(FIRST, PIN)).refusal.code).toBe('insufficient_funds')
+		await failWith(NO_FUNDS)
+		expect(open().outcome).toEqual({ refusal: NO_FUNDS })
 		expect(calls.voidKey).not.toHaveBeenCalled()
-		expect(saved).toBeNull()
 	})
 
 	describe.each([
@@ -155,101 +184,100 @@ describe('"nothing was charged"', () => {
 		[422, 'pin_length'],
 		[422, 'key_reused'],
 	])('for a %i %s, which does not name it,', (status, code) => {
-		const retry = async () => {
-			await leaveUnconfirmed()
-			calls.submit.mockRejectedValueOnce(answer(status, code))
-			return payer.pay(FIRST, PIN)
-		}
-
 		test('is said once the key is void', async () => {
-			expect((await retry()).refusal.code).toBe(code)
-			expect(calls.voidKey.mock.calls).toEqual([[FIRST.key]])
+			await failWith(answer(status, code))
+			expect([open().outcome.refusal.code, calls.voidKey.mock.calls]).toEqual([code, [[FIRST.key]]])
 		})
 
 		test('is not said if another copy charged her', async () => {
-			calls.voidKey.mockResolvedValue({ voided: false, operation: operationOf(FIRST) })
-			expect(await retry()).toEqual({ operation: operationOf(FIRST) })
+			calls.voidKey.mockResolvedValue({ voided: false, ...MADE })
+			await failWith(answer(status, code))
+			expect(open().outcome).toEqual(MADE)
 		})
 
 		test('is not said while the void goes unanswered', async () => {
 			calls.voidKey.mockRejectedValue(TIMEOUT)
-			expect(await retry()).toEqual({ unconfirmed: true })
+			await failWith(answer(status, code))
 			expectUnconfirmed()
 		})
 	})
 })
 
 describe('an impatient customer', () => {
-	test('makes one request and gets one receipt with a double tap', async () => {
-		await Promise.all([payer.pay(FIRST, PIN), payer.pay(FIRST, PIN)])
-		await payer.pay(FIRST, PIN)
-		expect(sentKeys()).toEqual([FIRST.key])
-		expect(onOperation).toHaveBeenCalledTimes(1)
+	test('makes one request with a double tap', async () => {
+		await Promise.all([confirm(), confirm()])
+		await confirm()
+		expect([sentKeys(), open().outcome]).toEqual([[FIRST.key], MADE])
 	})
 
-	test('who goes back and pays again while the first is on its way gets its receipt instead', async () => {
-		const outcomes = await Promise.all([payer.pay(FIRST, PIN), payer.pay(SECOND, PIN)])
-		expect(outcomes).toEqual(Array(2).fill({ operation: operationOf(FIRST) }))
-		expect(sentKeys()).toEqual([FIRST.key])
-		expect(await payer.pay(SECOND, PIN)).toEqual({ operation: operationOf(SECOND) })
+	test('cannot pay again while the first is on its way, nor until she has seen its end', async () => {
+		const { reply } = await hang()
+		payer.leave(FIRST.key)
+		await confirm(SECOND)
+		reply(MADE.operation)
+		await settle()
+		await confirm(SECOND)
+		expect([sentKeys(), open().outcome]).toEqual([[FIRST.key], MADE])
+		payer.see()
+		await confirm(SECOND)
+		expect(open().outcome).toEqual({ operation: operationOf(SECOND) })
 	})
 
-	test('has her second payment sent if the first was refused', async () => {
-		calls.submit.mockRejectedValueOnce(noFunds(FIRST))
-		const [, outcome] = await Promise.all([payer.pay(FIRST, PIN), payer.pay(SECOND, PIN)])
-		expect(outcome).toEqual({ operation: operationOf(SECOND) })
+	test('who left before a wrong PIN came back is told of it, once the key is void', async () => {
+		const { fail } = await hang()
+		payer.leave(FIRST.key)
+		fail(WRONG_PIN)
+		await settle()
+		expect([open().outcome, calls.voidKey.mock.calls]).toEqual([{ refusal: WRONG_PIN }, [[FIRST.key]]])
+	})
+})
+
+describe('a record that cannot be read', () => {
+	test.each([
+		['fails', () => vault.read.mockRejectedValue(new Error('Keystore unavailable'))],
+		['is no payment', () => (saved = { intent: 'damaged' })],
+	])('stops every payment until a new sign-in clears it, if it %s', async (name, damage) => {
+		damage()
+		await restart()
+		await confirm()
+		expect([open().state, sentKeys()]).toEqual(['unreadable', []])
+
+		await restart({ isNewSignIn: true })
+		expect(open().state).toBe('cleared')
+		payer.see()
+		await confirm()
+		expect(open().outcome).toEqual(MADE)
 	})
 
-	test('who cancels during a retry hears how the retry ended', async () => {
-		await leaveUnconfirmed()
-		calls.submit.mockRejectedValueOnce(noFunds(FIRST))
-		const [, outcome] = await Promise.all([payer.pay(FIRST, PIN), payer.cancel()])
-		expect(outcome.refusal.code).toBe('insufficient_funds')
+	test('is taken up if it can be read later', async () => {
+		await failWith(TIMEOUT)
+		vault.read.mockRejectedValueOnce(new Error('Keystore unavailable'))
+		await restart()
+		await payer.check()
+		expectUnconfirmed()
 	})
 })
 
 describe('once her screens are gone, as after a sign-out,', () => {
-	const pauseWhileSending = async () => {
-		const sending = stall(calls.submit)
-		const outcome = payer.pay(FIRST, PIN)
-		const { reply } = await sending
-		payer.pause()
-		return () => {
-			reply(operationOf(FIRST))
-			return outcome
-		}
-	}
-
-	test.each([
-		['the next payer', start],
-		['resuming', () => payer],
-	])('a reply that nobody can see is left for %s to show', async (name, payerThen) => {
-		const replyLate = await pauseWhileSending()
-		await replyLate()
-		expect(onOperation).not.toHaveBeenCalled()
-		calls.lookUp.mockResolvedValue(operationOf(FIRST))
-		await payerThen().resume()
-		expect(onOperation).toHaveBeenCalledTimes(1)
-	})
-
-	test("a late reply does not erase the next payer's record", async () => {
-		const replyLate = await pauseWhileSending()
-		const next = start()
-		calls.lookUp.mockResolvedValueOnce(operationOf(FIRST))
-		await next.resume()
-		calls.submit.mockRejectedValueOnce(TIMEOUT)
-		await next.pay(SECOND, PIN)
-		await replyLate()
+	test('a late reply is left for the next payer to show, and does not touch its record', async () => {
+		const { reply } = await hang()
+		calls.lookUp.mockResolvedValueOnce(MADE.operation)
+		await restart({ isNewSignIn: true })
+		expect(open().outcome).toEqual(MADE)
+		payer.see()
+		await confirm(SECOND)
+		reply(MADE.operation)
+		await settle()
 		expect(saved.intent).toEqual(SECOND)
 	})
 
 	test("nothing more is sent, since the token may be another customer's", async () => {
 		const saving = stall(vault.write)
-		const outcome = payer.pay(FIRST, PIN)
+		confirm()
 		const { reply } = await saving
-		payer.pause()
+		payer.stop()
 		reply()
-		await Promise.all([outcome, payer.cancel()])
+		await Promise.all([payer.cancel(FIRST), payer.check(), settle()])
 		for (const call of Object.values(calls)) expect(call).not.toHaveBeenCalled()
 	})
 })

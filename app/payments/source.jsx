@@ -4,13 +4,14 @@ import maxBy from 'lodash/maxBy'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { spendingProblem } from '../../rules/limits'
-import { formatPesos, parseAmount } from '../../rules/money'
+import { parseAmount } from '../../rules/money'
 import { availableAfter } from '../../rules/operations'
 import { accountsQuery, payingAccounts } from '../api/accounts'
 import { ROUTES } from '../routes'
-import { Loaded } from '../shell'
+import { Loaded, useBalanceFormat, useOpenHelp, WriteButton } from '../shell'
 import { Button, Choices, EmptyState } from '../ui'
 import { accountParty, productName, withLast4 } from './labels'
+import { useStartPayment } from './useMoneyActions'
 
 /** The account that will pay: `{account, ...}`, for `SourceField`. It is her fullest until she chooses. */
 export const useSource = () => {
@@ -25,19 +26,42 @@ export const useSource = () => {
 	}
 }
 
+/** In place of an account that can pay. One that is blocked needs a person, not another account. */
+export const NoPayingAccount = ({ accounts }) => {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const openHelp = useOpenHelp()
+	if (accounts.some(({ type, status }) => type === 'savings' && status === 'blocked'))
+		return (
+			<EmptyState
+				icon="lock"
+				tone="warning"
+				title={t('payment.blockedTitle')}
+				message={t('payment.blockedMessage')}
+			>
+				<Button icon="headset" label={t('common.getHelp')} onPress={() => openHelp({ topic: 'access' })} />
+			</EmptyState>
+		)
+	return (
+		<EmptyState icon="wallet" title={t('home.noSavingsTitle')} message={t('home.noSavingsMessage')}>
+			<WriteButton label={t('home.openAccount')} onPress={() => navigation.navigate(ROUTES.OPEN_ACCOUNT)} />
+		</EmptyState>
+	)
+}
+
 /** Shows the paying account with what it has available, and lets her choose another. */
 export const SourceField = ({ source, label }) => {
 	const { t } = useTranslation()
-	const navigation = useNavigation()
+	const formatBalance = useBalanceFormat()
 	const option = account => ({
 		value: account.id,
 		label: withLast4(productName(account.productName), account.maskedNumber),
-		detail: t('payment.available', { amount: formatPesos(account.availableCents) }),
+		detail: t('payment.available', { amount: formatBalance(account.availableCents) }),
 	})
 
 	return (
 		<Loaded query={source.query}>
-			{() =>
+			{accounts =>
 				source.account ? (
 					<Choices
 						label={label ?? t('payment.from')}
@@ -46,20 +70,14 @@ export const SourceField = ({ source, label }) => {
 						onChange={source.choose}
 					/>
 				) : (
-					<EmptyState icon="wallet" title={t('payment.noSourceTitle')} message={t('payment.noSourceMessage')}>
-						<Button
-							kind="secondary"
-							label={t('home.openAccount')}
-							onPress={() => navigation.navigate(ROUTES.OPEN_ACCOUNT)}
-						/>
-					</EmptyState>
+					<NoPayingAccount accounts={accounts} />
 				)
 			}
 		</Loaded>
 	)
 }
 
-/** A parser's answer, unless its amount is more than there is to pay with. */
+/** A parser's answer, unless its amount is more than there is to pay with, which `useForm` checks with the bank. */
 export const affordable = ({ value, problem }, fundsCents = 0) => {
 	const fault = problem ?? spendingProblem({ amountCents: value, fundsCents })
 	return fault ? { problem: fault } : { value }
@@ -76,12 +94,12 @@ export const amountWithin = fundsCents => text => affordable(parseAmount(text), 
  * - optionally `split`, `step`, `payeeToSave`, and `returnTo`, a screen to keep beneath the receipt
  */
 export const useStartReview = () => {
-	const navigation = useNavigation()
+	const start = useStartPayment()
 	return (account, { payment, to, split, ...rest }) => {
 		const isOut = payment.direction === 'out'
 		const parties = isOut ? { from: to, to: accountParty(account) } : { from: accountParty(account), to }
 		const availableAfterCents = availableAfter(account.availableCents, payment)
-		navigation.navigate(ROUTES.REVIEW, {
+		start(ROUTES.REVIEW, {
 			draft: {
 				...rest,
 				...parties,

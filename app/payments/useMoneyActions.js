@@ -1,15 +1,25 @@
 import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { homeQuery } from '../api/home'
 import { ROUTES } from '../routes'
 import { useOnline } from '../session/connectivity'
-import { useUnconfirmed } from './PayerProvider'
+import { useFreshness } from '../shell'
+import { usePayer } from './PayerProvider'
+import { needsHer } from './payerStates'
 
-/** For whatever starts a payment: `disabled` offline, and `start` leads to an unconfirmed one first. */
-export const useMoneyActions = () => {
+/** Returns `start(route, params)`, which leads to the payment that is still open, if there is one. */
+export const useStartPayment = () => {
 	const navigation = useNavigation()
-	const unconfirmed = useUnconfirmed()
-	return {
-		disabled: !useOnline(),
-		start: (route, params) =>
-			unconfirmed ? navigation.navigate(ROUTES.UNCONFIRMED) : navigation.navigate(route, params),
-	}
+	const payer = usePayer()
+	return (route, params) =>
+		needsHer(payer.store.getState().state)
+			? navigation.navigate(ROUTES.UNCONFIRMED)
+			: navigation.navigate(route, params)
+}
+
+/** For whatever starts a payment: `start`, and `disabled` offline or until the bank has given Home in this visit. */
+export const useMoneyActions = () => {
+	const home = useQuery(homeQuery)
+	const { isConfirmed } = useFreshness(home)
+	return { disabled: !useOnline() || !home.data || !isConfirmed, start: useStartPayment() }
 }

@@ -2,7 +2,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import debounce from 'lodash/debounce'
 import { AppState } from 'react-native'
 import { create } from 'zustand'
+import { KEPT_QUERIES, queryClient } from '../api/cache'
 import { client } from '../api/client'
+import { isConfirmed } from '../api/visit'
+import { SHORT_WAIT_MS } from '../api/withTimeout'
 import { onNetworkChange } from '../device/network'
 
 // Long enough for the false alarm that phones raise on resuming to pass.
@@ -10,8 +13,11 @@ const SETTLE_MS = 700
 const PROBE_TIMEOUT_MS = 8000
 const PROBE_AGAIN_MS = 5000
 
-/** Offline means that our API cannot be reached, whatever the phone says of its networks. */
-export const connectivity = create(() => ({ online: true }))
+/**
+ * - `online`: our API can be reached, whatever the phone says of its networks
+ * - `silent`: she has waited 3 s for a figure with no answer. Calls go on, since the link may only be slow
+ */
+export const connectivity = create(() => ({ online: true, silent: false }))
 
 export const useOnline = () => connectivity(state => state.online)
 
@@ -19,6 +25,28 @@ const setOnline = online => {
 	if (online === connectivity.getState().online) return
 	connectivity.setState({ online })
 	onlineManager.setOnline(online)
+}
+
+/** Notes that the bank is late with an answer. The next answer to any call ends that. */
+export const noteSilence = () => connectivity.setState({ silent: true })
+
+const isAwaited = query =>
+	query.queryKey[0] === 'home' || (KEPT_QUERIES.predicate(query) && !isConfirmed(query.state))
+
+const watchSilence = () => {
+	let timer
+	const end = () => {
+		timer = void clearTimeout(timer)
+		if (connectivity.getState().silent) connectivity.setState({ silent: false })
+	}
+	const stops = [
+		queryClient.getQueryCache().subscribe(({ action, query }) => {
+			if (action?.type === 'fetch' && isAwaited(query)) timer ??= setTimeout(noteSilence, SHORT_WAIT_MS)
+		}),
+		client.observe(({ error }) => error?.code !== 'unreachable' && end()),
+		end,
+	]
+	return () => stops.forEach(stop => stop())
 }
 
 /** Keeps `online` true to life. Any answer proves it; only a failed probe of `/health` ends it. */
@@ -41,6 +69,7 @@ export const watchConnectivity = () => {
 	const probeSoon = debounce(probe, SETTLE_MS)
 
 	const stops = [
+		watchSilence(),
 		onNetworkChange(probeSoon),
 		client.observe(({ error }) => {
 			if (error?.code !== 'unreachable') {
@@ -49,6 +78,8 @@ export const watchConnectivity = () => {
 			} else if (!probing) probeSoon()
 		}),
 	]
+	// An earlier mount may have ended in the background.
+	focusManager.setFocused(AppState.currentState !== 'background')
 	const appState = AppState.addEventListener('change', state => {
 		focusManager.setFocused(state === 'active')
 		if (state === 'active' && !connectivity.getState().online) probe()

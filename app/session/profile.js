@@ -1,13 +1,22 @@
 import { replacePin } from '../api/auth'
-import { confirmPhone, requestDeletion, updateProfile } from '../api/profile'
+import { confirmPhone, readProfile, requestDeletion, updateProfile } from '../api/profile'
 import { hashPin } from './pinHash'
 import { amendSignIn, heldSignIn, noteOnSignIn, signOut } from './session'
 
-/** Saves `{email, address}`. */
-export const saveContactDetails = async details => noteOnSignIn({ user: await updateProfile(details) })
+const keepUser = user => noteOnSignIn({ user })
+
+/** Keeps the user that a write answers with. If that answer is lost, she is read again. */
+const keepAnswer = write =>
+	write.then(keepUser, error => {
+		if (error.mayHaveHappened) readProfile().then(keepUser, () => {})
+		throw error
+	})
+
+/** Saves those of `{email, address}` that it is given. */
+export const saveContactDetails = details => keepAnswer(updateProfile(details))
 
 /** Moves her to a new number, with `{phone, challengeId, code, pin}`. */
-export const changePhone = async proof => noteOnSignIn({ user: await confirmPhone(proof) })
+export const changePhone = proof => keepAnswer(confirmPhone(proof))
 
 /**
  * Changes her PIN with `{pin, newPin}`. The phone drops the old hash before the request leaves: if

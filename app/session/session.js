@@ -3,16 +3,27 @@ import { create } from 'zustand'
 import { TOKEN_DAYS } from '../../rules/access'
 import { DAY_MS, MINUTE_MS } from '../../rules/calendar'
 import { endToken, redeemActivationCode, verifyCode } from '../api/auth'
+import { KEPT_QUERIES, queryClient } from '../api/cache'
 import { bankNow, client } from '../api/client'
+import { takeHome } from '../api/home'
 import { openCache, wipeCache } from '../api/savedCache'
+import { isConfirmed, startVisit } from '../api/visit'
 import { hashPin } from './pinHash'
 import { savedSignIn } from './savedSignIn'
 
-const NOBODY = { user: null, biometrics: false, lockout: null, wasOpen: false, farewell: null }
+const NOBODY = {
+	user: null,
+	biometrics: false,
+	lockout: null,
+	wasOpen: false,
+	isNewSignIn: false,
+	farewell: null,
+}
 
 /**
  * - `status`: `starting`, `signedOut`, `locked` or `open`. The last two have a `user` and a token
  * - `wasOpen`: she has been let in since the app started, so her screens wait beneath the lock
+ * - `isNewSignIn`: her token is newer than any payment that this phone has saved
  * - `biometrics`: she chose to unlock this phone with them
  * - `lockout`: the bank's last 423, as `{code, details}`
  * - `farewell`: `{reason, ...}`, if Welcome should say why she is signed out
@@ -45,10 +56,19 @@ const hold = signIn => {
 	cacheWork = cacheWork.then(() => openCache(signIn.user.id))
 }
 
-/** Lets her in, once her cache is loaded. The caller has made sure that it is her. */
-export const openSession = async () => {
+/**
+ * Lets her in, once her cache is loaded, for a visit in which all is read again but the `home` that is given.
+ * The caller has made sure that it is her.
+ */
+export const openSession = async home => {
 	await cacheWork
-	if (held) useSession.setState({ status: 'open', wasOpen: true, ...shownOf(held) })
+	if (!held) return
+	startVisit()
+	if (home) takeHome(home)
+	queryClient.invalidateQueries({
+		predicate: query => KEPT_QUERIES.predicate(query) && !isConfirmed(query.state),
+	})
+	useSession.setState({ status: 'open', wasOpen: true, ...shownOf(held) })
 }
 
 /** Puts the lock screen over an open session. */
@@ -81,7 +101,7 @@ export const restoreSession = async () => {
 	client.setToken(null)
 	const saved = await savedSignIn.read().catch(() => null)
 	if (saved) hold(saved)
-	useSession.setState(saved ? { status: 'locked', ...shownOf(saved) } : { status: 'signedOut' })
+	useSession.setState({ ...NOBODY, status: saved ? 'locked' : 'signedOut', ...shownOf(saved) })
 }
 
 const signInWith = call => async credentials => {
@@ -89,6 +109,7 @@ const signInWith = call => async credentials => {
 	const signIn = { token, expiresAt: bankNow() + TOKEN_DAYS * DAY_MS, user, pinHash, misses: 0 }
 	await savedSignIn.write(signIn)
 	hold(signIn)
+	useSession.setState({ isNewSignIn: true })
 	await openSession()
 }
 

@@ -1,11 +1,13 @@
+import omit from 'lodash/omit'
 import { PIN_TRIES } from '../../rules/pin'
-import { accountsQuery } from '../api/accounts'
 import { verifyPin } from '../api/auth'
 import { queryClient } from '../api/cache'
 import { bankNow } from '../api/client'
 import { CallError } from '../api/createClient'
+import { homeQuery, takeHome } from '../api/home'
+import { isConfirmed } from '../api/visit'
 import { withTimeout } from '../api/withTimeout'
-import { connectivity } from './connectivity'
+import { connectivity, noteSilence } from './connectivity'
 import { hashPin, pinMatches } from './pinHash'
 import { amendSignIn, heldSignIn, lockSession, noteOnSignIn, openSession, signOut } from './session'
 
@@ -22,12 +24,11 @@ const ifInTime = answer =>
 		if (!error.unanswered) throw error
 	})
 
-const openWithServerAnswer = async (pin, { user, accounts }) => {
+const openWithServerAnswer = async (pin, { user, ...home }) => {
 	const signIn = heldSignIn()
 	if (!signIn) return
-	queryClient.setQueryData(accountsQuery.queryKey, accounts)
 	noteOnSignIn({ user, lockout: null, misses: 0 })
-	await openSession()
+	await openSession(home)
 	if (!signIn.pinHash) noteOnSignIn({ pinHash: await hashPin(pin) })
 }
 
@@ -46,8 +47,12 @@ const openWithSavedPinHash = async pin => {
 	throw new CallError(403, { code: 'wrong_pin_offline', field: 'pin', attemptsLeft: PIN_TRIES - misses })
 }
 
+const takeLateHome = answer => {
+	if (!isConfirmed(queryClient.getQueryState(homeQuery.queryKey) ?? {})) takeHome(omit(answer, 'user'))
+}
+
 /**
- * Unlocks with the PIN, or rejects with the reason. The bank judges it and sends her balances along.
+ * Unlocks with the PIN, or rejects with the reason. The bank judges it and sends Home along.
  * If the bank is silent the phone's own hash does, except during a lock-out.
  */
 export const unlockWithPin = async pin => {
@@ -57,7 +62,8 @@ export const unlockWithPin = async pin => {
 	if (verdict) return openWithServerAnswer(pin, verdict)
 
 	// The bank's word is final, however late it comes.
-	answer.catch(error => error.status === 423 && lockSession())
+	answer.then(takeLateHome, error => error.status === 423 && lockSession())
+	noteSilence()
 	await openWithSavedPinHash(pin)
 }
 

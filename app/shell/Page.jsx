@@ -7,8 +7,9 @@ import { formatDateTime } from '../i18n/dates'
 import { useOnline } from '../session/connectivity'
 import { SPACE, useColors } from '../theme'
 import { Icon, Inline, Screen, Stack, Text } from '../ui'
+import { useFreshness } from './freshness'
 
-const Banner = ({ offline, updatedAt }) => {
+const Banner = ({ offline, age }) => {
 	const { t } = useTranslation()
 	return (
 		<Inline
@@ -24,9 +25,9 @@ const Banner = ({ offline, updatedAt }) => {
 						{t('common.offline')}
 					</Text>
 				)}
-				{updatedAt > 0 && (
+				{age && (
 					<Text variant="small" maxFontSizeMultiplier={1.3}>
-						{t('common.lastUpdated', { time: formatDateTime(updatedAt) })}
+						{age}
 					</Text>
 				)}
 			</Stack>
@@ -49,20 +50,24 @@ export const usePullToRefresh = query => {
 
 /**
  * A `Screen` that knows the app: it has a back button where there is a way back, and the offline
- * banner. Given the `query` that it shows, it says how old that is whenever it cannot be refreshed.
+ * banner. Given the `query` that it shows, or a list of them, it says how old that is unless it is fresh.
  */
-export const Page = ({ query, ...screen }) => {
+export const Page = ({ query, subtitle, ...screen }) => {
+	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const offline = !useOnline()
+	const { isOffline, isConfirmed, hasFailed, saidAt } = useFreshness(query)
 	const inTabs = use(BottomTabBarHeightContext) !== undefined
 	const [canGoBack] = useState(() => !inTabs && navigation.canGoBack())
-	const outdated = offline || query?.isRefetchError
+	const age = saidAt && t('common.lastUpdated', { time: formatDateTime(saidAt) })
+	const warns = isOffline || hasFailed
 
 	return (
 		<Screen
 			inTabs={inTabs}
 			onBack={canGoBack ? navigation.goBack : undefined}
-			banner={outdated && <Banner offline={offline} updatedAt={query?.dataUpdatedAt} />}
+			// In the header, where its going moves nothing under her thumb.
+			subtitle={subtitle || (!isConfirmed && !warns && age)}
+			banner={warns && <Banner offline={isOffline} age={age} />}
 			{...screen}
 		/>
 	)

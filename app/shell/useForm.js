@@ -1,6 +1,8 @@
 import { useFormik } from 'formik'
 import mapValues from 'lodash/mapValues'
+import pickBy from 'lodash/pickBy'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { confirmFunds } from '../api/home'
 import { newKey } from '../device/random'
 import { errorMessage } from '../i18n/errors'
 import { connectivity } from '../session/connectivity'
@@ -19,14 +21,18 @@ export const asIs = value => ({ value })
 
 /**
  * A formik form whose `fields` are the parsers in `rules/`, by API field name: each is called with
- * its text and all the values. `onSubmit(parsed, idempotencyKey)` may throw. A refusal lands on its
- * field, which takes the focus, or else in `error`. All that she typed stays.
+ * its text and all the values. `onSubmit(parsed, idempotencyKey, changed)` may throw, and `changed` is
+ * the part of `parsed` that she has edited. A refusal lands on its field, which takes the focus, or else
+ * in `error`. All that she typed stays. "Insufficient funds" is said only after asking the bank.
  *
  * Spread `text(name)` on a text field and `choice(name)` on a choice.
  */
 export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
 	// One key for as long as the values stay the same, so that a retry creates nothing twice.
 	const [attempt, setAttempt] = useState()
+	// A field that was sent once stays changed, since a write whose answer was lost may have stored it.
+	const [edited] = useState(() => new Set())
+	const [fundsCheck, setFundsCheck] = useState()
 	const read = values => mapValues(fields, (parse, name) => parse(values[name], values))
 
 	const formik = useFormik({
@@ -34,13 +40,21 @@ export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
 		validateOnBlur: false,
 		validate: values =>
 			Object.fromEntries(
-				Object.entries(read(values)).flatMap(([name, { problem }]) => (problem ? [[name, problem]] : [])),
+				Object.entries(read(values)).flatMap(([name, { problem, ...details }]) =>
+					problem ? [[name, { code: problem, details }]] : [],
+				),
 			),
 		onSubmit: async values => {
 			const key = attempt?.values === values ? attempt.key : newKey()
 			setAttempt({ values, key })
+			for (const name in fields) if (values[name] !== formik.initialValues[name]) edited.add(name)
+			const parsed = mapValues(read(values), 'value')
 			try {
-				await onSubmit(mapValues(read(values), 'value'), key)
+				await onSubmit(
+					parsed,
+					key,
+					pickBy(parsed, (value, name) => edited.has(name)),
+				)
 			} catch (error) {
 				setAttempt({ values, key, error })
 			}
@@ -63,13 +77,30 @@ export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
 	}, [formik.submitCount, formik.isSubmitting])
 
 	const set = (name, value) => formik.setFieldValue(name, value)
-	const submit = () => {
-		if (!formik.isSubmitting && (offline || connectivity.getState().online)) formik.submitForm()
+
+	// From an effect, so that the parsers have been given the new balance.
+	const submitAfterCheck = useEffectEvent(() => void formik.submitForm())
+	useEffect(() => void (fundsCheck === 'done' && submitAfterCheck()), [fundsCheck])
+
+	const busy = formik.isSubmitting || fundsCheck === 'asking'
+	const submit = async () => {
+		if (busy || !(offline || connectivity.getState().online)) return
+		const { values } = formik
+		if (!Object.values(read(values)).some(({ problem }) => problem === 'insufficient_funds'))
+			return void formik.submitForm()
+		setFundsCheck('asking')
+		try {
+			await confirmFunds()
+			setFundsCheck('done')
+		} catch (error) {
+			setAttempt({ values, key: newKey(), error })
+			setFundsCheck(undefined)
+		}
 	}
 
 	return {
 		values: formik.values,
-		busy: formik.isSubmitting,
+		busy,
 		dirty: formik.dirty,
 		error: refusal && !(refusal.field in fields) ? refusal : undefined,
 		set,

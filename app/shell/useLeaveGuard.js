@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { client } from '../api/client'
 import { ask } from './ask'
 
-/** Asks before going back would lose what she typed into a form from `useForm`. */
+/** Asks before going back would lose what she typed into a form from `useForm`. A write on its way cannot be discarded. */
 export const useLeaveGuard = form => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
@@ -15,6 +16,7 @@ export const useLeaveGuard = form => {
 			no: t('common.keepEditing'),
 			danger: true,
 		}
-		if (!['GO_BACK', 'POP'].includes(action.type) || (await ask(question))) navigation.dispatch(action)
+		const losesText = ['GO_BACK', 'POP'].includes(action.type) && !client.isWriting()
+		if (!losesText || (await ask(question))) navigation.dispatch(action)
 	})
 }

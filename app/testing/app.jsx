@@ -5,10 +5,8 @@ import { queryClient } from '../api/cache'
 import { wipeCache } from '../api/savedCache'
 import { App } from '../App'
 import { storage } from '../device/storage'
-import { useAway } from '../session/absence'
 import { connectivity } from '../session/connectivity'
 import { markInstalled } from '../session/savedSignIn'
-import { useSession } from '../session/session'
 import './mocks/biometrics'
 import { FIXTURES, standIn } from './standIn'
 
@@ -19,10 +17,8 @@ export const killApp = async () => {
 	await act(async () => toast.dismiss())
 	await cleanupAsync()
 	queryClient.clear()
-	useSession.setState(useSession.getInitialState(), true)
-	connectivity.setState({ online: true })
+	connectivity.setState(connectivity.getInitialState())
 	onlineManager.setOnline(true)
-	useAway.setState(false, true)
 }
 
 beforeAll(standIn.start)

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs'
 import { createServer } from 'node:http'
 import { join } from 'node:path'
 import { text } from 'node:stream/consumers'
+import omit from 'lodash/omit'
 
 const FOLDER = join(__dirname, 'fixtures')
 
@@ -12,12 +13,23 @@ export const FIXTURES = Object.assign(
 	...readdirSync(FOLDER).map(file => JSON.parse(readFileSync(join(FOLDER, file)))),
 )
 
+/** The usual answer to `GET /home`. */
+export const HOME = {
+	...omit(FIXTURES['POST /auth/unlock'], 'user'),
+	accounts: FIXTURES['GET /accounts'].items,
+}
+
 const NOT_FOUND = [404, { code: 'not_found', message: 'We could not find that' }]
 const fits = (route, call) => new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`).test(call)
 
 let operations, overrides
 
 const BEHAVIOUR = {
+	'GET /home': () => [200, HOME],
+	'GET /operations/{id}': ({ path }) => {
+		const operation = [...operations.values()].find(({ id }) => path.endsWith(id))
+		return operation ? [200, operation] : NOT_FOUND
+	},
 	'POST /operations': ({ body: { idempotencyKey, amountCents } }) => {
 		if (operations.has(idempotencyKey)) return [200, operations.get(idempotencyKey)]
 		operations.set(idempotencyKey, {

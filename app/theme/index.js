@@ -10,6 +10,8 @@ export const CORNERS = { borderRadius: 16, borderCurve: 'continuous' }
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 48
 
+export const HEADER_HEIGHT = TARGET + SPACE.md
+
 const face = (weight, size, lineHeight) => ({
 	fontFamily: `Rubik-${weight}`,
 	fontSize: textSize(size),

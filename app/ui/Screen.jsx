@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { SPACE, TARGET, useColors } from '../theme'
+import { HEADER_HEIGHT, SPACE, useColors } from '../theme'
 import { AboveKeyboard } from './AboveKeyboard'
 import { IconButton, Inline, Stack, Text } from './primitives'
 
@@ -75,7 +75,7 @@ export const Screen = ({ banner, footer, refresh, list, inTabs, scrollToTopOn, c
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	header: { minHeight: TARGET + SPACE.md, padding: SPACE.xs },
+	header: { minHeight: HEADER_HEIGHT, padding: SPACE.xs },
 	noBack: { paddingLeft: SPACE.md },
 	noAction: { paddingRight: SPACE.md },
 	content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm },

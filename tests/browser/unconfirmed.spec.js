@@ -127,6 +127,6 @@ test('a retry never follows a payee to a number that she did not review', async 
 	await customer.patch(`/payees/${payee.id}`, { destination: '738180000000000014' })
 	await app.tap('Retry')
 	await app.typePin()
-	await expect(app.text("This payee's number has changed")).toBeVisible()
+	await expect(app.text("This payee's number or bank has changed")).toBeVisible()
 	expect(await customer.list('/operations')).toEqual([])
 })

@@ -1,12 +1,12 @@
+import { accepts, needsHer } from '../../app/payments/payerStates.js'
 import { needsPin } from '../../rules/operationTypes.js'
-import { WRONG_PIN } from '../support/client.js'
+import { bodyOf, WRONG_PIN } from '../support/client.js'
 import { hearFromNetworkLater } from './networks.js'
 import { somePayment } from './people.js'
 import { createPhone } from './phone.js'
 import { MINUTE, SECOND } from './timeline.js'
 
 const SIGN_IN_TRIES = 200
-const WENT_BACK = {}
 
 /** Signs her in, waiting out a lock-out, the limit on codes or a server that is down. Gives the token. */
 export const signIn = async (world, person) => {
@@ -22,20 +22,56 @@ export const signIn = async (world, person) => {
 	}
 }
 
-/** What she does on the payment screens, which drive the payer as the app's do. */
-const useScreens = async (world, person, { payer, outlasts }) => {
-	const { random, diary } = world
-	const state = payer.store.getState
-	const pause = (leastMs, mostMs) => outlasts(world.pause(leastMs, mostMs))
-	const resume = () => payer.resume().catch(() => {})
-
-	const hear = async (intent, answer) => {
-		const outcome = await outlasts(answer.catch(() => ({ notSaved: true })))
-		const [kind = 'nothing', detail] = Object.entries(outcome ?? {})[0] ?? []
-		world.note(detail?.code ? `${kind} ${detail.code}` : kind, intent.payment.concept)
-		if (outcome?.refusal || outcome?.voided) diary.toldNotCharged(intent)
-		return outcome
+/** A receipt, or the word that nothing was charged. */
+const readOutcome = (world, intent, { operation, refusal }) => {
+	const label = intent.payment.concept
+	if (!operation) {
+		world.note(refusal ? `refusal ${refusal.code}` : 'voided', label)
+		return world.diary.toldNotCharged(intent)
 	}
+	world.note(`receipt ${operation.type}`, label, operation.amountCents)
+	world.note(`receipt ${operation.status}`)
+	if (world.diary.toldCharged(intent, operation)) hearFromNetworkLater(world, operation)
+}
+
+/** After a record was cleared, her list of payments is what tells her how the last one ended. */
+const readLatestPayments = async (world, person) => {
+	const readList = async api => bodyOf(await api.withToken(person, person.token).get('/operations')).items
+	const operations = await world.atOnce(() => world.server.use(readList))
+	const intent = world.diary.lastIntentOf(person)
+	const operation = operations.find(({ concept }) => concept === intent?.payment.concept)
+	if (intent) readOutcome(world, intent, { operation })
+}
+
+/** She opens each bad ending on Home, which tells the bank that she has seen it. */
+const readHome = async (world, client) => {
+	for (const operation of (await client.get('/home')).attention ?? []) {
+		if (operation.status === 'pending') continue
+		world.note(`Home showed ${operation.status}`, operation.concept)
+		world.diary.sawOnHome(operation)
+		await client.query(`/operations/${operation.id}/seen`)
+	}
+}
+
+/** What she does on the payment screens, which send the payer the same events as the app's do. */
+const useScreens = async (world, person, { payer, started, client, signOut, outlasts }) => {
+	const { random, diary } = world
+	const open = payer.store.getState
+	const pause = (leastMs, mostMs) => outlasts(world.pause(leastMs, mostMs))
+
+	// She learns only what happens to the payment whose screen is in front of her.
+	let keyInSight
+	const look = () => {
+		const { state, intent, denial, outcome } = open()
+		if (!intent || intent.key !== keyInSight) return
+		if (denial) world.note(denial.code ? `denied ${denial.code}` : 'notSaved', intent.payment.concept)
+		if (state === 'denied') diary.toldNotMade(intent)
+		if (!outcome) return
+		readOutcome(world, intent, outcome)
+		payer.see()
+	}
+	payer.store.subscribe(({ state }) => world.note(`payer ${state}`))
+	payer.store.subscribe(look)
 
 	const typePin = () => {
 		if (world.strikes('PIN forgotten', 0.012)) person.hasForgottenPin = true
@@ -45,68 +81,74 @@ const useScreens = async (world, person, { payer, outlasts }) => {
 	const confirm = async intent => {
 		const extras = { pin: needsPin(intent.payment.type) ? typePin() : undefined }
 		diary.confirmed(intent)
-		const answer = hear(intent, payer.pay(intent, extras))
-		if (world.strikes('double tap', 0.08)) hear(intent, payer.pay(intent, extras))
-		if (!world.strikes('impatient', 0.2)) return answer
-		return Promise.race([answer, pause(SECOND, 4 * SECOND).then(() => WENT_BACK)])
+		const answer = payer.confirm(intent, extras)
+		if (world.strikes('double tap', 0.08)) payer.confirm(intent, extras)
+		const goesBack = world.strikes('impatient', 0.2) ? [pause(SECOND, 4 * SECOND)] : []
+		await outlasts(Promise.race([answer, ...goesBack]))
 	}
 
-	/** Confirms until the outcome is something other than a denial, or she gives up. */
+	/** Confirms until what she hears is something other than a denial, or she gives up. */
 	const insist = async intent => {
-		for (;;) {
-			const outcome = await confirm(intent)
-			if (outcome.denied?.status === 423) {
+		while (accepts(open(), 'confirm', intent.key)) {
+			await confirm(intent)
+			const { denial } = open()
+			if (denial?.status === 423) {
 				person.hasForgottenPin = false
 				return pause(SECOND, 10 * MINUTE)
 			}
-			if (!outcome.denied && !outcome.notSaved) return
-			if (!person.hasForgottenPin && random.chance(0.3)) return
+			if (!denial || (!person.hasForgottenPin && random.chance(0.3))) return
 			await pause(SECOND, 5 * SECOND)
+			if (!open().intent) return
 		}
 	}
 
 	const review = async () => {
 		const intent = diary.intend(person, random.key(), somePayment(world, person))
+		keyInSight = intent.key
 		await insist(intent)
-		payer.leave(intent.key).catch(() => {})
+		keyInSight = undefined
+		payer.leave(intent.key)
 	}
 
-	const settle = intent => {
+	const settle = async intent => {
 		const choice = random.weighted({ retry: 5, cancel: 3, reconnect: 2 })
 		world.note(choice)
 		if (choice === 'retry') return insist(intent)
-		return choice === 'cancel' ? hear(intent, payer.cancel()) : outlasts(resume())
+		return outlasts(choice === 'cancel' ? payer.cancel(intent) : payer.check())
 	}
 
-	// Only a start with no fault in it is sure to have read the vault and reached the bank.
+	const showOpenPayment = async ({ state, intent }) => {
+		if (state === 'unreadable') return random.chance(0.5) ? outlasts(payer.check()) : signOut()
+		if (state === 'cleared') return outlasts(readLatestPayments(world, person)).then(payer.see, () => {})
+		keyInSight = intent.key
+		look()
+		if (accepts(open(), 'cancel', intent.key)) await settle(intent)
+		keyInSight = undefined
+	}
+
+	// Only a start with no fault in it is sure to have read the vault.
 	const isLastVisit = world.isCalm
-	const started = resume()
-	if (isLastVisit) await started
+	await outlasts(started)
 	for (;;) {
 		await pause(SECOND, 6 * SECOND)
-		if (world.strikes('signal came back', 0.1)) resume()
-		if (state().unconfirmed) await settle(state().open)
-		else if (!world.isCalm) await review()
-		else return isLastVisit && !state().open
+		if (world.strikes('signal came back', 0.1)) payer.check()
+		if (world.strikes('Home read', 0.1)) await outlasts(readHome(world, client).catch(() => {}))
+		const { state } = open()
+		if (needsHer(state)) await outlasts(showOpenPayment(open()))
+		else if (state === 'idle' && world.isCalm) return isLastVisit
+		else if (state === 'idle') await review()
 	}
 }
 
 /** A simulated customer: she pays until the world is calm, and then sees her last payment through. */
 export const liveAsCustomer = async (world, person) => {
-	const phone = createPhone(world, {
-		token: person.token,
-		onReceipt: (operation, intent) => {
-			world.note(`receipt ${operation.type}`, intent.payment.concept, operation.amountCents)
-			world.note(`receipt ${operation.status}`)
-			if (world.diary.toldCharged(intent, operation)) hearFromNetworkLater(world, operation)
-		},
-	})
-
+	const phone = createPhone(world, person.token)
 	for (let isDone = false; !isDone;) {
 		await world.pause(SECOND, 10 * SECOND)
 		const visit = await phone.openScreens(() => signIn(world, person))
 		if (!visit) continue
 		isDone = await Promise.race([useScreens(world, person, visit), visit.over.then(() => false)])
 		visit.end()
+		world.diary.screensGone(person)
 	}
 }

@@ -6,6 +6,7 @@ import { INVARIANTS } from './invariants.js'
  */
 export const createDiary = () => {
 	const entries = new Map()
+	const lastEntries = new Map()
 	const breaches = []
 	let moment = 0
 
@@ -23,26 +24,47 @@ export const createDiary = () => {
 			const label = `P${entries.size + 1}`
 			const payment = { ...draft, concept: label }
 			entries.set(label, { label, person, payment, confirms: 0, sends: 0, shown: [], reports: new Set() })
+			lastEntries.set(person, entries.get(label))
 			return { key, payment }
 		},
 
 		confirmed: intent => {
 			const entry = entryOf(intent)
 			entry.confirms++
-			entry.confirmedAt = ++moment
+			entry.confirmedAt = entry.owedWordSince = ++moment
+		},
+
+		lastIntentOf: person => lastEntries.get(person),
+
+		/** Her screens go. No app can tell her of an attempt that this cut off before it left the phone. */
+		screensGone: person => {
+			const entry = lastEntries.get(person)
+			if (entry && !(entry.sentAt > entry.confirmedAt)) entry.owedWordSince = entry.sentAt
 		},
 
 		/** A payment leaves the phone, whose keychain holds `record`. */
 		sent: ({ concept, pin }, record) => {
 			const entry = entries.get(concept)
 			entry.firstSentOn ??= entry.confirmedAt
+			entry.sentAt = ++moment
 			const saved = JSON.parse(record)
 			const isSaved = saved?.intent.payment.concept === concept && !record.includes(`"${pin}"`)
 			expect(isSaved, INVARIANTS.savedFirst, concept)
 			expect(++entry.sends <= entry.confirms, INVARIANTS.neverResends, concept)
 		},
 
-		toldNotCharged: intent => (entryOf(intent).toldNotCharged = true),
+		/** She is shown that her attempt was turned away. A late copy of an earlier one could still charge her. */
+		toldNotMade: intent => (entryOf(intent).toldNotMadeAt = ++moment),
+
+		toldNotCharged: intent => {
+			diary.toldNotMade(intent)
+			entryOf(intent).toldNotCharged = true
+		},
+
+		sawOnHome: operation => {
+			diary.shown(operation)
+			entries.get(operation.concept).seenOnHome = operation.status
+		},
 
 		/** She sees a receipt. Gives whether it is her first for this intent. */
 		toldCharged: (intent, operation) => {

@@ -15,6 +15,8 @@ export const INVARIANTS = {
 	neverFalselyFailed: 'she is never told "failed" about money that left',
 	trueReceipt: 'a receipt stays true',
 	alwaysTold: 'every operation ends, and she sees its receipt',
+	madeOrTold: 'every payment that she confirmed is made, or she is told that it was not',
+	reachesHome: 'every bad ending reaches Home',
 	oneAtATime: 'no payment goes out before she knows that the last one charged her',
 	savedFirst: 'a payment is saved, without its PIN, before it is sent',
 	neverResends: 'the app never resends by itself',
@@ -105,12 +107,24 @@ const checkMovements = ({ expect }, { person, operations, movements }, incoming)
 	expect(isEqual(posted.sort(), due.sort()), INVARIANTS.movements, `customer ${person.number}`)
 }
 
+const checkHome = ({ entries, expect }, { operations, attention }) => {
+	const onHome = new Map(attention.map(({ id, status }) => [id, status]))
+	for (const { id, concept, status } of operations) {
+		const isRight =
+			status === 'completed'
+				? !onHome.has(id)
+				: [onHome.get(id), entries.get(concept)?.seenOnHome].includes(status)
+		expect(isRight, INVARIANTS.reachesHome, `${concept} is ${status}`)
+	}
+}
+
 const checkAllEnded = ({ entries, expect }, operations) => {
 	const byLabel = new Map(operations.map(operation => [operation.concept, operation]))
-	for (const { label, receiptAt } of entries.values()) {
+	for (const { label, receiptAt, owedWordSince, toldNotMadeAt } of entries.values()) {
 		const operation = byLabel.get(label)
 		if (operation) expect(receiptAt && operation.status !== 'pending', INVARIANTS.alwaysTold, label)
 		else expect(!receiptAt, INVARIANTS.trueReceipt, `${label} has a receipt and no operation`)
+		expect(operation || !owedWordSince || toldNotMadeAt > owedWordSince, INVARIANTS.madeOrTold, label)
 	}
 }
 
@@ -145,6 +159,7 @@ export const checkInvariants = (diary, { statements, problems }, { isFinal }) =>
 		checkIntents(diary, statement)
 		checkBalances(expectSame, statement, transfersTo[id] ?? [])
 		checkLimit(expectSame, statement)
+		checkHome(diary, statement)
 		checkMovements(diary, statement, transfersTo[id] ?? [])
 	}
 	for (const problem of problems) diary.expect(false, INVARIANTS.audit, problem)

@@ -13,7 +13,10 @@ const createLifetime = () => {
 	return life
 }
 
-/** A simulator of the keychain: one call at a time, and a call can fail before or after it takes effect. */
+/**
+ * A simulator of the keychain: one call at a time. A call can fail before or after it takes effect, and a
+ * record can be damaged for good.
+ */
 const createKeychain = world => {
 	let turn = Promise.resolve()
 	const keychain = { record: null }
@@ -28,7 +31,10 @@ const createKeychain = world => {
 		return done
 	}
 	keychain.calls = {
-		read: call('read', () => JSON.parse(keychain.record)),
+		read: call('read', () => {
+			if (keychain.record && world.strikes('vault record damaged', 0.06)) keychain.record = '{"intent'
+			return JSON.parse(keychain.record)
+		}),
 		write: call('write', record => void (keychain.record = JSON.stringify(record))),
 		remove: call('remove', () => void (keychain.record = null)),
 	}
@@ -36,7 +42,7 @@ const createKeychain = world => {
 }
 
 /** One run of the app's process, wired as `PayerProvider` and `session.js` wire the real one. */
-const launchApp = (world, phone, customer) => {
+const launchApp = (world, phone) => {
 	const life = createLifetime()
 	let visit
 
@@ -45,15 +51,16 @@ const launchApp = (world, phone, customer) => {
 		setToken(null)
 		visit.end()
 	}
+	const endToken = () => {
+		client.query('/auth/sign-out').catch(() => {})
+		signOut()
+	}
 	const interrupt = () => {
 		if (life.isOver) return
 		if (world.strikes('app killed', 0.008)) return [life, visit].forEach(({ end }) => end())
 		if (visit.isOver) return
 		if (world.strikes('screens remounted', 0.008)) visit.end()
-		else if (world.strikes('signed out', 0.002)) {
-			client.post('/auth/sign-out').catch(() => {})
-			signOut()
-		}
+		else if (world.strikes('signed out', 0.002)) endToken()
 	}
 
 	// The payer waits only for the vault and the link, so every await of its has one of these on each
@@ -75,37 +82,43 @@ const launchApp = (world, phone, customer) => {
 	const vault = { read: outside(read), write: outside(write), remove: outside(remove) }
 
 	/** Mounts the signed-in screens with a payer of their own, until a sign-out, a remount or a kill. */
-	const openScreens = () => {
+	const openScreens = isNewSignIn => {
 		const screens = (visit = createLifetime())
 		const calls = paymentCalls(client)
 		const payer = createPayer({
 			calls: world.planted.calls?.(calls, world) ?? calls,
 			vault,
-			// A receipt reaches her only while its screens are there.
-			onOperation: (operation, intent) => screens.isOver || customer.onReceipt(operation, intent),
+			after: (ms, work) => {
+				const timer = createLifetime()
+				timer.outlasts(world.sleep(ms)).then(work)
+				return timer.end
+			},
 		})
 		const end = screens.end
 		screens.end = () => {
 			end()
-			payer.pause()
+			payer.stop()
 		}
-		return Object.assign(screens, { payer })
+		// Not at once: a kill may strike at the first read, and must find the screens complete.
+		const started = Promise.resolve().then(() => payer.start({ isNewSignIn }))
+		return Object.assign(screens, { payer, started, client, signOut: endToken })
 	}
 
 	return { life, setToken, openScreens }
 }
 
 /** A simulator of her phone. The keychain and the token outlive each launch of the app. */
-export const createPhone = (world, customer) => {
-	const phone = { token: customer.token, keychain: createKeychain(world) }
+export const createPhone = (world, token) => {
+	const phone = { token, keychain: createKeychain(world) }
 	let app
 
 	return {
 		/** Starts the app and signs in, as far as either is needed, and opens the bank's screens. */
 		openScreens: async signIn => {
-			if (!app || app.life.isOver) app = launchApp(world, phone, customer)
-			if (!phone.token) app.setToken(await signIn())
-			return app.life.isOver ? undefined : app.openScreens()
+			if (!app || app.life.isOver) app = launchApp(world, phone)
+			const isNewSignIn = !phone.token
+			if (isNewSignIn) app.setToken(await signIn())
+			return app.life.isOver ? undefined : app.openScreens(isNewSignIn)
 		},
 	}
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { sql } from 'kysely'
+import { TRANSITIONS } from '../../app/payments/payerStates.js'
 import { entryFor } from '../../server/banking/operations/plans.js'
 import { BANK_ACCOUNTS, withBooks } from '../../server/ledger/books.js'
 import { INVARIANTS } from './invariants.js'
@@ -53,6 +54,25 @@ test('a double return is caught', () => {
 		})
 	}
 	return assertCaught({ server }, INVARIANTS.conserved, INVARIANTS.movements, INVARIANTS.audit)
+})
+
+test('a return that skips Home is caught', () => {
+	const server = (app, context) =>
+		sql`
+			create or replace function hide_ending() returns trigger language plpgsql as
+				'begin new.unseen = false; return new; end';
+			create or replace trigger hide_ending before update on operations
+				for each row when (new.status = 'returned') execute function hide_ending()`.execute(context.db)
+	return assertCaught({ server }, INVARIANTS.reachesHome)
+})
+
+test('a payment that is dropped without a word is caught', async t => {
+	// Going back while it is on its way would void it as quietly as going back after a wrong PIN does.
+	t.after(() => (TRANSITIONS.sending.leave = 'unwatched'))
+	TRANSITIONS.sending.leave = 'abandoned'
+	await assert.rejects(simulate({ seed: 1, intents: 80 }), ({ broken }) =>
+		broken.includes(INVARIANTS.madeOrTold),
+	)
 })
 
 test('a fee is caught', () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { OPERATION_STATUSES } from '../../rules/operations.js'
+import { TRANSITIONS } from '../../app/payments/payerStates.js'
 import { OPERATION_TYPES } from '../../rules/operationTypes.js'
 import { simulate } from './simulate.js'
 
@@ -16,11 +16,13 @@ const MUST_MEET = [
 	'app killed', 'screens remounted', 'signed out', 'vault read fails', 'vault write fails', 'vault remove fails',
 	'database fails', 'server crashed', 'sweep finished an operation', 'day changes',
 	...OPERATION_TYPES.map(type => `receipt ${type}`),
-	...OPERATION_STATUSES.filter(status => status !== 'returned').map(status => `receipt ${status}`),
+	...['pending', 'completed', 'rejected'].map(status => `receipt ${status}`),
+	...Object.keys(TRANSITIONS).map(state => `payer ${state}`),
+	'Home showed rejected', 'Home showed returned', 'vault record damaged',
 	'completed reported on pending', 'rejected reported on pending', 'returned reported on pending',
 	'returned reported on completed', 'returned reported on returned', 'completed reported on completed',
 	'rejected reported on completed',
-	'unconfirmed', 'voided', 'notSaved', 'refusal insufficient_funds', 'refusal daily_limit',
+	'voided', 'notSaved', 'refusal insufficient_funds', 'refusal daily_limit',
 	'refusal airtime_limit', 'refusal key_voided', 'invariants checked',
 ]
 

@@ -28,6 +28,7 @@ const readStatement = async (api, person) => {
 		savings: await client.account(),
 		pocket: (await client.list('/pockets'))[0],
 		loan: bodyOf(await client.get(`/loans/${person.credit.id}`)),
+		attention: bodyOf(await client.get('/home')).attention,
 		operations: await allPages(client, '/operations'),
 		movements: await allPages(client, `/accounts/${person.savings.id}/movements`),
 	}

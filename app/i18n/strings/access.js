@@ -47,14 +47,18 @@ export default {
 	biometrics: {
 		offerTitle: ['¿Entrar con tu huella o tu rostro?', 'Unlock with your fingerprint or face?'],
 		offerMessage: [
-			'Cualquier huella o rostro guardado en este teléfono podrá abrir la app. Los pagos seguirán pidiendo tu NIP.',
-			'Any fingerprint or face saved on this phone will open the app. Payments will still need your PIN.',
+			'Cualquier huella o rostro que ya esté guardado en este teléfono podrá abrir la app; los que se agreguen después, no. Los pagos seguirán pidiendo tu NIP.',
+			'Any fingerprint or face already saved on this phone will open the app; one added later will not. Payments will still need your PIN.',
 		],
 		turnOn: ['Activar', 'Turn on'],
 		notNow: ['Ahora no', 'Not now'],
 		prompt: ['Confirma que eres tú', 'Confirm that it is you'],
 		use: ['Usar huella o rostro', 'Use fingerprint or face'],
 		setting: ['Entrar con huella o rostro', 'Unlock with fingerprint or face'],
+		lapsed: [
+			'Las huellas o rostros de este teléfono pudieron cambiar. Entra con tu NIP y vuelve a activarlos en Perfil',
+			'The fingerprints or faces on this phone may have changed. Use your PIN, then turn them on again in Profile',
+		],
 		failed: [
 			'No pudimos leer tu huella o rostro. Usa tu NIP',
 			'We could not read your fingerprint or face. Use your PIN',

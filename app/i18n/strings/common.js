@@ -19,6 +19,10 @@ export default {
 		enterPin: ['Escribe tu NIP para confirmar', 'Enter your PIN to confirm'],
 		offline: ['Sin conexión; inténtalo cuando tengas internet', 'No connection; try again when online'],
 		lastUpdated: ['Última actualización: {{time}}', 'Last updated {{time}}'],
+		hideBalances: ['Ocultar saldos', 'Hide balances'],
+		showBalances: ['Mostrar saldos', 'Show balances'],
+		deleteDigit: ['Borrar el último dígito', 'Delete the last digit'],
+		digitsTyped: ['{{label}}: {{typed}} de 6 dígitos', '{{label}}: {{typed}} of 6 digits'],
 		couldNotLoad: ['No pudimos cargar esto', 'We could not load this'],
 		notSaved: ['Aún no está guardado en este teléfono', 'This is not on this phone yet'],
 		notSavedHint: ['Aparecerá en cuanto tengas internet.', 'It will appear as soon as you are online.'],
@@ -41,11 +45,15 @@ export default {
 		date: ['d MMM yyyy', 'MMM d, yyyy'],
 		weekday: ["EEEE d 'de' MMMM", 'EEEE, MMMM d'],
 		time: ['H:mm', 'h:mm a'],
-		dateTime: ['d MMM yyyy, H:mm', 'MMM d, yyyy, h:mm a'],
+		bankZone: ['{{text}} (hora del centro)', '{{text}} (hora del centro)'],
 	},
 	errors: {
 		unexpected: ['Algo salió mal. Inténtalo de nuevo', 'Something went wrong. Try again'],
 		unreachable: ['Sin conexión; inténtalo cuando tengas internet', 'No connection; try again when online'],
+		mayHaveHappened: [
+			'No sabemos si se hizo: no llegó la respuesta. Puedes intentarlo de nuevo',
+			'We do not know if that went through: no answer came. It is safe to try again',
+		],
 		server_error: [
 			'Algo falló de nuestro lado. Inténtalo de nuevo',
 			'Something went wrong on our side. Try again',

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { parseCode } from '../../../rules/pin'
 import { errorMessage } from '../../i18n/errors'
-import { ErrorNotice, Page, WriteButton } from '../../shell'
-import { DigitBoxes, FieldError, Stack, Text } from '../../ui'
+import { ErrorNotice, Page, useOpenHelp, WriteButton } from '../../shell'
+import { Button, DigitBoxes, FieldError, Stack, Text } from '../../ui'
 
 /**
  * Asks for a texted code, and calls `onCode` on its sixth digit. `problem` is what was wrong with the
@@ -13,6 +13,7 @@ import { DigitBoxes, FieldError, Stack, Text } from '../../ui'
  */
 export const CodePage = ({ hint, problem, onCode, onResend, ...page }) => {
 	const { t } = useTranslation()
+	const openHelp = useOpenHelp()
 	const [code, setCode] = useState('')
 	const resend = useMutation({ mutationFn: () => onResend(), onSuccess: () => toast(t('signIn.resent')) })
 	const message = problem && !code ? errorMessage(problem) : undefined
@@ -35,6 +36,12 @@ export const CodePage = ({ hint, problem, onCode, onResend, ...page }) => {
 				<FieldError message={message} />
 			</Stack>
 			<ErrorNotice error={resend.error} />
+			<Button
+				kind="plain"
+				icon="headset"
+				label={t('common.getHelp')}
+				onPress={() => openHelp({ topic: 'access' })}
+			/>
 		</Page>
 	)
 }

@@ -3,6 +3,7 @@ import { useEffect, useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Platform, StyleSheet } from 'react-native'
 import { MINUTE_MS } from '../../../rules/calendar'
+import { givenNames } from '../../../rules/names'
 import { errorMessage } from '../../i18n/errors'
 import { signOut, useSession } from '../../session/session'
 import { lockoutLeftMs, unlockWithBiometrics, unlockWithPin } from '../../session/unlock'
@@ -44,7 +45,7 @@ const tryPin = pin =>
 export const UnlockScreen = () => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
-	const name = useSession(session => session.user?.name.split(' ')[0])
+	const name = useSession(session => session.user && givenNames(session.user.name))
 	const lockout = useLockout()
 	const biometrics = useSession(session => session.biometrics) && !lockout
 	useFocusEffect(backLeavesTheApp)

@@ -44,7 +44,11 @@ export const AccountScreen = ({ route }) => {
 	const onRefresh = () => Promise.all([accounts.refetch(), pages.refresh.onRefresh()])
 
 	return (
-		<Page list title={account ? productName(account.productName) : t('home.accounts')} query={pages.query}>
+		<Page
+			list
+			title={account ? productName(account.productName) : t('home.accounts')}
+			query={[accounts, pages.query]}
+		>
 			<DatedList
 				pages={{ ...pages, refresh: { ...pages.refresh, onRefresh } }}
 				dateField="postedAt"

@@ -20,7 +20,7 @@ const OperationRow = ({ operation }) => {
 			title={recipientOf(operation).name}
 			detail={details(t(`types.${type}`), !isDone && t(`receipt.status.${status}`))}
 			value={formatPesos(amountCents)}
-			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id, operation })}
+			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id })}
 		/>
 	)
 }

@@ -1,20 +1,25 @@
 import { useQuery } from '@tanstack/react-query'
 import sumBy from 'lodash/sumBy'
 import { useTranslation } from 'react-i18next'
-import { accountsQuery, payingAccounts } from '../../api/accounts'
-import { PaymentReminders, useMoneyActions } from '../../payments'
-import { ROUTES } from '../../routes'
+import { givenNames } from '../../../rules/names'
+import { payingAccounts } from '../../api/accounts'
+import { followedHomeQuery } from '../../api/home'
+import { NoPayingAccount, PaymentReminders, useMoneyActions } from '../../payments'
+import { useOnline } from '../../session/connectivity'
 import { useSession } from '../../session/session'
-import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
-import { EmptyState, HeroAmount, IconButton, Section, Tiles } from '../../ui'
+import { BalanceHero, HideBalancesButton, Loaded, Page, usePullToRefresh } from '../../shell'
+import { IconButton, Inline, Section, Tiles } from '../../ui'
 import { CallbackReminder } from '../help'
 import { AccountCard } from './AccountCard'
 import { QUICK_ACTIONS } from './actions'
 
-export const HomeScreen = ({ navigation }) => {
+const openAccountsOf = home => home.accounts.filter(({ status }) => status !== 'closed')
+
+export const HomeScreen = () => {
 	const { t } = useTranslation()
-	const firstName = useSession(state => state.user?.name.split(' ')[0])
-	const query = useQuery(accountsQuery)
+	const name = useSession(state => state.user && givenNames(state.user.name))
+	const online = useOnline()
+	const query = useQuery({ ...followedHomeQuery, select: openAccountsOf })
 	const refresh = usePullToRefresh(query)
 	const { disabled, start } = useMoneyActions()
 	const tiles = QUICK_ACTIONS.map(({ name, icon, route }) => ({
@@ -25,15 +30,18 @@ export const HomeScreen = ({ navigation }) => {
 
 	return (
 		<Page
-			title={t('home.greeting', { name: firstName })}
+			title={t('home.greeting', { name })}
 			action={
-				<IconButton
-					icon="rotate"
-					tone="muted"
-					label={t('home.refresh')}
-					disabled={disabled}
-					onPress={refresh.onRefresh}
-				/>
+				<Inline gap="none">
+					<HideBalancesButton />
+					<IconButton
+						icon="rotate"
+						tone="muted"
+						label={t('home.refresh')}
+						disabled={!online}
+						onPress={refresh.onRefresh}
+					/>
+				</Inline>
 			}
 			query={query}
 			refresh={refresh}
@@ -43,21 +51,16 @@ export const HomeScreen = ({ navigation }) => {
 			<Loaded query={query}>
 				{accounts => (
 					<>
-						{accounts.some(({ type, status }) => type === 'savings' && status !== 'closed') ? (
+						{payingAccounts(accounts).length > 0 ? (
 							<>
-								<HeroAmount
+								<BalanceHero
 									label={t('home.available')}
 									cents={sumBy(payingAccounts(accounts), 'availableCents')}
 								/>
 								<Tiles tiles={tiles} disabled={disabled} />
 							</>
 						) : (
-							<EmptyState icon="wallet" title={t('home.noSavingsTitle')} message={t('home.noSavingsMessage')}>
-								<WriteButton
-									label={t('home.openAccount')}
-									onPress={() => navigation.navigate(ROUTES.OPEN_ACCOUNT)}
-								/>
-							</EmptyState>
+							<NoPayingAccount accounts={accounts} />
 						)}
 						{accounts.length > 0 && (
 							<Section title={t('home.accounts')}>

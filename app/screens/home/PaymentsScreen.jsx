@@ -1,4 +1,6 @@
+import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
+import { homeQuery } from '../../api/home'
 import { TYPE_ICONS, PaymentReminders, useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Page } from '../../shell'
@@ -16,10 +18,11 @@ const RECORDS = [
 
 export const PaymentsScreen = ({ navigation }) => {
 	const { t } = useTranslation()
+	const home = useQuery(homeQuery)
 	const { disabled, start } = useMoneyActions()
 
 	return (
-		<Page title={t('tabs.payments')}>
+		<Page title={t('tabs.payments')} query={home}>
 			<PaymentReminders />
 			<RowGroup title={t('home.alwaysFree')}>
 				{OPERATIONS.map(({ name, icon, route }) => (

@@ -30,7 +30,7 @@ export const ChangePhoneScreen = ({ navigation }) => {
 		}
 		toast.success(t('changePhone.done'))
 		// Unlike going back, this passes the leave guard.
-		if (navigation.isFocused()) navigation.popToTop()
+		navigation.popToTop()
 	}
 
 	if (proof?.code) {

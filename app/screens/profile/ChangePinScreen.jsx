@@ -13,7 +13,7 @@ export const ChangePinScreen = ({ navigation }) => {
 		onSubmit: async ({ pin, newPin }) => {
 			await changePin({ pin, newPin })
 			toast.success(t('changePin.done'))
-			if (navigation.isFocused()) navigation.goBack()
+			navigation.goBack()
 		},
 	})
 	useLeaveGuard(form)

@@ -12,10 +12,10 @@ export const ContactDetailsScreen = ({ navigation }) => {
 	const form = useForm({
 		fields: { email: parseEmail, address: parseAddress },
 		initial: { email: user.email ?? '', address: user.address ?? '' },
-		onSubmit: async details => {
-			await saveContactDetails(details)
+		onSubmit: async (details, idempotencyKey, changed) => {
+			if (Object.keys(changed).length) await saveContactDetails(changed)
 			toast.success(t('profile.saved'))
-			if (navigation.isFocused()) navigation.goBack()
+			navigation.goBack()
 		},
 	})
 	useLeaveGuard(form)

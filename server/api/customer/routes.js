@@ -26,7 +26,6 @@ const ROUTES = [
 	payeeRoutes,
 	payrollRoutes,
 	pocketRoutes,
-	pointRoutes,
 	profileRoutes,
 	sessionRoutes,
 	supportRoutes,
@@ -38,7 +37,7 @@ const dropBody = async request => {
 }
 
 /** Every route that needs a customer's token. Each gets `request.token` and `request.customer`. */
-export const customerRoutes = async (app, { context }) => {
+const signedInRoutes = async (app, { context }) => {
 	app.decorateRequest('token')
 	app.decorateRequest('customer')
 	app.addHook('onRoute', route => {
@@ -52,4 +51,10 @@ export const customerRoutes = async (app, { context }) => {
 			request.customer = await authenticate(context, request.token)
 	})
 	for (const routes of ROUTES) app.register(routes, { context })
+}
+
+/** The app's routes. Only the branch finder needs no token, since Help leads there from every screen. */
+export const customerRoutes = async (app, { context }) => {
+	app.register(pointRoutes, { context })
+	app.register(signedInRoutes, { context })
 }

@@ -28,7 +28,9 @@ const STEPS = {
 }
 
 const isRepeatOrLate = ({ status }, reported) =>
-	reported === status || reported === 'pending' || (reported === 'completed' && status === 'returned')
+	reported === status ||
+	reported === 'pending' ||
+	(reported === 'completed' && ['returned', 'reversed'].includes(status))
 
 const settle = (context, id, { status, reason, isFirstAnswer }) =>
 	withBooks(context, async books => {

@@ -1,0 +1,80 @@
+import isEqual from 'lodash/isEqual'
+import { fields, keepOnPhone, queryClient, refresh } from './cache'
+import { client } from './client'
+
+const FOLLOW_MS = 10_000
+
+// All that shows the same money as Home does.
+const DETAILS = ['movements', 'loan', 'pockets', 'operations', 'operation', 'bill']
+
+// prettier-ignore
+const keptAccount = fields(
+	'id', 'type', 'productName', 'maskedNumber', 'availableCents', 'balanceCents', 'pocketedCents',
+	'heldCents', 'status', 'openedAt', 'loan', 'insurance',
+)
+
+/** What the phone keeps of an operation. Where she was is left out. */
+// prettier-ignore
+export const keptOperation = fields(
+	'id', 'type', 'sourceAccountId', 'payeeId', 'recipient', 'amountCents', 'feeCents', 'concept',
+	'reference', 'trackingKey', 'status', 'reason', 'createdAt', 'settledAt', 'loanAccountId', 'split',
+	'billerId', 'phone', 'carrier', 'pocketId', 'direction', 'closesPocket',
+)
+
+/** What the phone keeps of a support request. */
+// prettier-ignore
+export const keptRequest = fields(
+	'id', 'kind', 'channel', 'status', 'reference', 'phone', 'topic', 'createdAt', 'dueBy', 'lastTriedAt',
+	'chasedAt', 'endedAt', 'cancelled', 'operationId',
+)
+
+const keptMoney = ({ accounts, attention }) => ({
+	accounts: accounts.map(keptAccount),
+	attention: attention.map(keptOperation),
+})
+
+keepOnPhone(['home'], home => ({
+	asOf: home.asOf,
+	...keptMoney(home),
+	callback: home.callback && keptRequest(home.callback),
+}))
+
+/** Screens that show one balance agree: when Home's has changed, the others are read again. */
+const withDetailsInStep = home => {
+	const before = queryClient.getQueryData(['home'])
+	if (before && !isEqual(keptMoney(before), keptMoney(home))) refresh(...DETAILS)
+	return home
+}
+
+/** Where she stands, by the bank: `{asOf, accounts, attention, callback}`. */
+export const homeQuery = {
+	queryKey: ['home'],
+	queryFn: async () => withDetailsInStep(await client.get('/home')),
+}
+
+/** `homeQuery`, read again and again while an operation is pending or the last read failed. */
+export const followedHomeQuery = {
+	...homeQuery,
+	refetchInterval: ({ state: { data, error } }) =>
+		Boolean(error || data?.attention.some(({ status }) => status === 'pending')) && FOLLOW_MS,
+}
+
+/** Takes in the Home that came with an unlock. */
+export const takeHome = home => queryClient.setQueryData(homeQuery.queryKey, withDetailsInStep(home))
+
+/** Reads again all that a payment changes. */
+export const refreshMoney = () => refresh('home', ...DETAILS.filter(name => name !== 'operation'))
+
+/** Resolves once the bank has said what she has now, in her accounts and her pockets. Rejects if it does not. */
+export const confirmFunds = () =>
+	Promise.all([
+		queryClient.fetchQuery({ ...homeQuery, staleTime: 0, retry: false, networkMode: 'always' }),
+		refresh('pockets'),
+	])
+
+/** Calls `listener(home)` each time that the bank gives Home. Returns the function that stops it. */
+export const onHome = listener =>
+	queryClient.getQueryCache().subscribe(({ query, action }) => {
+		const isNews = action?.type === 'success' && (!action.manual || !action.dataUpdatedAt)
+		if (isNews && query.queryKey[0] === 'home') listener(query.state.data)
+	})
