@@ -90,9 +90,9 @@ export default [
 			'no-unused-vars': ['error', { ignoreRestSiblings: true }],
 		},
 	},
-	{ ignores: ['app/**', 'rules/**', 'web/**'], languageOptions: { globals: globals.node } },
+	{ ignores: ['app/**', 'desk/**', 'rules/**', 'web/**'], languageOptions: { globals: globals.node } },
 	{
-		files: ['app/**/*.{js,jsx}', 'web/**/*.{js,jsx}'],
+		files: ['app/**/*.{js,jsx}', 'desk/**/*.{js,jsx}', 'web/**/*.{js,jsx}'],
 		plugins: { react, 'react-hooks': reactHooks },
 		languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
 		settings: { react: { version: 'detect' } },
@@ -124,7 +124,7 @@ export default [
 		files: [
 			'web/**/*.{js,jsx}',
 			'app/**/*.web.{js,jsx}',
-			'desk/**/*.js',
+			'desk/**/*.{js,jsx}',
 			'tests/browser/**/*.js',
 			'bench/**/*.js',
 		],
@@ -136,7 +136,17 @@ export default [
 	},
 	...appRules,
 	...serverRules,
-	restrict(['desk/**'], [NO_SERVER]),
+	restrict(
+		['desk/**'],
+		[
+			NO_SERVER,
+			{
+				regex: '/app/(?!api/createClient$|i18n(/|$)|payments/labels$|theme/palettes$)',
+				message: "The desk shares only the app's client, words and colours.",
+			},
+		],
+	),
+	{ files: ['desk/**/*.jsx'], rules: { 'react/jsx-no-literals': 'error' } },
 	restrict(
 		['rules/**'],
 		[{ regex: '^(?!\\./|lodash/)', message: 'Rules are pure: they import only each other and lodash.' }],

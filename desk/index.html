@@ -4,11 +4,11 @@
 		<meta charset="utf-8" />
 		<meta name="viewport" content="width=device-width, initial-scale=1" />
 		<meta name="color-scheme" content="light dark" />
-		<link rel="icon" href="/desk/icon.svg" />
-		<link rel="stylesheet" href="/desk/desk.css" />
-		<link rel="stylesheet" href="/desk/requests.css" />
+		<link rel="icon" href="./icon.svg" />
 		<title>Mesa de asesores</title>
-		<script type="module" src="/desk/main.js"></script>
+		<script type="module" src="./main.jsx"></script>
 	</head>
-	<body></body>
+	<body>
+		<div id="desk"></div>
+	</body>
 </html>

@@ -1,10 +1,17 @@
-// Builds the browser app when it is missing, or older than its sources.
+// Builds the browser app and the advisor desk, each when it is missing or older than its sources.
 import { modifiedAt } from './modifiedAt.js'
 
-const SOURCES = ['app', 'assets', 'rules', 'web', 'vite.config.js', 'package-lock.json']
+const SHARED = ['app', 'assets', 'rules', 'package-lock.json']
 
-if (modifiedAt('dist/web/index.html') < Math.max(...SOURCES.map(modifiedAt))) {
-	console.error('Building the browser app…')
+const PAGES = [
+	{ name: 'the browser app', folder: 'web', configFile: 'vite.config.js' },
+	{ name: 'the advisor desk', folder: 'desk', configFile: 'desk/vite.config.js' },
+]
+
+for (const { name, folder, configFile } of PAGES) {
+	const changedAt = Math.max(...[...SHARED, folder, configFile].map(modifiedAt))
+	if (modifiedAt(`dist/${folder}/index.html`) >= changedAt) continue
+	console.error(`Building ${name}…`)
 	const { build } = await import('vite')
-	await build()
+	await build({ configFile })
 }

@@ -19,7 +19,15 @@ i18n.init({
 	lng: 'es',
 	initAsync: false,
 	postProcess: oneOClock.name,
-	resources: { es: { translation: inLanguage(STRINGS, 0) }, en: { translation: inLanguage(STRINGS, 1) } },
+	resources: {},
 	// React renders text as text, so there is nothing to escape.
 	interpolation: { escapeValue: false },
 })
+
+/** Adds a tree of `[Spanish, English]` strings. */
+export const addStrings = strings =>
+	['es', 'en'].forEach((language, at) =>
+		i18n.addResourceBundle(language, 'translation', inLanguage(strings, at)),
+	)
+
+addStrings(STRINGS)

@@ -1,69 +1,114 @@
-import { fileURLToPath } from 'node:url'
-import serveFiles from '@fastify/static'
-import { z } from 'zod'
 import { act } from '../../banking/desk/actions.js'
+import { freezeCustomer, readCustomer } from '../../banking/desk/customers.js'
+import { addNote } from '../../banking/desk/notes.js'
+import { measurePromise } from '../../banking/desk/promise.js'
+import { promiseCsv } from '../../banking/desk/promiseCsv.js'
 import { readQueue } from '../../banking/desk/queue.js'
+import { readRequest, tieRequest } from '../../banking/desk/request.js'
+import { search } from '../../banking/desk/search.js'
 import { authenticateAdvisor, signInAdvisor, signOutAdvisor } from '../../banking/desk/sessions.js'
 import { bearerToken } from '../http/caller.js'
-import { idParams } from '../http/fields.js'
-import { Credentials, DeskAction, DeskSession, Queue } from './schemas.js'
-
-const PAGE = fileURLToPath(new URL('../../../desk', import.meta.url))
-
-// The page shows what strangers texted, so it runs nothing but its own files.
-const CONTENT_POLICY =
-	"default-src 'none'; script-src 'self'; style-src 'self'; connect-src 'self'; img-src 'self'; " +
-	"base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
-
-const pageRoutes = async app => {
-	app.addHook(
-		'onSend',
-		async (request, reply) => void reply.header('content-security-policy', CONTENT_POLICY),
-	)
-	await app.register(serveFiles, { root: PAGE, prefix: '/desk/', wildcard: false, index: false })
-	for (const path of ['/desk', '/desk/'])
-		app.get(path, { schema: { hide: true } }, (request, reply) => reply.sendFile('index.html'))
-}
+import { createdOrRepeated, idParams, sendCreated } from '../http/fields.js'
+import { pageRoutes } from './page.js'
+import * as schemas from './schemas.js'
 
 const advisorRoutes = async (app, { context }) => {
-	const security = [{ advisor: [] }]
 	app.decorateRequest('advisor')
 	app.addHook('onRequest', async request => {
 		request.advisor = await authenticateAdvisor(context, bearerToken(request))
 	})
 
-	app.get(
+	const declare = (path, schema) => ({
+		schema: { security: [{ advisor: [] }], ...(path.includes(':id') && { params: idParams }), ...schema },
+	})
+	const read = (path, { answer, ...schema }, handler) =>
+		app.get(path, declare(path, { ...schema, response: { 200: answer } }), handler)
+	const write = (path, schema, handler) =>
+		app.post(path, declare(path, { ...schema, response: { 200: schemas.Done } }), async request => {
+			await handler(request)
+			return {}
+		})
+
+	read(
 		'/queue',
-		{
-			schema: { summary: "Open requests by due time, and today's share", security, response: { 200: Queue } },
-		},
-		({ advisor }) => readQueue(context, advisor),
+		{ summary: 'Requests in the order to call them', querystring: schemas.QueueQuery, answer: schemas.Queue },
+		({ advisor, query }) => readQueue(context, advisor, query),
 	)
-
-	app.post(
+	read(
+		'/requests/:id',
+		{ summary: "One request and its customer. This renews its reader's claim", answer: schemas.OpenRequest },
+		({ advisor, params }) => readRequest(context, advisor, params.id),
+	)
+	write(
 		'/requests/:id/actions',
+		{ summary: 'Claim a request, record what came of it, or undo that', body: schemas.DeskAction },
+		({ advisor, params, body }) => act(context, advisor, params.id, body.action),
+	)
+	write(
+		'/requests/:id/tie',
+		{ summary: "Say which customer an unknown number's request is about", body: schemas.Tie },
+		({ advisor, params, body }) => tieRequest(context, advisor, params.id, body.customerId),
+	)
+
+	read(
+		'/customers',
 		{
-			schema: {
-				summary: 'Claim a request, or record what came of the claim',
-				security,
-				params: idParams,
-				body: DeskAction,
-				response: { 200: z.object({}) },
-			},
+			summary: 'Search by phone, number, name or reference',
+			querystring: schemas.SearchQuery,
+			answer: schemas.Found,
 		},
-		async ({ advisor, params, body }) => {
-			await act(context, advisor, params.id, body.action)
-			return {}
+		({ advisor, query }) => search(context, advisor, query.q),
+	)
+	read(
+		'/customers/:id',
+		{ summary: 'Her accounts, loans, latest payments, requests and notes', answer: schemas.CustomerFile },
+		({ advisor, params }) => readCustomer(context, advisor, params.id),
+	)
+	write(
+		'/customers/:id/freeze',
+		{
+			summary: 'Sign her out and refuse her sign-in, until the core system unfreezes her',
+			body: schemas.Freeze,
+		},
+		({ advisor, params, body }) => freezeCustomer(context, advisor, params.id, body.reason),
+	)
+
+	for (const subject of ['request', 'customer']) {
+		const path = `/${subject}s/:id/notes`
+		const schema = {
+			summary: `Add a note to a ${subject}`,
+			body: schemas.NewNote,
+			response: createdOrRepeated(schemas.Done),
+		}
+		app.post(path, declare(path, schema), async ({ advisor, params, body }, reply) => {
+			const created = await addNote(context, advisor, { [`${subject}Id`]: params.id }, body)
+			return sendCreated(reply, { record: {}, created })
+		})
+	}
+
+	read(
+		'/promise',
+		{
+			summary: 'The share called in time, and the waits, by day and hour',
+			querystring: schemas.Days,
+			answer: schemas.PromiseReport,
+		},
+		({ query }) => measurePromise(context, query),
+	)
+	app.get(
+		'/promise.csv',
+		declare('/promise.csv', {
+			summary: 'The same figures, or each request, as CSV',
+			querystring: schemas.CsvQuery,
+		}),
+		async ({ advisor, query }, reply) => {
+			const csv = await promiseCsv(context, advisor, query)
+			return reply.type('text/csv; charset=utf-8').send(csv)
 		},
 	)
 
-	app.post(
-		'/sign-out',
-		{ schema: { summary: 'End this desk token', security, response: { 200: z.object({}) } } },
-		async request => {
-			await signOutAdvisor(context, bearerToken(request))
-			return {}
-		},
+	write('/sign-out', { summary: "End this desk token, and release its advisor's claims" }, request =>
+		signOutAdvisor(context, request.advisor, bearerToken(request)),
 	)
 }
 
@@ -76,8 +121,8 @@ export const deskRoutes = async (app, { context }) => {
 		{
 			schema: {
 				summary: "Exchange an advisor's password for a desk token",
-				body: Credentials,
-				response: { 200: DeskSession },
+				body: schemas.Credentials,
+				response: { 200: schemas.DeskSession },
 			},
 		},
 		({ body }) => signInAdvisor(context, body),

@@ -1,43 +1,132 @@
 import { z } from 'zod'
+import { parseNote } from '../../../rules/desk.js'
+import { textParser } from '../../../rules/text.js'
 import { DESK_ACTIONS } from '../../banking/desk/actions.js'
+import { CSV_TABLES } from '../../banking/desk/promiseCsv.js'
+import { QUEUE_CURSOR, QUEUE_LISTS } from '../../banking/desk/queue.js'
+import { pageQuery } from '../../platform/db/paging.js'
 import { id } from '../../platform/identifiers.js'
-import { instant, listOf, text, typedText } from '../http/fields.js'
+import { cents, date, instant, listOf, pageOf, text, typed, typedText } from '../http/fields.js'
+import { Account, Movement } from '../schemas/accounts.js'
+import { LoanPosition } from '../schemas/loans.js'
 import { Operation } from '../schemas/operations.js'
-import { RequestFacts } from '../schemas/support.js'
+import { AttachedPayment, RequestFacts, RequestText } from '../schemas/support.js'
 
 const Advisor = z.object({ id, name: text })
 
 export const Credentials = z.object({ username: typedText, password: typedText })
 export const DeskSession = z.object({ token: text, advisor: Advisor })
-export const DeskAction = z.object({ action: z.enum(DESK_ACTIONS) })
+export const Done = z.object({})
 
-const DeskRequest = RequestFacts.extend({
-	name: text.nullable().describe('Null for a number that the bank does not know'),
-	customerNumber: text.nullable(),
-	phone: text.describe('With its country code'),
-	phoneLabel: text,
-	message: text.nullable().describe('What she texted, beyond the keyword'),
-	flag: z.enum(['urgent', 'late']).nullable(),
-	claim: z.object({ advisorName: text, until: instant, isMine: z.boolean(), lapsed: z.boolean() }).nullable(),
-	payment: Operation.pick({
-		type: true,
-		status: true,
-		amountCents: true,
-		recipient: true,
-		reference: true,
-		trackingKey: true,
-		createdAt: true,
-	}).nullable(),
-	actions: z.array(z.object({ action: text, advisorName: text.nullable(), at: instant })),
+export const DeskAction = z.object({ action: z.enum(DESK_ACTIONS) })
+export const Tie = z.object({ customerId: id.nullable().describe('Null undoes the tie') })
+export const Freeze = z.object({ reason: typed(parseNote) })
+export const NewNote = z.object({ text: typed(parseNote), idempotencyKey: id.optional() })
+export const SearchQuery = z.object({ q: typed(textParser(100)) })
+
+export const QueueQuery = pageQuery.extend({
+	list: z.enum(QUEUE_LISTS).default('callbacks').describe('The list that `cursor` belongs to'),
+	cursor: text.regex(QUEUE_CURSOR, 'Expected the nextCursor of an earlier page').optional(),
 })
 
-const DeskList = listOf(DeskRequest).extend({ total: z.int() })
+const RequestRow = RequestFacts.extend({
+	customerId: id.nullable(),
+	name: text.nullable().describe('Null for an unknown number that is tied to no customer'),
+	customerNumber: text.nullable(),
+	unidentified: z.boolean().describe("Whether it came from a number that is no customer's"),
+	phone: text.nullable().describe('The number to call, with its country code'),
+	phoneLabel: text.nullable(),
+	flag: z.enum(['urgent', 'late']).nullable(),
+	claim: z.object({ advisorName: text, until: instant, isMine: z.boolean(), lapsed: z.boolean() }).nullable(),
+	retryAt: instant.nullable().describe('When an unanswered call comes round again'),
+	mergedInto: id.nullable().describe('The request that carries on for this one'),
+})
+
+const RequestList = pageOf(RequestRow).extend({ total: z.int() })
+const Tally = z.object({ inTime: z.int(), late: z.int() })
 
 export const Queue = z.object({
 	advisor: Advisor,
 	now: instant,
-	today: z.object({ inTime: z.int(), late: z.int() }),
-	callbacks: DeskList,
-	deletions: DeskList,
-	ended: DeskList,
+	today: Tally,
+	callbacks: RequestList.extend({
+		urgent: z.int(),
+		late: z.int(),
+		lastAskedAt: instant.nullable().describe('The last time that an open callback was asked for, or chased'),
+		lastMissedAt: instant.nullable().describe('The last due time that an open callback passed'),
+	}),
+	deletions: RequestList,
+	ended: RequestList,
+})
+
+const Event = z.object({ action: text, advisorName: text.nullable(), at: instant })
+const Note = z.object({
+	id,
+	kind: z.enum(['note', 'freeze']),
+	text,
+	requestId: id.nullable(),
+	advisorName: text,
+	createdAt: instant,
+})
+
+const CustomerRow = z.object({
+	id,
+	name: text,
+	customerNumber: text,
+	phone: text.nullable(),
+	phoneLabel: text.nullable(),
+	frozen: z.boolean(),
+})
+
+export const Found = listOf(CustomerRow).extend({ hasMore: z.boolean(), requests: z.array(RequestRow) })
+
+export const CustomerFile = CustomerRow.extend({
+	email: text.nullable(),
+	address: text.nullable(),
+	createdAt: instant,
+	lockedUntil: instant.nullable().describe('Set while wrong PINs have her locked out'),
+	accounts: z.array(Account),
+	loans: z.array(LoanPosition.extend({ accountId: id })),
+	payments: z.array(Operation.omit({ idempotencyKey: true, latitude: true, longitude: true })),
+	movements: z.array(Movement),
+	requests: z.array(RequestRow),
+	notes: z.array(Note),
+	log: z.array(Event).describe('Who last looked at her or acted on her, newest first'),
+})
+
+export const OpenRequest = RequestRow.extend({
+	texts: z.array(RequestText),
+	payments: z.array(AttachedPayment),
+	notes: z.array(Note),
+	customer: CustomerFile.nullable(),
+	obstacles: z
+		.array(z.object({ kind: text, accountId: id, productName: text, amountCents: cents }))
+		.nullable()
+		.describe('On a deletion request, what keeps the core system from anonymising her'),
+	actions: z.array(Event).describe('Its history, oldest first'),
+	allowed: z.array(z.enum(DESK_ACTIONS)).describe('What this advisor could do now'),
+	undoUntil: instant.nullable(),
+})
+
+const daysWith = more =>
+	z
+		.object({ from: date, to: date, ...more })
+		.refine(({ from, to }) => from <= to, { message: 'The last day comes before the first', path: ['to'] })
+
+export const Days = daysWith()
+export const CsvQuery = daysWith({ by: z.enum(CSV_TABLES).default('day') })
+
+const Figures = Tally.extend({
+	asked: z.int(),
+	reachedInTime: z.int().describe('Those recorded as contacted by their due time'),
+	medianWaitSeconds: z.int().nullable(),
+	worstWaitSeconds: z.int().nullable(),
+})
+
+export const PromiseReport = z.object({
+	from: date,
+	to: date,
+	total: Figures,
+	days: z.array(Figures.extend({ date })),
+	hours: z.array(Figures.extend({ hour: z.int() })),
 })

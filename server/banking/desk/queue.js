@@ -1,116 +1,87 @@
 import { sql } from 'kysely'
-import groupBy from 'lodash/groupBy.js'
-import keyBy from 'lodash/keyBy.js'
-import { addMinutes, bankDate, startOfBankDate } from '../../../rules/calendar.js'
-import { isLate, URGENT_MINUTES } from '../../../rules/help.js'
-import { formatPhone } from '../../../rules/phone.js'
-import { operationView } from '../operations/view.js'
-import { isClaimed } from './actions.js'
+import { addMinutes, bankDate } from '../../../rules/calendar.js'
+import { RETRY_MINUTES } from '../../../rules/desk.js'
+import { URGENT_MINUTES } from '../../../rules/help.js'
+import { tallyPromise } from './promise.js'
+import { ABOUT_CUSTOMER, allRequests, requestRow, withPeople } from './requestRows.js'
 
-// More than the unidentified requests that can be open, so those never hide every customer's.
-const MOST_OPEN = 300
-const MOST_ENDED = 30
+/** A cursor is the instant and id of the last row served, and says whether that row was in the later tier. */
+export const QUEUE_CURSOR = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(_later)?$/
 
-const requests = db =>
-	db
-		.selectFrom('supportRequests as request')
-		.leftJoin('customers', 'customers.id', 'request.customerId')
-		.leftJoin('staff', 'staff.id', 'request.claimedBy')
-		.selectAll('request')
-		.select(['customers.name', 'customers.customerNumber', 'customers.phone', 'staff.name as claimedByName'])
+const isOpen = kind => sql`request.status = 'open' and request.kind = ${kind}`
 
-const openRequests = (db, kind) =>
-	requests(db)
-		.select(sql`count(*) over ()`.as('total'))
-		.where('request.status', '=', 'open')
-		.where('request.kind', '=', kind)
-		.orderBy('request.dueBy')
-		.orderBy('request.id')
-		.limit(MOST_OPEN)
-		.execute()
-
-const endedRequests = db =>
-	requests(db)
-		.where('request.endedAt', 'is not', null)
-		.orderBy('request.endedAt', 'desc')
-		.limit(MOST_ENDED)
-		.execute()
-
-const actionsOn = async (db, rows) =>
-	groupBy(
-		await db
-			.selectFrom('supportActions')
-			.leftJoin('staff', 'staff.id', 'supportActions.advisorId')
-			.select(['requestId', 'action', 'at', 'staff.name as advisorName'])
-			.where(sql`request_id = any(${rows.map(row => row.id)})`)
-			.orderBy('position')
-			.execute(),
-		'requestId',
-	)
-
-const paymentsOf = async (db, rows) => {
-	const ids = rows.map(row => row.operationId).filter(Boolean)
-	const operations = await db
-		.selectFrom('operations')
-		.selectAll()
-		.where(sql`id = any(${ids})`)
-		.execute()
-	return keyBy(operations.map(operationView), 'id')
+// Each list is in order of tier, then turn. Customers who have not been tried are the first tier of
+// callbacks. Unknown numbers and unanswered calls share the second, so neither can starve the other.
+const LISTS = {
+	callbacks: {
+		where: isOpen('callback'),
+		isLater: sql`(${ABOUT_CUSTOMER} is null or request.last_tried_at is not null)`,
+		turnAt: sql`coalesce(request.last_tried_at + ${sql.lit(`${RETRY_MINUTES} minutes`)}, request.created_at)`,
+	},
+	deletions: { where: isOpen('data_deletion'), turnAt: sql`request.due_by` },
+	ended: { where: sql`request.ended_at is not null`, turnAt: sql`request.ended_at`, direction: 'desc' },
 }
 
-/** Of today's callbacks, those that were contacted in time and those that ran past their due time. */
-const todaysShare = (db, now) =>
+export const QUEUE_LISTS = Object.keys(LISTS)
+
+const after = ({ isLater, turnAt, direction }, cursor) => {
+	const [ms, id, later] = cursor.split('_')
+	const row = sql.join([isLater, turnAt, sql`request.id`].filter(Boolean))
+	const last = sql.join([...(isLater ? [Boolean(later)] : []), new Date(+ms), id])
+	return sql`(${row}) ${sql.raw(direction === 'desc' ? '<' : '>')} (${last})`
+}
+
+const readList = async (db, list, { cursor, limit }, view) => {
+	const inOrder = query =>
+		[...(list.isLater ? ['isLater'] : []), 'turnAt', 'request.id'].reduce(
+			(ordered, column) => ordered.orderBy(column, list.direction ?? 'asc'),
+			query,
+		)
+	const matching = allRequests(db)
+		.select([(list.isLater ?? sql`false`).as('isLater'), list.turnAt.as('turnAt')])
+		.where(list.where)
+		.$if(Boolean(cursor), query => query.where(after(list, cursor)))
+	const rows = await inOrder(withPeople(db, inOrder(matching).limit(limit + 1))).execute()
+	const last = rows.length > limit && rows[limit - 1]
+	return {
+		items: rows.slice(0, limit).map(view),
+		nextCursor: last ? `${+last.turnAt}_${last.id}${last.isLater ? '_later' : ''}` : null,
+	}
+}
+
+const countOpen = (db, now) =>
 	db
 		.selectFrom('supportRequests')
 		.select([
-			sql`count(*) filter (where status = 'contacted' and ended_at <= due_by)`.as('inTime'),
-			sql`count(*) filter (where coalesce(ended_at, ${now}) > due_by)`.as('late'),
+			sql`count(*) filter (where kind = 'data_deletion')`.as('deletions'),
+			...Object.entries({
+				total: sql`count(*) filter (where kind = 'callback')`,
+				late: sql`count(*) filter (where kind = 'callback' and due_by < ${now})`,
+				urgent: sql`count(*) filter (
+					where kind = 'callback' and due_by >= ${now} and created_at <= ${addMinutes(now, -URGENT_MINUTES)})`,
+				lastAskedAt: sql`max(greatest(created_at, chased_at)) filter (where kind = 'callback')`,
+				lastMissedAt: sql`max(due_by) filter (where kind = 'callback' and due_by < ${now})`,
+			}).map(([name, figure]) => figure.as(name)),
 		])
-		.where('kind', '=', 'callback')
-		.where('createdAt', '>=', startOfBankDate(bankDate(now)))
+		.where('status', '=', 'open')
 		.executeTakeFirstOrThrow()
 
-const flagOf = (request, now) => {
-	if (isLate(request, now)) return 'late'
-	const isWaiting = request.kind === 'callback' && request.status === 'open'
-	return isWaiting && now >= addMinutes(request.createdAt, URGENT_MINUTES) ? 'urgent' : null
-}
-
-const claimOf = (request, advisor, now) => {
-	const isMine = request.claimedBy === advisor.id
-	const lapsed = !isClaimed(request, now)
-	return lapsed && !isMine
-		? null
-		: { advisorName: request.claimedByName, until: request.claimedUntil, isMine, lapsed }
-}
-
-const numberOf = request => {
-	const phone = request.phone ?? request.unidentifiedPhone
-	return phone.startsWith('+')
-		? { phone, phoneLabel: phone }
-		: { phone: `+52${phone}`, phoneLabel: formatPhone(phone) }
-}
-
-/** All that the desk shows to one advisor: open requests by due time, the last that ended, and today's share. */
-export const readQueue = async ({ db, clock }, advisor) => {
+/** A page of each list, with the counts and today's share. `cursor` turns the page of the one named `list`. */
+export const readQueue = async ({ db, clock }, advisor, { list, cursor, limit }) => {
 	const now = clock.now()
-	const [callbacks, deletions, ended, today] = await Promise.all([
-		openRequests(db, 'callback'),
-		openRequests(db, 'data_deletion'),
-		endedRequests(db),
-		todaysShare(db, now),
+	const pageOf = name =>
+		readList(db, LISTS[name], { cursor: name === list && cursor, limit }, requestRow(advisor, now))
+	const [callbacks, deletions, ended, open, today] = await Promise.all([
+		...QUEUE_LISTS.map(pageOf),
+		countOpen(db, now),
+		tallyPromise(db, { from: bankDate(now), to: bankDate(now), now }),
 	])
-	const rows = [...callbacks, ...deletions, ...ended]
-	const [actions, payments] = await Promise.all([actionsOn(db, rows), paymentsOf(db, rows)])
-
-	const view = request => ({
-		...request,
-		...numberOf(request),
-		flag: flagOf(request, now),
-		claim: claimOf(request, advisor, now),
-		payment: payments[request.operationId] ?? null,
-		actions: actions[request.id] ?? [],
-	})
-	const list = some => ({ items: some.map(view), total: some[0]?.total ?? some.length })
-	return { advisor, now, today, callbacks: list(callbacks), deletions: list(deletions), ended: list(ended) }
+	return {
+		advisor,
+		now,
+		today,
+		callbacks: { ...callbacks, ...open },
+		deletions: { ...deletions, total: open.deletions },
+		ended: { ...ended, total: ended.items.length },
+	}
 }

@@ -1,7 +1,9 @@
 import { addMinutes } from '../../../rules/calendar.js'
+import { inTransaction } from '../../platform/db/kysely.js'
 import { Refusal, unauthorized } from '../../platform/refusal.js'
 import { digest, randomSecret } from '../../platform/secrets.js'
 import { findStaff } from '../staff/credentials.js'
+import { releaseClaimsOf } from './actions.js'
 
 const SHIFT_MINUTES = 12 * 60
 
@@ -33,5 +35,9 @@ export const authenticateAdvisor = ({ db, clock }, token) =>
 		.where('expiresAt', '>', clock.now())
 		.executeTakeFirstOrThrow(unauthorized)
 
-export const signOutAdvisor = ({ db }, token) =>
-	db.deleteFrom('deskSessions').where('tokenHash', '=', digest(token)).execute()
+/** Ends a desk token, and frees the requests that its advisor held. */
+export const signOutAdvisor = ({ db, clock }, advisor, token) =>
+	inTransaction(db, async db => {
+		await db.deleteFrom('deskSessions').where('tokenHash', '=', digest(token)).execute()
+		await releaseClaimsOf(db, advisor, clock.now())
+	})

@@ -1,8 +1,8 @@
 import { EXAMPLE_ADVISOR } from '../../../server/modes/sandbox/examples/staff.js'
 
 /** The advisor desk in a browser of its own. `problems` collects its errors and CSP violations. */
-export const openDesk = async (browser, sandbox, options) => {
-	const context = await browser.newContext({ viewport: { width: 1200, height: 800 }, ...options })
+export const openDesk = async (browser, { url }, options) => {
+	const context = await browser.newContext({ viewport: { width: 1360, height: 800 }, ...options })
 	const page = await context.newPage()
 	const problems = []
 	page.on('pageerror', error => problems.push(error.message))
@@ -11,14 +11,45 @@ export const openDesk = async (browser, sandbox, options) => {
 		message => /Content Security Policy/.test(message.text()) && problems.push(message.text()),
 	)
 
-	const signIn = async (password = EXAMPLE_ADVISOR.secret) => {
-		await page.getByLabel(/^(Username|Usuario)/).fill(EXAMPLE_ADVISOR.username)
-		await page.getByLabel(/^(Password|Contraseña)/).fill(password)
+	const [queue, pane, dialog] = ['.queue', '.page', 'dialog'].map(selector => page.locator(selector))
+	const button = (name, within = page) => within.getByRole('button', { name, exact: true })
+	const press = (name, within) => button(name, within).click()
+
+	const signIn = async ({ username, secret } = EXAMPLE_ADVISOR) => {
+		await page.getByLabel(/^(Username|Usuario)/).fill(username)
+		await page.getByLabel(/^(Password|Contraseña)/).fill(secret)
 		await page.keyboard.press('Enter')
 	}
-	const request = words => page.getByRole('listitem').filter({ hasText: words })
-	const press = (name, within = page) => within.getByRole('button', { name }).click()
 
-	await page.goto(`${sandbox.url}/desk`)
-	return { page, problems, signIn, request, press, close: () => context.close() }
+	/** Searches in the dialog that is open, and chooses the first result. */
+	const choose = async words => {
+		await dialog.getByRole('textbox').fill(words)
+		await page.keyboard.press('Enter')
+		await dialog.getByRole('listitem').first().click()
+	}
+
+	/** Opens a request by its reference or its unknown number, or else the customer whom `words` find. */
+	const open = async words => {
+		await press(/^(Search|Buscar)$/, page.getByRole('banner'))
+		await choose(words)
+		await pane.getByRole('region').first().waitFor()
+	}
+
+	const row = words => queue.getByRole('link').filter({ hasText: words })
+
+	await page.goto(`${url}/desk`)
+	return {
+		page,
+		queue,
+		pane,
+		dialog,
+		problems,
+		button,
+		press,
+		signIn,
+		choose,
+		open,
+		row,
+		close: () => context.close(),
+	}
 }

@@ -1,0 +1,45 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query'
+import { client, queryClient } from './session'
+
+const POLL_MS = 3000
+const SLOW_POLL_MS = 30_000
+
+const useRead = (path, params, options) =>
+	useQuery({
+		queryKey: [path, params],
+		queryFn: () => client.get(path, params),
+		...options,
+	})
+
+// A record that does not exist will not come to, so it is not asked for again.
+const every = ms => ({
+	refetchInterval: ({ state }) =>
+		state.error?.unanswered === false && state.error.status !== 429 ? false : ms,
+})
+
+/** One page of the queue. Without `page` it is the first, which the title and the chime follow. */
+export const useQueue = page =>
+	useRead('/queue', page, { ...every(POLL_MS), placeholderData: keepPreviousData })
+
+/** Each read renews this advisor's claim, so the claim lasts while the request is on screen. */
+export const useRequest = id => useRead(`/requests/${id}`, undefined, every(POLL_MS))
+
+export const useCustomer = id => useRead(`/customers/${id}`, undefined, every(POLL_MS))
+
+// Every search is recorded, so none is made unasked.
+export const useSearch = q =>
+	useRead(
+		'/customers',
+		{ q },
+		{ enabled: Boolean(q), gcTime: 0, refetchOnWindowFocus: false, meta: { isAsked: true } },
+	)
+
+export const usePromise = (days, enabled) =>
+	useRead('/promise', days, { ...every(SLOW_POLL_MS), enabled, placeholderData: keepPreviousData })
+
+/** Posts to `path`. However that ends, it is pending until the screen shows what the bank now holds. */
+export const useWrite = path =>
+	useMutation({
+		mutationFn: body => client.post(path, body),
+		onSettled: () => queryClient.invalidateQueries({ predicate: query => !query.meta?.isAsked }),
+	})

@@ -1,0 +1,59 @@
+import { details, productName } from '../../app/payments/labels'
+import { formatPesos } from '../../rules/money'
+import { useText } from '../strings'
+import { formatDate } from '../ui/format'
+import { Badge, Row } from '../ui/parts'
+
+// For each type of account: its icon, its main figure with what that is, and a line of further facts.
+const LOOKS = {
+	savings: (t, { availableCents, heldCents, pocketedCents }) => ({
+		icon: 'wallet',
+		figure: [availableCents, 'available'],
+		facts: [
+			heldCents && t('customer.held', { amount: formatPesos(heldCents) }),
+			pocketedCents && t('customer.pocketed', { amount: formatPesos(pocketedCents) }),
+		],
+	}),
+	credit: (t, { loan }) => ({
+		icon: 'hand-holding-dollar',
+		figure: [loan.outstandingCents, 'outstanding'],
+		facts: [
+			loan.groupName,
+			loan.nextDueDate &&
+				t('customer.nextDue', { amount: formatPesos(loan.nextDueCents), date: formatDate(loan.nextDueDate) }),
+		],
+	}),
+	insurance: (t, { insurance }) => ({
+		icon: 'umbrella',
+		figure: insurance && [insurance.coverageCents, 'coverage'],
+		facts: [insurance && t('customer.insured', { date: formatDate(insurance.validUntil) })],
+	}),
+}
+
+export const Account = ({ account }) => {
+	const t = useText()
+	const { type, status, maskedNumber, loan } = account
+	const { icon, figure, facts } = LOOKS[type](t, account)
+	return (
+		<Row
+			icon={icon}
+			title={productName(account.productName)}
+			end={
+				figure && (
+					<>
+						<b>{formatPesos(figure[0])}</b>
+						<small>{t(`customer.${figure[1]}`)}</small>
+					</>
+				)
+			}
+		>
+			<small>{details(maskedNumber, ...facts)}</small>
+			<span className="badges">
+				{loan?.arrearsCents > 0 && (
+					<Badge tone="danger">{t('customer.arrears', { amount: formatPesos(loan.arrearsCents) })}</Badge>
+				)}
+				{status !== 'active' && <Badge tone="warning">{t(`customer.accountStatus.${status}`)}</Badge>}
+			</span>
+		</Row>
+	)
+}

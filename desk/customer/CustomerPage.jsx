@@ -1,0 +1,36 @@
+import { useCustomer } from '../api/queries'
+import { linkTo } from '../shell/place'
+import { useText } from '../strings'
+import { Loaded, Notice } from '../ui/parts'
+import { CustomerFile } from './CustomerFile'
+import { Notes } from './Notes'
+
+/** A customer with no request beside her, for a call that she made to the advisor line. */
+export const CustomerPage = ({ id }) => {
+	const t = useText()
+	return (
+		<Loaded query={useCustomer(id)}>
+			{customer => (
+				<div className="columns">
+					<section className="column" aria-label={t('customer.label')} tabIndex={0}>
+						<CustomerFile customer={customer} />
+					</section>
+					<section className="column aside" aria-label={t('notes.title')} tabIndex={0}>
+						<Notice tone="warning" icon="shield-halved">
+							<p>{t('customer.whoCalls')}</p>
+							<p>{t('request.neverAsk')}</p>
+						</Notice>
+						{customer.requests
+							.filter(({ status }) => status === 'open')
+							.map(({ id, reference }) => (
+								<Notice key={id} tone="accent" icon="headset">
+									<a href={linkTo('requests', id)}>{t('customer.hasOpen', { reference })}</a>
+								</Notice>
+							))}
+						<Notes path={`/customers/${id}/notes`} notes={customer.notes} />
+					</section>
+				</div>
+			)}
+		</Loaded>
+	)
+}

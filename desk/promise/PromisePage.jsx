@@ -1,0 +1,105 @@
+import { useMutation } from '@tanstack/react-query'
+import range from 'lodash/range'
+import { useState } from 'react'
+import { addDays, bankDate, DAY_MS, isCalendarDate } from '../../rules/calendar'
+import { usePromise } from '../api/queries'
+import { bankNow, download } from '../api/session'
+import { useText } from '../strings'
+import { formatDate, formatWait } from '../ui/format'
+import { Button, Field, Figure, Loaded, Notice, Problem, Segments } from '../ui/parts'
+import { Chart } from './Chart'
+import { shareText } from './figures'
+import './promise.css'
+
+const USUAL_DAYS = [1, 7, 30]
+
+// Over a longer range, days with no request get no bar.
+const MOST_DAYS_FILLED = 366
+
+const NOBODY = { asked: 0, inTime: 0, late: 0, medianWaitSeconds: null, worstWaitSeconds: null }
+
+const lastDays = (count, today) => ({ from: addDays(today, 1 - count), to: today })
+
+const barsByDay = ({ from, to, days }) => {
+	const count = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1
+	const dates =
+		count > MOST_DAYS_FILLED ? days.map(day => day.date) : range(count).map(at => addDays(from, at))
+	return dates.map(date => ({ ...NOBODY, ...days.find(day => day.date === date), label: formatDate(date) }))
+}
+
+const barsByHour = ({ hours }) =>
+	range(24).map(hour => ({ ...NOBODY, ...hours.find(row => row.hour === hour), label: `${hour}:00` }))
+
+const Report = ({ report }) => {
+	const t = useText()
+	const { total, from, to } = report
+	const save = useMutation({
+		mutationFn: by => download('/promise.csv', { from, to, by }, `callbacks-by-${by}-${from}-${to}.csv`),
+	})
+	if (!total.asked) return <p className="empty">{t('promise.empty')}</p>
+	return (
+		<>
+			<dl className="figures totals">
+				<Figure label={t('promise.share')}>{shareText(t, total)}</Figure>
+				<Figure label={t('promise.median')}>{formatWait(total.medianWaitSeconds)}</Figure>
+				<Figure label={t('promise.worst')} tone={total.late ? 'danger' : ''}>
+					{formatWait(total.worstWaitSeconds)}
+				</Figure>
+				<Figure label={t('promise.reached')}>{total.reachedInTime}</Figure>
+			</dl>
+			{from !== to && <Chart by="day" bars={barsByDay(report)} />}
+			<Chart by="hour" bars={barsByHour(report)} />
+			<div className="controls">
+				{['day', 'hour', 'request'].map(by => (
+					<Button key={by} icon="download" off={save.isPending} onClick={() => save.mutate(by)}>
+						{t(`promise.csv.${by}`)}
+					</Button>
+				))}
+			</div>
+			<Problem error={save.error} />
+		</>
+	)
+}
+
+/** How well the 30 minutes were kept, over any range of days. */
+export const PromisePage = () => {
+	const t = useText()
+	// A number of days up to today, until dates are typed.
+	const [choice, setChoice] = useState(7)
+	const days = typeof choice === 'number' ? lastDays(choice, bankDate(bankNow())) : choice
+	const isRange = isCalendarDate(days.from) && isCalendarDate(days.to) && days.from <= days.to
+	const report = usePromise(days, isRange)
+
+	return (
+		<section className="column promise" aria-label={t('bar.promise')} tabIndex={0}>
+			<div>
+				<h2>{t('promise.title')}</h2>
+				<small>{t('promise.method')}</small>
+			</div>
+			<div className="controls">
+				{['from', 'to'].map(end => (
+					<Field
+						key={end}
+						label={t(`promise.${end}`)}
+						type="date"
+						value={days[end]}
+						onChange={({ target }) => setChoice({ ...days, [end]: target.value })}
+					/>
+				))}
+				<Segments
+					label={t('promise.column.day')}
+					options={USUAL_DAYS.map(count => ({ value: count, label: t('promise.last', { count }) }))}
+					value={choice}
+					onChange={setChoice}
+				/>
+			</div>
+			{isRange ? (
+				<Loaded query={report}>{report => <Report key={report.from + report.to} report={report} />}</Loaded>
+			) : (
+				<Notice tone="warning" icon="calendar" role="alert">
+					{t('promise.badDays')}
+				</Notice>
+			)}
+		</section>
+	)
+}

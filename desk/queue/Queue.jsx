@@ -1,0 +1,117 @@
+import { useState } from 'react'
+import { useQueue } from '../api/queries'
+import { shareText } from '../promise/figures'
+import { goTo, usePlace } from '../shell/place'
+import { SHORTCUTS, useShortcuts } from '../shell/shortcuts'
+import { useText } from '../strings'
+import { Button, Figure, IconButton, Loaded, Segments } from '../ui/parts'
+import { QueueRow } from './QueueRow'
+import { useHeldOrder } from './useHeldOrder'
+import './queue.css'
+
+const LISTS = ['callbacks', 'deletions', 'ended']
+
+const useOpenId = () => usePlace(({ view, id }) => (view === 'requests' ? id : undefined))
+
+const Summary = ({ queue: { callbacks, today } }) => {
+	const t = useText()
+	const openId = useOpenId()
+	const next = callbacks.items.find(({ id, claim }) => id !== openId && (!claim || claim.isMine))
+	const openNext = () => next && goTo('requests', next.id)
+	useShortcuts({ next: openNext })
+	return (
+		<>
+			<dl className="figures">
+				<Figure label={t('queue.waiting')}>{callbacks.total}</Figure>
+				<Figure label={t('queue.urgent')} tone={callbacks.urgent ? 'warning' : ''}>
+					{callbacks.urgent}
+				</Figure>
+				<Figure label={t('queue.late')} tone={callbacks.late ? 'danger' : ''}>
+					{callbacks.late}
+				</Figure>
+				<Figure label={t('queue.today')} tone="inline">
+					{shareText(t, today)}
+				</Figure>
+			</dl>
+			<Button look="primary" icon="forward-step" hint={SHORTCUTS.next} off={!next} onClick={openNext}>
+				{t('queue.next')}
+			</Button>
+		</>
+	)
+}
+
+const Page = ({ list, page: { items, nextCursor }, cursors, setCursors }) => {
+	const t = useText()
+	const openId = useOpenId()
+	const { rows, differ, handlers } = useHeldOrder(items)
+	const step = by => () => {
+		const at = rows.findIndex(row => row.id === openId)
+		const row = rows[at < 0 ? 0 : at + by]
+		if (row) goTo('requests', row.id)
+	}
+	useShortcuts({ down: step(1), up: step(-1) })
+
+	return (
+		<>
+			<div className="queue-list" {...handlers}>
+				<ul>
+					{rows.map(row => (
+						<QueueRow key={row.id} request={row} isOpen={row.id === openId} />
+					))}
+				</ul>
+				{!rows.length && <p className="empty">{t(`queue.empty.${cursors.length ? 'page' : list}`)}</p>}
+			</div>
+			<div className="pager">
+				<IconButton
+					icon="chevron-left"
+					label={t('queue.previous')}
+					off={!cursors.length}
+					onClick={() => setCursors(cursors.slice(0, -1))}
+				/>
+				<small>{differ ? t('queue.held') : t('queue.page', { number: cursors.length + 1 })}</small>
+				<IconButton
+					icon="chevron-right"
+					label={t('queue.following')}
+					off={!nextCursor}
+					onClick={() => setCursors([...cursors, nextCursor])}
+				/>
+			</div>
+		</>
+	)
+}
+
+/** The side of the desk: the counts, and one page of one list. */
+export const Queue = ({ firstPage }) => {
+	const t = useText()
+	// `cursors` leads from the first page to the one that shows.
+	const [{ list, cursors }, setView] = useState({ list: LISTS[0], cursors: [] })
+	const shown = useQueue(cursors.length ? { list, cursor: cursors.at(-1) } : undefined)
+	const turnTo = cursors => shown.isPlaceholderData || setView({ list, cursors })
+	const labelOf = (name, { total }) =>
+		[t(`queue.lists.${name}`), name === 'deletions' && total].filter(Boolean).join(' ')
+
+	return (
+		<section className="queue" aria-label={t('queue.label')}>
+			<Loaded query={firstPage}>
+				{queue => (
+					<>
+						<div className="queue-head">
+							<Summary queue={queue} />
+							<Segments
+								label={t('queue.label')}
+								options={LISTS.map(value => ({ value, label: labelOf(value, queue[value]) }))}
+								value={list}
+								onChange={list => setView({ list, cursors: [] })}
+							/>
+						</div>
+						<Loaded query={shown}>
+							{lists => (
+								<Page key={list} list={list} page={lists[list]} cursors={cursors} setCursors={turnTo} />
+							)}
+						</Loaded>
+					</>
+				)}
+			</Loaded>
+		</section>
+	)
+}

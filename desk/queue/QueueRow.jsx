@@ -1,0 +1,40 @@
+import { useEffect, useRef } from 'react'
+import { details } from '../../app/payments/labels'
+import { RequestBadges, requesterName, requestOrigin } from '../request/labels'
+import { linkTo } from '../shell/place'
+import { useText } from '../strings'
+import { Countdown } from '../ui/Countdown'
+import { formatWhen } from '../ui/format'
+import { Badge } from '../ui/parts'
+
+/** One request in the queue. It is three lines whatever it holds, so that no change moves its neighbours. */
+export const QueueRow = ({ request, isOpen }) => {
+	const t = useText()
+	const link = useRef()
+	useEffect(() => {
+		if (isOpen && !link.current.matches(':hover')) link.current.scrollIntoView({ block: 'nearest' })
+	}, [isOpen])
+	const { id, name, phoneLabel, reference, status, flag, isGone } = request
+
+	return (
+		<li>
+			<a
+				ref={link}
+				className={`queue-row ${isGone ? 'gone' : (flag ?? '')}`}
+				href={linkTo('requests', id)}
+				aria-current={isOpen}
+			>
+				<b>{name === null ? phoneLabel : requesterName(t, request)}</b>
+				{status === 'open' ? (
+					!isGone && <Countdown until={request.dueBy} />
+				) : (
+					<small>{formatWhen(request.endedAt)}</small>
+				)}
+				<small className="queue-details">{details(reference, requestOrigin(t, request))}</small>
+				<span className="badges">
+					{isGone ? <Badge>{t('queue.gone')}</Badge> : <RequestBadges request={request} />}
+				</span>
+			</a>
+		</li>
+	)
+}

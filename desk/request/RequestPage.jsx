@@ -1,0 +1,98 @@
+import { details, productName } from '../../app/payments/labels'
+import { formatPesos } from '../../rules/money'
+import { formatPhone } from '../../rules/phone'
+import { useRequest } from '../api/queries'
+import { CustomerFile } from '../customer/CustomerFile'
+import { Notes } from '../customer/Notes'
+import { Payment } from '../customer/Payment'
+import { useText } from '../strings'
+import { formatWhen } from '../ui/format'
+import { Loaded, Notice, Row, Rows, Section } from '../ui/parts'
+import { ActionBar } from './ActionBar'
+import { Events } from './Events'
+import { RequestHead } from './RequestHead'
+import { Tie } from './Tie'
+import { useActions } from './useActions'
+import './request.css'
+
+const Texts = ({ texts }) => (
+	<ul className="texts">
+		{texts.map(({ from, text, receivedAt }, at) => (
+			<li key={at}>
+				<blockquote dir="auto">{text}</blockquote>
+				<small>{details(formatWhen(receivedAt), from.startsWith('+') ? from : formatPhone(from))}</small>
+			</li>
+		))}
+	</ul>
+)
+
+const Obstacles = ({ obstacles }) => {
+	const t = useText()
+	return (
+		<Rows items={obstacles} empty={t('obstacles.none')}>
+			{({ kind, amountCents, ...account }) => (
+				<Row
+					icon="ban"
+					title={t(`obstacles.${kind}`)}
+					end={amountCents > 0 && <b>{formatPesos(amountCents)}</b>}
+				>
+					<small>{productName(account.productName)}</small>
+				</Row>
+			)}
+		</Rows>
+	)
+}
+
+const Request = ({ request }) => {
+	const t = useText()
+	const actions = useActions(request)
+	const { id, kind, fromApp, texts, payments, obstacles, customer, unidentified } = request
+	const isUnproven = kind === 'callback' && !fromApp
+
+	return (
+		<>
+			<div className="columns">
+				<section className="column" aria-label={t('request.label')} tabIndex={0}>
+					<RequestHead request={request} actions={actions} />
+					{kind === 'callback' && (
+						<Notice tone={isUnproven ? 'warning' : 'muted'} icon="shield-halved">
+							{isUnproven && <p>{t('request.noIdentity')}</p>}
+							<p>{t('request.neverAsk')}</p>
+						</Notice>
+					)}
+					{obstacles && request.status === 'open' && (
+						<Section title={t('obstacles.title')}>
+							<Obstacles obstacles={obstacles} />
+						</Section>
+					)}
+					{texts.length > 0 && (
+						<Section title={t('request.texts')}>
+							<Texts texts={texts} />
+						</Section>
+					)}
+					{payments.length > 0 && (
+						<Section title={t('request.payments')}>
+							<Rows items={payments}>{payment => <Payment payment={payment} />}</Rows>
+						</Section>
+					)}
+					<Notes path={`/requests/${id}/notes`} notes={(customer ?? request).notes} />
+					{request.actions.length > 0 && (
+						<Section title={t('request.history')}>
+							<Events events={request.actions} />
+						</Section>
+					)}
+				</section>
+				<section className="column aside" aria-label={t('customer.label')} tabIndex={0}>
+					{unidentified && <Tie request={request} />}
+					{customer && <CustomerFile key={customer.id} customer={customer} />}
+				</section>
+			</div>
+			<ActionBar request={request} actions={actions} />
+		</>
+	)
+}
+
+/** One request, with its customer beside it. It stays on screen when it ends, and says why. */
+export const RequestPage = ({ id }) => (
+	<Loaded query={useRequest(id)}>{request => <Request request={request} />}</Loaded>
+)

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from 'react'
+import { useWrite } from '../api/queries'
+
+const ERROR_MS = 10_000
+
+/** What this advisor `can` do to a request, how to `take` an action, and the last one's `error`. */
+export const useActions = request => {
+	const { mutate, reset, isPending, error, variables } = useWrite(`/requests/${request.id}/actions`)
+
+	// A refusal has been explained once it is read. A lost answer matters until the act is seen to be done.
+	const forget = useEffectEvent(() => reset())
+	const isSettled = error?.unanswered && !request.allowed.includes(variables.action)
+	useEffect(() => {
+		if (!error || (error.unanswered && !isSettled)) return undefined
+		const timer = setTimeout(forget, isSettled ? 0 : ERROR_MS)
+		return () => clearTimeout(timer)
+	}, [error, isSettled])
+
+	const can = action => !isPending && request.allowed.includes(action)
+	return { can, error, take: action => can(action) && mutate({ action }) }
+}

@@ -1,0 +1,60 @@
+import { useQueue } from '../api/queries'
+import { CustomerPage } from '../customer/CustomerPage'
+import { PromisePage } from '../promise/PromisePage'
+import { Queue } from '../queue/Queue'
+import { RequestPage } from '../request/RequestPage'
+import { useText } from '../strings'
+import { Icon } from '../ui/Icon'
+import { Notice } from '../ui/parts'
+import { Bar } from './Bar'
+import { linkTo, usePlace } from './place'
+import { ShortcutList } from './ShortcutList'
+import { useAlerts } from './useAlerts'
+import './shell.css'
+
+const Welcome = () => {
+	const t = useText()
+	return (
+		<div className="welcome">
+			<span className="disc">
+				<Icon name="headset" />
+			</span>
+			<h2>{t('queue.welcome')}</h2>
+			<p>{t('queue.order')}</p>
+			<ShortcutList only={['next', 'search', 'help']} />
+		</div>
+	)
+}
+
+const PAGES = { requests: RequestPage, customers: CustomerPage, promise: PromisePage }
+
+/** A signed-in advisor's desk: the queue at the side, and one thing open beside it. */
+export const Desk = () => {
+	const t = useText()
+	const { view, id } = usePlace()
+	const queue = useQueue()
+	useAlerts(queue.data)
+	const Page = PAGES[view] ?? Welcome
+
+	return (
+		<div className={`desk ${view ? 'has-page' : ''}`}>
+			<Bar advisor={queue.data?.advisor}>
+				{queue.error && (
+					<Notice tone="danger" icon="plug-circle-xmark" role="alert">
+						{t('bar.stale')}
+					</Notice>
+				)}
+			</Bar>
+			<main>
+				<Queue firstPage={queue} />
+				<div className="page">
+					<a className="back" href={linkTo()}>
+						<Icon name="arrow-left" />
+						{t('queue.back')}
+					</a>
+					<Page key={id} id={id} />
+				</div>
+			</main>
+		</div>
+	)
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next'
+import { i18n } from '../../app/i18n'
+import customer from './customer'
+import promise from './promise'
+import request from './request'
+import shell from './shell'
+
+/** Every string is `[Spanish, English]`. What the customer reads too comes from the app's strings. */
+export const DESK_STRINGS = { ...shell, ...request, ...customer, ...promise }
+
+/** `t` for the desk's own strings. */
+export const useText = () => useTranslation(undefined, { keyPrefix: 'desk' }).t
+
+/** An error in the advisor's language: by its code, else by the API's own message. */
+export const problemText = ({ code, message }) =>
+	i18n.t([`desk.errors.${code}`, `errors.${code}`], { defaultValue: message })

@@ -1,0 +1,122 @@
+import { RETRY_MINUTES } from '../../rules/desk'
+import { CALLBACK_MINUTES } from '../../rules/help'
+
+export default {
+	title: ['Mesa de asesores', 'Advisor desk'],
+	titleLate_one: ['{{count}} atrasada', '{{count}} late'],
+	titleLate_other: ['{{count}} atrasadas', '{{count}} late'],
+	loading: ['Cargando…', 'Loading…'],
+	cancel: ['Cancelar', 'Cancel'],
+	done: ['Listo', 'Done'],
+	retry: ['Reintentar', 'Try again'],
+	signIn: {
+		hint: [
+			`Cada solicitud recibe una llamada en ${CALLBACK_MINUTES} minutos.`,
+			`Every request gets a call within ${CALLBACK_MINUTES} minutes.`,
+		],
+		username: ['Usuario', 'Username'],
+		password: ['Contraseña', 'Password'],
+		submit: ['Entrar', 'Sign in'],
+	},
+	bar: {
+		sections: ['Secciones', 'Sections'],
+		queue: ['Fila', 'Queue'],
+		promise: ['La promesa', 'The promise'],
+		sound: ['Sonido', 'Sound'],
+		otherLanguage: ['English', 'Español'],
+		signOut: ['Salir', 'Sign out'],
+		stale: [
+			'El servidor no responde: puede haber solicitudes que no ves. Seguimos intentando.',
+			'The server is not answering, so there may be requests that you cannot see. Still trying.',
+		],
+	},
+	shortcuts: {
+		title: ['Atajos de teclado', 'Keyboard shortcuts'],
+		enabled: ['Usar atajos de una tecla', 'Use single-key shortcuts'],
+		next: ['Abrir la siguiente por llamar', 'Open the next to call'],
+		down: ['Bajar en la fila', 'Move down the queue'],
+		up: ['Subir en la fila', 'Move up the queue'],
+		search: ['Buscar', 'Search'],
+		claimed: ['Tomar', 'Claim'],
+		dialled: ['Marcar', 'Dial'],
+		contacted: ['Contactada', 'Contacted'],
+		no_answer: ['No contestó', 'No answer'],
+		undone: ['Deshacer', 'Undo'],
+		note: ['Escribir una nota', 'Write a note'],
+		help: ['Ver esta lista', 'Show this list'],
+	},
+	search: {
+		label: ['Buscar', 'Search'],
+		hint: ['Teléfono, número, nombre o folio', 'Phone, number, name or reference'],
+		start: [
+			'Escribe lo que te dice quien llama y pulsa Intro. Cada búsqueda queda registrada.',
+			'Type what the caller tells you, and press Enter. Every search is recorded.',
+		],
+		none: [
+			'Nadie coincide. Prueba con su teléfono, su número de cliente o un solo apellido.',
+			'Nobody matches. Try her phone, her customer number or one surname.',
+		],
+		more: [
+			'Hay más coincidencias. Agrega un apellido o busca por teléfono.',
+			'More match. Add a surname, or search by phone.',
+		],
+		customers: ['Clientes', 'Customers'],
+		requests: ['Solicitudes', 'Requests'],
+	},
+	queue: {
+		label: ['Fila de solicitudes', 'Queue of requests'],
+		back: ['Volver a la fila', 'Back to the queue'],
+		waiting: ['En espera', 'Waiting'],
+		urgent: ['Por vencer', 'Nearly due'],
+		late: ['Atrasadas', 'Late'],
+		today: ['A tiempo hoy', 'In time today'],
+		share: ['{{percent}}% ({{inTime}} de {{all}})', '{{percent}}% ({{inTime}} of {{all}})'],
+		next: ['Siguiente por llamar', 'Next to call'],
+		lists: {
+			callbacks: ['Llamadas', 'Callbacks'],
+			deletions: ['Eliminación', 'Deletions'],
+			ended: ['Terminadas', 'Ended'],
+		},
+		empty: {
+			callbacks: [
+				'Nadie espera una llamada. Las nuevas aparecen aquí solas.',
+				'Nobody is waiting for a call. New requests appear here by themselves.',
+			],
+			deletions: ['No hay solicitudes de eliminación.', 'There are no deletion requests.'],
+			ended: ['Aún no termina ninguna solicitud.', 'No request has ended yet.'],
+			page: ['Ya no queda nada en esta página.', 'Nothing is left on this page.'],
+		},
+		page: ['Página {{number}}', 'Page {{number}}'],
+		previous: ['Página anterior', 'Previous page'],
+		following: ['Página siguiente', 'Next page'],
+		held: ['Orden en pausa', 'Order paused'],
+		gone: ['Ya no está aquí', 'No longer here'],
+		welcome: ['Abre una solicitud o busca a quien llama', 'Open a request, or search for a caller'],
+		order: [
+			`Primero van los clientes a quienes nadie ha llamado. Una llamada sin respuesta vuelve a su turno a los ${RETRY_MINUTES} minutos.`,
+			`Customers whom nobody has tried come first. An unanswered call comes round again after ${RETRY_MINUTES} minutes.`,
+		],
+	},
+	errors: {
+		wrong_password: ['El usuario o la contraseña no coinciden.', 'That username or password is wrong.'],
+		unauthorized: ['Tu sesión terminó. Entra de nuevo.', 'Your session has ended. Sign in again.'],
+		already_claimed: ['Otro asesor ya tiene esta solicitud.', 'Another advisor has this request.'],
+		already_identified: ['Esta solicitud ya es de un cliente.', "This request is already a customer's."],
+		not_claimed: ['Primero toma esta solicitud.', 'Claim this request first.'],
+		not_found: [
+			'No encontramos ese registro. Prueba con la búsqueda.',
+			'There is no such record. Try the search.',
+		],
+		request_ended: ['Esta solicitud ya había terminado.', 'This request had already ended.'],
+		cannot_undo: ['Ya no se puede deshacer.', 'That can no longer be undone.'],
+		asked_again: [
+			'Ya hay una solicitud más reciente, así que esta sigue terminada.',
+			'A newer request is open, so this one stays ended.',
+		],
+		too_many_rows: [
+			'Son demasiadas solicitudes para un archivo. Elige menos días.',
+			'Too many requests for one file. Choose fewer days.',
+		],
+		unreachable: ['El servidor no respondió. Inténtalo de nuevo.', 'The server did not answer. Try again.'],
+	},
+}

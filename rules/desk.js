@@ -1,0 +1,20 @@
+import { textParser } from './text.js'
+
+/** A claim lasts this long after its request was last open on its advisor's screen. */
+export const CLAIM_MINUTES = 10
+
+/** An advisor can take an outcome back for this long. */
+export const UNDO_MINUTES = 5
+
+/** An unanswered call comes round again as if it had been asked for this long after the try. */
+export const RETRY_MINUTES = 10
+
+/** A search shows at most this many customers. */
+export const MOST_FOUND = 20
+
+export const NOTE_LENGTH = 500
+export const parseNote = textParser(NOTE_LENGTH)
+
+/** The whole percentage called in time, never rounded up to a promise kept. Null with nothing to count. */
+export const percentInTime = ({ inTime, late }) =>
+	inTime + late ? Math.floor((100 * inTime) / (inTime + late)) : null

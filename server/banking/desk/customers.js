@@ -1,0 +1,74 @@
+import orderBy from 'lodash/orderBy.js'
+import { findById } from '../../platform/db/findById.js'
+import { inTransaction } from '../../platform/db/kysely.js'
+import { readPage } from '../../platform/db/paging.js'
+import { found } from '../../platform/refusal.js'
+import { setFrozen } from '../access/session.js'
+import { listAccounts } from '../accounts/list.js'
+import { listMovements } from '../accounts/movements.js'
+import { operationView } from '../operations/view.js'
+import { logAct, logLook, logOf } from './log.js'
+import { insertNote, notesOnCustomer } from './notes.js'
+import { aboutCustomer, latestRequests, numberOf } from './requestRows.js'
+
+const LATEST = 20
+
+/** Who a customer is, as a search or her file shows it. */
+export const customerRow = customer => ({ ...customer, phoneLabel: numberOf(customer.phone).phoneLabel })
+
+const latestMovements = async (db, accounts) => {
+	const savings = accounts.filter(({ type }) => type === 'savings')
+	const pages = await Promise.all(savings.map(({ id }) => listMovements(db, id, { limit: LATEST })))
+	const movements = pages.flatMap(page => page.items)
+	return orderBy(movements, 'postedAt', 'desc').slice(0, LATEST)
+}
+
+/** All that an advisor may know of a customer. The caller records the look. */
+export const customerFile = async (context, by, id) => {
+	const { db } = context
+	const [customer, accounts, payments, requests, notes, log] = await Promise.all([
+		findById(db, 'customers', id),
+		listAccounts(context, id),
+		readPage(db, 'operations', { match: { customerId: id }, page: { limit: LATEST }, view: operationView }),
+		latestRequests(db, by, aboutCustomer(id), LATEST),
+		notesOnCustomer(db, id),
+		logOf(db, { customerId: id }).limit(LATEST).execute(),
+	])
+	return {
+		...customerRow(customer),
+		lockedUntil: customer.lockedUntil > by.now ? customer.lockedUntil : null,
+		accounts,
+		loans: accounts.filter(({ loan }) => loan).map(({ id, loan }) => ({ accountId: id, ...loan })),
+		payments: payments.items,
+		movements: await latestMovements(db, accounts),
+		requests,
+		notes,
+		log,
+	}
+}
+
+/** A customer's file, once the look is on record. */
+export const readCustomer = async (context, advisor, id) => {
+	const by = { advisor, now: context.clock.now() }
+	const file = await customerFile(context, by, id)
+	await logLook(context.db, by, { customerId: id })
+	return file
+}
+
+/** Signs her out and refuses her sign-in, with the reason among her notes. A repeat changes nothing. */
+export const freezeCustomer = ({ db, clock }, advisor, id, reason) =>
+	inTransaction(db, async db => {
+		const by = { advisor, now: clock.now() }
+		const customer = found(
+			await db
+				.selectFrom('customers')
+				.select('frozen')
+				.where('id', '=', id)
+				.forNoKeyUpdate()
+				.executeTakeFirst(),
+		)
+		if (customer.frozen) return
+		await setFrozen(db, id, true)
+		await insertNote(db, by, { customerId: id }, { kind: 'freeze', text: reason })
+		await logAct(db, { ...by, action: 'froze' }, [{ customerId: id }])
+	})

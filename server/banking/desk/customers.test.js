@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import map from 'lodash/map.js'
+import { formatPhone } from '../../../rules/phone.js'
+import { bodyOf, verdict } from '../../../tests/support/client.js'
+import { textTheBank } from '../../../tests/support/desk.js'
+import { startDeskBank } from '../../../tests/support/deskBank.js'
+import { forgetDeskRecords } from './notes.js'
+
+const { sandbox, elena, pablo, minutes, ask, askAsStranger } = await startDeskBank()
+const { db } = sandbox.context
+
+const tie = ({ id }, customerId) => elena.post(`/desk/api/requests/${id}/tie`, { customerId })
+const note = (subject, { id }, body) => elena.post(`/desk/api/${subject}/${id}/notes`, body)
+const transfer = async customer =>
+	bodyOf(await customer.pay({ type: 'transfer_interbank', payeeId: (await customer.addPayee()).id }))
+
+test('a request shows its origin, every text and every payment, with its customer beside it', async () => {
+	const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
+	const paid = await transfer(customer)
+	const refused = { idempotencyKey: crypto.randomUUID(), type: 'donation', amountCents: 5000_00 }
+	await customer.pay(refused)
+	const request = await ask(customer, { channel: 'sms', operationId: paid.id })
+	await ask(customer, { payment: { ...refused, recipient: { name: 'Fundación' } } })
+	for (const text of ['AYUDA', 'ayuda, llamen a mi otro numero'])
+		await textTheBank(sandbox, text, customer.phone)
+
+	const shown = await elena.request(request)
+	assert.deepEqual([shown.fromApp, shown.phone, shown.topic], [true, `+52${customer.phone}`, 'payment'])
+	assert.deepEqual(map(shown.texts, 'text'), ['AYUDA', 'ayuda, llamen a mi otro numero'])
+	assert.deepEqual(
+		shown.payments.map(({ type, amountCents, recipient, status, reason }) => [
+			type,
+			amountCents,
+			recipient.name,
+			status,
+			reason,
+		]),
+		[
+			['transfer_interbank', 100_00, 'Beto', 'completed', null],
+			['donation', 5000_00, 'Fundación', 'refused', 'insufficient_funds'],
+		],
+	)
+	const { accounts, loans, payments, movements, requests } = shown.customer
+	assert.deepEqual([accounts[0].availableCents, loans[0].arrearsCents], [900_00, 100_00])
+	assert.deepEqual([payments[0].trackingKey, movements[0].amountCents], [paid.trackingKey, -100_00])
+	assert.deepEqual(map(requests, 'id'), [request.id])
+	assert.doesNotMatch(JSON.stringify(shown), /Hash|PinCheck|latitude/)
+})
+
+test('a search finds her by whatever a caller can tell, as it is typed', async () => {
+	const customer = await sandbox.customer({ name: "Ma. Ángeles D'Núñez-Güemes" })
+	const [paid, { reference }] = [await transfer(customer), await ask(customer)]
+	const { phone, customerNumber, savings } = customer
+	const typed = [
+		...[phone, formatPhone(phone), `+52 1 ${phone}`, `044-${phone}`, ` ${customerNumber} `],
+		...[savings.accountNumber, savings.interbankKey, paid.reference, paid.trackingKey.toLowerCase()],
+		...[reference, reference.toLowerCase().replace('-', ' '), reference.replace('-', '')],
+		...['angeles nunez', 'GÜEMES, ÁNGELES', 'ang nuñ', "d'núñez".normalize('NFD'), customer.name],
+	]
+	for (const q of typed) assert.deepEqual(map((await elena.search(q)).items, 'id'), [customer.id], q)
+	for (const q of ['angeles lopez', '%', "' | !:*", '5550000000', '\\'])
+		assert.deepEqual((await elena.search(q)).items, [], q)
+})
+
+test('a whole word comes before longer ones, and a search says when more match', async () => {
+	for (let at = 0; at < 22; at++) await sandbox.enrol({ name: 'Ximenita Quiroz' })
+	const { id } = await sandbox.enrol({ name: 'Ximen Quiroz' })
+	const { items, hasMore } = await elena.search('ximen quiroz')
+	assert.deepEqual([items[0].id, items.length, hasMore], [id, 20, true])
+})
+
+test('a tied request shows her accounts and keeps the borrowed number, and her app learns nothing', async () => {
+	const customer = await sandbox.customer()
+	const [hers, borrowed] = [await ask(customer), await askAsStranger('ayuda me robaron')]
+	assert.deepEqual([borrowed.name, (await elena.request(borrowed)).customer], [null, null])
+	assert.equal(verdict(await tie(hers, customer.id)), '409 already_identified')
+	assert.equal(verdict(await tie(borrowed, crypto.randomUUID())), '404 not_found')
+
+	bodyOf(await tie(borrowed, customer.id))
+	const shown = await elena.request(borrowed)
+	assert.deepEqual([shown.name, shown.phone, shown.unidentified], [customer.name, borrowed.phone, true])
+	assert.deepEqual(map(shown.customer.requests, 'id'), [borrowed.id, hers.id])
+	assert.deepEqual(map(await customer.list('/support-requests'), 'id'), [hers.id])
+
+	bodyOf(await tie(borrowed, null))
+	const { customer: nobody, actions } = await elena.request(borrowed)
+	assert.deepEqual([nobody, map(actions, 'action')], [null, ['tied', 'untied']])
+})
+
+test('a freeze signs her out, and is noted once with its reason', async () => {
+	const customer = await sandbox.customer()
+	const freeze = reason => elena.post(`/desk/api/customers/${customer.id}/freeze`, { reason })
+	assert.equal(verdict(await freeze(' ')), '422 required')
+	for (const reason of ['Le robaron el celular', 'Otra vez']) bodyOf(await freeze(reason))
+	assert.equal(verdict(await customer.get('/accounts')), '401 unauthorized')
+	const { frozen, notes } = await pablo.customer(customer)
+	assert.deepEqual(
+		[frozen, notes.map(({ kind, text, advisorName }) => [kind, text, advisorName])],
+		[true, [['freeze', 'Le robaron el celular', 'Elena Castro']]],
+	)
+})
+
+test('a note is stored once, without a card number, and follows its request to her file', async () => {
+	const [customer, request] = [await sandbox.enrol(), await askAsStranger()]
+	const body = { text: 'Tarjeta 4111 1111 1111 1111', idempotencyKey: crypto.randomUUID() }
+	assert.deepEqual(
+		[await note('requests', request, body), await note('requests', request, body)].map(verdict),
+		['201', '200'],
+	)
+	bodyOf(await note('customers', customer, { text: 'Prefiere las tardes' }))
+	bodyOf(await tie(request, customer.id))
+	const texts = map((await pablo.customer(customer)).notes, 'text')
+	assert.deepEqual([texts.length, texts[0]], [2, 'Prefiere las tardes'])
+	assert.match(texts[1], /^Tarjeta \D+$/)
+
+	await forgetDeskRecords(db, customer.id)
+	assert.deepEqual((await pablo.customer(customer)).notes, [])
+})
+
+test('every look and act is recorded for good, and a screen that stays open is one look', async () => {
+	const customer = await sandbox.customer()
+	const request = await ask(customer)
+	await elena.search(customer.phone)
+	for (let poll = 0; poll < 3; poll++) await elena.request(request)
+	bodyOf(await note('customers', customer, { text: 'Llamó' }))
+	bodyOf(await elena.post(`/desk/api/customers/${customer.id}/freeze`, { reason: 'Robo' }))
+	await minutes(6)
+	await elena.customer(customer)
+
+	const { log } = await pablo.customer(customer)
+	assert.deepEqual(map(log, 'action').reverse(), ['searched', 'viewed', 'noted', 'froze', 'viewed'])
+	assert.ok(log.every(({ advisorName }) => advisorName === 'Elena Castro'))
+	await assert.rejects(db.deleteFrom('deskLog').execute(), /append-only/)
+})

@@ -1,0 +1,32 @@
+import { addMinutes } from '../../../rules/calendar.js'
+
+// The page reads what is on screen again every few seconds, and that is still one look.
+const SAME_LOOK_MINUTES = 5
+
+/** Records that an advisor took `action` on each of `subjects`, which are `{requestId?, customerId?}`. */
+export const logAct = (db, { advisor, action, now }, subjects = [{}]) =>
+	db
+		.insertInto('deskLog')
+		.values(subjects.map(subject => ({ ...subject, advisorId: advisor.id, action, at: now })))
+		.execute()
+
+/** Records a look at a request, a customer or both. Call it before answering with what was seen. */
+export const logLook = async (db, { advisor, now }, subject) => {
+	const recent = await db
+		.selectFrom('deskLog')
+		.select('position')
+		.where(row => row.and({ ...subject, advisorId: advisor.id, action: 'viewed' }))
+		.where('at', '>', addMinutes(now, -SAME_LOOK_MINUTES))
+		.executeTakeFirst()
+	if (!recent) await logAct(db, { advisor, action: 'viewed', now }, [subject])
+}
+
+/** A query for the log's rows that have these column values, newest first. */
+export const logOf = (db, match) =>
+	db
+		.selectFrom('deskLog')
+		.innerJoin('staff', 'staff.id', 'advisorId')
+		.select(['action', 'staff.name as advisorName', 'at'])
+		.where(row => row.and(match))
+		.orderBy('at', 'desc')
+		.orderBy('position', 'desc')

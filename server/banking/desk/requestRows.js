@@ -1,0 +1,61 @@
+import { sql } from 'kysely'
+import { addMinutes } from '../../../rules/calendar.js'
+import { RETRY_MINUTES } from '../../../rules/desk.js'
+import { isLate, URGENT_MINUTES } from '../../../rules/help.js'
+import { formatPhone } from '../../../rules/phone.js'
+import { isClaimed } from './actions.js'
+
+/** The customer whom a request is about: its own, or the one that an advisor tied it to. */
+export const ABOUT_CUSTOMER = sql`coalesce(request.customer_id, request.tied_customer_id)`
+
+/** A query for all requests, as `request`, to narrow and hand to `withPeople`. */
+export const allRequests = db => db.selectFrom('supportRequests as request').selectAll('request')
+
+/** Narrows a query of `request` to those that are about one customer. */
+export const aboutCustomer = id => row =>
+	row.or([row('request.customerId', '=', id), row('request.tiedCustomerId', '=', id)])
+
+/** Adds the customer and the claiming advisor to the few requests that `chosen` selects. */
+export const withPeople = (db, chosen) =>
+	db
+		.selectFrom(chosen.as('request'))
+		.leftJoin('customers', join => join.on('customers.id', '=', ABOUT_CUSTOMER))
+		.leftJoin('staff', 'staff.id', 'request.claimedBy')
+		.selectAll('request')
+		.select(['customers.name', 'customers.customerNumber', 'customers.phone', 'staff.name as claimedByName'])
+
+const flagOf = (request, now) => {
+	if (isLate(request, now)) return 'late'
+	const isWaiting = request.kind === 'callback' && request.status === 'open'
+	return isWaiting && now >= addMinutes(request.createdAt, URGENT_MINUTES) ? 'urgent' : null
+}
+
+const claimOf = (request, advisor, now) => {
+	const isMine = request.claimedBy === advisor.id
+	const lapsed = !isClaimed(request, now)
+	return lapsed && !isMine
+		? null
+		: { advisorName: request.claimedByName, until: request.claimedUntil, isMine, lapsed }
+}
+
+/** A stored number as `phone`, to dial, and as `phoneLabel`, to read aloud. */
+export const numberOf = phone =>
+	/^\d/.test(phone) ? { phone: `+52${phone}`, phoneLabel: formatPhone(phone) } : { phone, phoneLabel: phone }
+
+/** A row of `withPeople` as one advisor sees it. */
+export const requestRow = (advisor, now) => request => ({
+	...request,
+	...numberOf(request.unidentifiedPhone ?? request.phone),
+	customerId: request.customerId ?? request.tiedCustomerId,
+	unidentified: !request.customerId,
+	flag: flagOf(request, now),
+	claim: claimOf(request, advisor, now),
+	retryAt: request.lastTriedAt && addMinutes(request.lastTriedAt, RETRY_MINUTES),
+})
+
+/** The latest `limit` of the requests that `where` selects. */
+export const latestRequests = async (db, { advisor, now }, where, limit) => {
+	const newest = query => query.orderBy('request.createdAt', 'desc').orderBy('request.id', 'desc')
+	const rows = await newest(withPeople(db, newest(allRequests(db).where(where)).limit(limit))).execute()
+	return rows.map(requestRow(advisor, now))
+}
