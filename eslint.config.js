@@ -149,6 +149,11 @@ export default [
 	{ files: ['desk/**/*.jsx'], rules: { 'react/jsx-no-literals': 'error' } },
 	restrict(
 		['rules/**'],
-		[{ regex: '^(?!\\./|lodash/)', message: 'Rules are pure: they import only each other and lodash.' }],
+		[
+			{
+				regex: '^(?!\\./|lodash/|re2js$)',
+				message: 'Rules are pure: they import only each other, lodash and re2js.',
+			},
+		],
 	),
 ]
