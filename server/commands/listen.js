@@ -8,8 +8,12 @@ const explain = (error, { host, port }) => {
 	return error.syscall ? new SetupError(`Cannot listen on ${host}, port ${port} (${error.code}).`) : error
 }
 
+/** Starts to listen, and returns the address. If it cannot, the error says why in one line. */
+export const listenOn = (app, place) =>
+	app.listen(place).catch(error => Promise.reject(explain(error, place)))
+
 /** Listens until a signal comes, then finishes the requests in flight and stops. Returns the address. */
-export const listenUntilStopped = async (app, { host, port }) => {
+export const listenUntilStopped = async (app, place) => {
 	// A signal often comes twice, from the terminal and from npm, and the second must not cut the stop short.
 	let stopping
 	const stop = signal => {
@@ -22,9 +26,9 @@ export const listenUntilStopped = async (app, { host, port }) => {
 	try {
 		await app.ready()
 		for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop)
-		return await app.listen({ host, port })
+		return await listenOn(app, place)
 	} catch (error) {
 		await app.close()
-		throw explain(error, { host, port })
+		throw error
 	}
 }

@@ -7,6 +7,9 @@ import { spawnCli, spawnServer } from '../support/process.js'
 
 const silent = createLog('silent')
 
+/** Settings for `serve()` that put back the rate limits, which a deployment lifts for its traffic. */
+export const DEFAULT_LIMITS = { RATE_LIMIT_PER_CUSTOMER: '', RATE_LIMIT_PER_ADDRESS: '' }
+
 /** Runs `microcredit audit` on a database, which must pass. */
 const assertCleanAudit = async url =>
 	assert.deepEqual(await spawnCli(['audit'], { DATABASE_URL: url }).ended, {
@@ -21,7 +24,7 @@ const assertCleanAudit = async url =>
 export const startDeployment = async (t, databaseUrl) => {
 	const url = databaseUrl ?? (await createPostgresDatabase(silent))
 	const unlimited = { RATE_LIMIT_PER_CUSTOMER: '1000000', RATE_LIMIT_PER_ADDRESS: '1000000' }
-	const { env, paymentSwitch, stop } = await startStandIns({ DATABASE_URL: url, ...unlimited })
+	const { env, stop, ...standIns } = await startStandIns({ DATABASE_URL: url, ...unlimited })
 	const db = openPostgres(url, silent)
 	const starts = []
 
@@ -36,5 +39,5 @@ export const startDeployment = async (t, databaseUrl) => {
 		starts.push(spawnServer(['serve'], { ...env, ...settings }))
 		return starts.at(-1)
 	}
-	return { url, env, db, paymentSwitch, serve, customer: options => addLiveCustomer(db, env, options) }
+	return { ...standIns, url, env, db, serve, customer: options => addLiveCustomer(db, env, options) }
 }

@@ -9,7 +9,8 @@ import { freePort } from './freePort.js'
 const DEBIAN_VERSIONS = '/usr/lib/postgresql'
 const SHUTDOWN_SIGNALS = { fast: 'SIGINT', immediate: 'SIGQUIT' }
 
-const findBinDir = () => {
+/** The folder of PostgreSQL's programs. */
+export const findBinDir = () => {
 	if (process.env.POSTGRES_BIN) return process.env.POSTGRES_BIN
 	const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort((a, b) => b - a) : []
 	const binDir = [
@@ -20,8 +21,8 @@ const findBinDir = () => {
 	return binDir
 }
 
-// PostgreSQL refuses to run as root.
-const findOwner = () => {
+/** `{uid, gid}` to run PostgreSQL as, since it refuses to run as root. */
+export const findOwner = () => {
 	if (process.getuid() !== 0) return undefined
 	const idOf = flag => Number(execFileSync('id', [flag, 'postgres']))
 	return { uid: idOf('-u'), gid: idOf('-g') }

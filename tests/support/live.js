@@ -12,12 +12,18 @@ import { liveEnvironment } from './liveEnvironment.js'
 import { startStandInServer } from './standInServer.js'
 import { startSwitchStandIn } from './switchStandIn.js'
 
-/** Starts stand-ins for Kannel and the switch. Gives the `env` that points `serve` at them, and their `texts`. */
+/**
+ * Starts stand-ins for Kannel and the switch. Gives the `env` that points `serve` at them, and the `texts`
+ * that Kannel took. A test may set `gateway.statusFor(text)`, to refuse one or to be slow.
+ */
 export const startStandIns = async settings => {
 	const texts = []
-	const kannel = await startStandInServer((request, response) => {
-		texts.push(Object.fromEntries(new URLSearchParams(request.url.split('?')[1])))
-		response.writeHead(202).end()
+	const gateway = { statusFor: () => 202 }
+	const kannel = await startStandInServer(async (request, response) => {
+		const text = Object.fromEntries(new URLSearchParams(request.url.split('?')[1]))
+		const status = await gateway.statusFor(text)
+		if (status === 202) texts.push(text)
+		response.writeHead(status).end()
 	})
 	const base = liveEnvironment({ KANNEL_URL: kannel.url, SWITCH_URL: 'not known yet' })
 	const paymentSwitch = await startSwitchStandIn({
@@ -25,7 +31,13 @@ export const startStandIns = async settings => {
 		noticeSecret: base.SWITCH_NOTICE_SECRET,
 	})
 	const env = { ...base, SWITCH_URL: paymentSwitch.url, ...settings }
-	return { env, texts, paymentSwitch, stop: () => [kannel, paymentSwitch].forEach(each => each.stop()) }
+	return {
+		env,
+		texts,
+		gateway,
+		paymentSwitch,
+		stop: () => [kannel, paymentSwitch].forEach(each => each.stop()),
+	}
 }
 
 /** Writes a signed-in customer with 1,000.00 into a live database. `via(url)` is her client of one server. */

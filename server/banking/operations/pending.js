@@ -13,7 +13,7 @@ import { applyReport } from './settlement.js'
 // A report is {status, reason?}. A call rejects when the answer is unknown.
 
 const ASK_AGAIN_MS = 10_000
-const CALLS_AT_ONCE = 100
+const CALLS_AT_ONCE = 250
 // Under half of the pool, so that a backlog leaves connections for customers.
 const SETTLED_AT_ONCE = 4
 

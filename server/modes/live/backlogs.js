@@ -1,0 +1,19 @@
+import { sql } from 'kysely'
+
+const secondsSince = (now, column) =>
+	sql`greatest(extract(epoch from ${now}::timestamptz - min(${sql.ref(column)})), 0)`
+
+/** What is waiting in the whole bank, as counts and as the age of the oldest in seconds. */
+export const readBacklogs = async ({ db, clock }) => {
+	const now = clock.now()
+	const { rows } = await sql`
+		select * from
+			(select count(*) as pending_payments, ${secondsSince(now, 'createdAt')} as oldest_payment
+				from operations where next_attempt_at is not null) payments,
+			(select count(*) as unsent_texts, ${secondsSince(now, 'queuedAt')} as oldest_text
+				from outgoing_texts) texts,
+			(select count(*) as open_callbacks, count(*) filter (where due_by < ${now}) as late_callbacks,
+					${secondsSince(now, 'dueBy')} as latest_callback
+				from support_requests where kind = 'callback' and status = 'open') callbacks`.execute(db)
+	return rows[0]
+}
