@@ -39,15 +39,18 @@ const RETURNED = ['returned', 1000_00, 1000_00, 2]
 test('a transfer reaches the switch as the protocol says, for its whole amount and no fee', async () => {
 	const { operation, id, standing, swept } = await transfer({ concept: 'Renta de Íñigo' })
 	await swept()
-	const { trackingKey, ...order } = paymentSwitch.orders.get(id).order
+	const { trackingKey, payerInterbankKey, ...order } = paymentSwitch.orders.get(id).order
 	assert.match(trackingKey, /^[A-Z\d]{1,30}$/)
+	assert.match(payerInterbankKey, /^998\d{15}$/)
 	assert.deepEqual(order, {
 		id,
 		type: 'transfer_interbank',
 		sourceAccountId: operation.sourceAccountId,
 		amountCents: 100_00,
 		reference: operation.reference,
+		payerName: 'Rosa Prueba',
 		destination: OUTSIDE_KEY,
+		bankCode: '012',
 		bankName: operation.recipient.bankName,
 		beneficiaryName: 'Angel Nunez',
 		concept: 'Renta de Inigo',
