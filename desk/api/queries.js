@@ -11,11 +11,8 @@ const useRead = (path, params, options) =>
 		...options,
 	})
 
-// A record that does not exist will not come to, so it is not asked for again.
-const every = ms => ({
-	refetchInterval: ({ state }) =>
-		state.error?.unanswered === false && state.error.status !== 429 ? false : ms,
-})
+// A missing record is not asked for again.
+const every = ms => ({ refetchInterval: ({ state }) => (state.error?.status === 404 ? false : ms) })
 
 /** One page of the queue. Without `page` it is the first, which the title and the chime follow. */
 export const useQueue = page =>

@@ -1,8 +1,10 @@
+import { formatDate } from '../../app/i18n/dates'
 import { details, productName } from '../../app/payments/labels'
 import { formatPesos } from '../../rules/money'
 import { useText } from '../strings'
-import { formatDate } from '../ui/format'
 import { Badge, Row } from '../ui/parts'
+
+const STANDING_TONES = { late: 'danger', up_to_date: 'success', paid_off: 'success' }
 
 // For each type of account: its icon, its main figure with what that is, and a line of further facts.
 const LOOKS = {
@@ -16,9 +18,8 @@ const LOOKS = {
 	}),
 	credit: (t, { loan }) => ({
 		icon: 'hand-holding-dollar',
-		figure: [loan.outstandingCents, 'outstanding'],
+		figure: [loan.debtCents, 'owed'],
 		facts: [
-			loan.groupName,
 			loan.nextDueDate &&
 				t('customer.nextDue', { amount: formatPesos(loan.nextDueCents), date: formatDate(loan.nextDueDate) }),
 		],
@@ -47,10 +48,13 @@ export const Account = ({ account }) => {
 				)
 			}
 		>
-			<small>{details(maskedNumber, ...facts)}</small>
+			<small>{details(maskedNumber, loan?.groupName)}</small>
+			<small>{details(...facts)}</small>
 			<span className="badges">
-				{loan?.arrearsCents > 0 && (
-					<Badge tone="danger">{t('customer.arrears', { amount: formatPesos(loan.arrearsCents) })}</Badge>
+				{loan && (
+					<Badge tone={STANDING_TONES[loan.standing]}>
+						{t(`customer.standings.${loan.standing}`, { late: formatPesos(loan.arrearsCents) })}
+					</Badge>
 				)}
 				{status !== 'active' && <Badge tone="warning">{t(`customer.accountStatus.${status}`)}</Badge>}
 			</span>

@@ -1,13 +1,13 @@
 import { useState } from 'react'
 import { i18n } from '../../app/i18n'
+import { formatDate } from '../../app/i18n/dates'
 import { details, TYPE_ICONS } from '../../app/payments/labels'
-import { bankDate } from '../../rules/calendar'
 import { formatPesos } from '../../rules/money'
 import { Events } from '../request/Events'
 import { RequestBadges, requesterName, requestOrigin } from '../request/labels'
 import { linkTo } from '../shell/place'
 import { useText } from '../strings'
-import { formatDate, formatWhen } from '../ui/format'
+import { formatWhen } from '../ui/format'
 import { Notice, Row, Rows, Section, Segments } from '../ui/parts'
 import { Account } from './Account'
 import { Freeze } from './Freeze'
@@ -81,9 +81,7 @@ export const CustomerFile = ({ customer }) => {
 					<small>
 						{details(t('customer.number', { number: customerNumber }), phoneLabel ?? t('customer.noPhone'))}
 					</small>
-					<small>
-						{details(t('customer.since', { date: formatDate(bankDate(createdAt)) }), email, address)}
-					</small>
+					<small>{details(t('customer.since', { date: formatDate(createdAt) }), email, address)}</small>
 				</div>
 				<Freeze key={customer.frozen} customer={customer} />
 			</div>

@@ -10,7 +10,10 @@ const TONES = { completed: 'success', rejected: 'danger', refused: 'danger', can
 // The app's own words, where they need no figures that only her phone was told.
 const refusalWords = (t, code) => {
 	const hers = i18n.getResource(i18n.language, 'translation', `errors.${code}`)
-	const fallback = typeof hers === 'string' && !hers.includes('{{') ? hers : t('payment.refused')
+	const fallback =
+		typeof hers === 'string' && !hers.includes('{{')
+			? hers
+			: t('payment.reason', { words: t('payment.refused'), code })
 	return t(`payment.refusals.${code}`, { defaultValue: fallback })
 }
 
@@ -19,8 +22,8 @@ const networkWords = code => i18n.t([`receipt.reasons.${code}`, 'receipt.reasons
 /** What went wrong, or what the status means for her money. Empty for a payment that went well. */
 const explain = (t, { status, reason }) => {
 	if (!reason || status === 'reversed') return t(`payment.meaning.${status}`, { defaultValue: '' })
-	const words = status === 'refused' ? refusalWords(t, reason) : networkWords(reason)
-	return t('payment.reason', { words, code: reason })
+	if (status === 'refused') return refusalWords(t, reason)
+	return t('payment.reason', { words: networkWords(reason), code: reason })
 }
 
 /** An operation, or a payment that she attached to a request. */

@@ -18,7 +18,7 @@
 	color: var(--ink);
 	font-size: 0.875rem;
 }
-.row .badges:empty {
+.row :is(.badges, small):empty {
 	display: none;
 }
 

@@ -60,6 +60,7 @@
 
 /* The buttons are on the edge that is fixed, so that however the words wrap, they stay put. */
 .action-bar {
+	container: actions / inline-size;
 	display: grid;
 	gap: 8px;
 	order: -1;
@@ -81,12 +82,23 @@
 	order: -2;
 }
 .action-buttons {
-	display: flex;
-	flex-wrap: wrap;
+	display: grid;
+	grid-template-columns: repeat(auto-fit, minmax(min(100%, 8.25rem), 1fr));
 	gap: 8px;
 	order: -1;
 	.button {
-		flex: auto;
+		padding-inline: 8px;
+	}
+}
+@container actions (width >= 30rem) {
+	.action-buttons {
+		grid-template-columns: repeat(3, 1fr);
+	}
+}
+@container actions (width >= 55rem) {
+	.action-buttons {
+		grid-template-columns: none;
+		grid-auto-flow: column;
 	}
 }
 

@@ -72,7 +72,9 @@ export const Bar = ({ advisor, children }) => {
 					aria-pressed={sound}
 					onClick={() => usePreferences.setState({ sound: !sound })}
 				/>
-				<IconButton icon="keyboard" label={t('shortcuts.title')} onClick={open.help} />
+				<span className="keys">
+					<IconButton icon="keyboard" label={t('shortcuts.title')} onClick={open.help} />
+				</span>
 				<LanguageButton />
 				<span className="advisor">{advisor?.name}</span>
 				<IconButton icon="right-from-bracket" label={t('bar.signOut')} onClick={leave} />

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react'
 import { useQueue } from '../api/queries'
 import { CustomerPage } from '../customer/CustomerPage'
 import { PromisePage } from '../promise/PromisePage'
@@ -36,6 +37,13 @@ export const Desk = () => {
 	useAlerts(queue.data)
 	const Page = PAGES[view] ?? Welcome
 
+	// Tab then goes on into what was opened, and a small screen shows it from its top.
+	const page = useRef()
+	useEffect(() => {
+		if (view) page.current.focus({ preventScroll: true })
+		document.getElementById('desk').scrollTo(0, 0)
+	}, [view, id])
+
 	return (
 		<div className={`desk ${view ? 'has-page' : ''}`}>
 			<Bar advisor={queue.data?.advisor}>
@@ -47,7 +55,7 @@ export const Desk = () => {
 			</Bar>
 			<main>
 				<Queue firstPage={queue} />
-				<div className="page">
+				<div className="page" ref={page} tabIndex={-1}>
 					<a className="back" href={linkTo()}>
 						<Icon name="arrow-left" />
 						{t('queue.back')}

@@ -69,6 +69,25 @@
 	}
 }
 
+@container desk (width < 30rem) {
+	.bar {
+		column-gap: 4px;
+	}
+	.bar .search {
+		flex-basis: 6rem;
+	}
+	.bar .tools {
+		flex: 100%;
+	}
+	.bar .advisor {
+		flex: 1;
+		text-align: end;
+	}
+	.bar .keys {
+		display: none;
+	}
+}
+
 .floating {
 	position: fixed;
 	inset: 64px 12px auto;
@@ -83,6 +102,7 @@
 }
 
 .page {
+	outline: none;
 	display: none;
 	flex: 1;
 	flex-direction: column;

@@ -43,7 +43,7 @@ export default {
 		no_answer: ['No contestó', 'No answer'],
 		undone: ['Deshacer', 'Undo'],
 		note: ['Escribir una nota', 'Write a note'],
-		help: ['Ver esta lista', 'Show this list'],
+		help: ['Ver todos los atajos', 'Show every shortcut'],
 	},
 	search: {
 		label: ['Buscar', 'Search'],

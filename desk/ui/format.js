@@ -1,16 +1,10 @@
-import * as dates from '../../app/i18n/dates'
-import { bankDate, startOfBankDate } from '../../rules/calendar'
+import { formatDateTime, formatTime } from '../../app/i18n/dates'
+import { bankDate } from '../../rules/calendar'
 import { bankNow } from '../api/session'
-
-// With no zone on it, an instant is shown as written, wherever the computer is.
-const onBankClock = instant =>
-	new Date(+new Date(instant) - startOfBankDate('1970-01-01')).toISOString().slice(0, -1)
-
-export const formatDate = dates.formatDate
 
 /** An instant in Mexico City: its time if it is today, else its date too. */
 export const formatWhen = instant =>
-	(bankDate(instant) === bankDate(bankNow()) ? dates.formatTime : dates.formatDateTime)(onBankClock(instant))
+	(bankDate(instant) === bankDate(bankNow()) ? formatTime : formatDateTime)(instant)
 
 const twoDigits = number => String(number).padStart(2, '0')
 

@@ -66,7 +66,7 @@ kbd {
 	display: inline-block;
 	font-size: 0.8125rem;
 }
-@media (hover: hover) {
+@container desk (width >= 30rem) {
 	[data-key]::after {
 		content: attr(data-key) / '';
 	}
@@ -258,7 +258,6 @@ kbd {
 		color: var(--ink);
 		font-size: 1.375rem;
 		font-weight: 600;
-		font-variant-numeric: tabular-nums;
 	}
 }
 

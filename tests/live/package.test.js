@@ -8,14 +8,14 @@ import { openTerminal, runCommands } from './terminal.js'
 
 const tarball = await packTarball()
 
-const assertServesApp = async url => {
-	const page = await (await fetch(url)).text()
+const assertServesPage = async (url, pagePath) => {
+	const page = await (await fetch(url + pagePath)).text()
 	const files = [...page.matchAll(/(?:src|href)="\.?(\/[^"]+)"/g)].map(([, path]) => path)
 	assert.ok(
 		files.some(path => path.endsWith('.js')),
 		page,
 	)
-	for (const path of [...files, '/desk']) {
+	for (const path of files) {
 		const response = await fetch(url + path)
 		assert.ok(response.ok && (await response.text()), path)
 	}
@@ -30,15 +30,15 @@ const assertTransfers = async url => {
 	assert.deepEqual([status, feeCents], ['completed', 0])
 }
 
-test('the tarball holds the server, its rules and the built app, and no tests', async () => {
+test('the tarball holds the server, its rules and the built pages, and no tests', async () => {
 	const files = (await runCommands('tar --list --file "$TARBALL"', { env: { TARBALL: tarball } }))
 		.trim()
 		.split('\n')
 	const belongs = file =>
-		/^package\/(server\/|desk\/|CHANGELOG|rules\/|dist\/web\/|docs\/|package\.json$|README|LICENSE)/.test(
+		/^package\/(server\/|CHANGELOG|rules\/|dist\/(web|desk)\/|docs\/|package\.json$|README|LICENSE)/.test(
 			file,
 		) && !/\.(test|spec)\.|\/testing\//.test(file)
-	assert.ok(files.includes('package/dist/web/index.html'))
+	for (const page of ['web', 'desk']) assert.ok(files.includes(`package/dist/${page}/index.html`), page)
 	assert.deepEqual(
 		files.filter(file => !belongs(file)),
 		[],
@@ -53,7 +53,7 @@ for (const [source, pack] of Object.entries({ 'its tarball': () => tarball, 'a g
 		const terminal = openTerminal('npx microcredit sandbox --port 0', { cwd })
 		t.after(terminal.stop)
 		const { url } = await untilListening(terminal)
-		await assertServesApp(url)
+		for (const pagePath of ['/', '/desk']) await assertServesPage(url, pagePath)
 		await assertTransfers(url)
 
 		await terminal.stop()

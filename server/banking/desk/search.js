@@ -54,7 +54,7 @@ export const search = ({ db, clock, config }, advisor, q) =>
 		const code = withoutSeparators(q).toUpperCase()
 		const phone = readSender(q)?.phone ?? null
 		const reference = code.replace(/^([A-Z]{2})(\d{4})$/, '$1-$2')
-		const accountNumber = ownAccountNumber(config.bankCode, code) ?? code
+		const accountNumber = ownAccountNumber(config.keyPrefix, code) ?? code
 
 		const isNamed = sql`(request.reference = ${reference} or request.unidentified_phone = ${phone})`
 		const requests = await latestRequests(db, by, isNamed, MOST_REQUESTS)
