@@ -13,6 +13,7 @@ export const ROUTES = {
 	PROFILE_TAB: 'ProfileTab',
 
 	ACCOUNT: 'Account',
+	RECEIVE: 'Receive',
 	INSURANCE: 'Insurance',
 	CREDIT: 'Credit',
 

@@ -30,7 +30,7 @@ export const outstandingCents = installments => sumBy(installments, unpaidPrinci
 export const debtCents = installments => sumBy(installments, unpaidCents)
 
 /**
- * How a loan reads, in one word:
+ * How a loan reads, in one word, the most urgent first:
  *
  * - `late`: it has arrears
  * - `due`: this period is not paid in full

@@ -22,6 +22,7 @@ export const PROBLEMS = {
 	destination_length: 'An interbank key has 18 digits, a card 16 and an account at this bank 11',
 	bank_required: 'Choose the bank that issued this card',
 	reference_invalid: 'This reference does not match the biller. Check your bill',
+	biller_unavailable: 'The biller is not answering. Try again later',
 	code_length: 'The code has 6 digits',
 	activation_code_length: 'An activation code has 9 digits',
 	email_invalid: 'Write the e-mail like name@example.com, with no spaces or accents',

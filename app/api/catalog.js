@@ -4,7 +4,7 @@ import { client } from './client'
 const HOUR_MS = 3_600_000
 const catalogQuery = (name, keep) => ({ ...listQuery(name, `/${name}`, keep), staleTime: HOUR_MS })
 
-export const banksQuery = catalogQuery('banks', fields('code', 'name'))
+export const banksQuery = catalogQuery('banks', fields('code', 'name', 'otherNames'))
 export const billersQuery = catalogQuery(
 	'billers',
 	fields('id', 'name', 'category', 'referenceRegex', 'amountMode'),

@@ -9,6 +9,8 @@ const KEPT_FIELDS = [
 	'last4',
 	'revision',
 	'bankName',
+	'bankCode',
+	'needsBank',
 	'holderName',
 	'billerId',
 	'carrier',
@@ -20,6 +22,12 @@ const keptPayee = payee =>
 
 /** Her payees of every kind, A to Z. */
 export const payeesQuery = listQuery('payees', '/payees', keptPayee)
+
+/** What others need to pay her. It holds full numbers, so the phone does not keep it. */
+export const receivingDetailsQuery = accountId => ({
+	queryKey: ['receivingDetails', accountId],
+	queryFn: () => client.get(`/accounts/${accountId}/receiving-details`),
+})
 
 const remember = payee => {
 	updateList('payees', payees => sortByName(withRecord(payee)(payees), 'alias'))

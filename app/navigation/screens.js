@@ -11,6 +11,7 @@ import { UnlockScreen } from '../screens/access/UnlockScreen'
 import { AccountScreen } from '../screens/accounts/AccountScreen'
 import { HistoryScreen } from '../screens/accounts/HistoryScreen'
 import { InsuranceScreen } from '../screens/accounts/InsuranceScreen'
+import { ReceiveScreen } from '../screens/accounts/ReceiveScreen'
 import { AirtimeAmountScreen } from '../screens/airtime/AirtimeAmountScreen'
 import { AirtimeScreen } from '../screens/airtime/AirtimeScreen'
 import { ContactsScreen } from '../screens/airtime/ContactsScreen'
@@ -69,6 +70,7 @@ export const GATE_SCREENS = {
 export const SIGNED_IN_SCREENS = {
 	[ROUTES.TABS]: createTabs(TABS),
 	[ROUTES.ACCOUNT]: AccountScreen,
+	[ROUTES.RECEIVE]: ReceiveScreen,
 	[ROUTES.INSURANCE]: InsuranceScreen,
 	[ROUTES.CREDIT]: CreditScreen,
 	[ROUTES.TRANSFER]: RecipientScreen,

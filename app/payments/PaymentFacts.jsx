@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../rules/money'
+import { formatWeekday } from '../i18n/dates'
 import { Fact } from '../ui'
+import { installmentsOn } from './labels'
 
 /** Who pays whom and what for, the same on the review and the receipt. */
 export const PartyFacts = ({ from, to, concept }) => {
@@ -14,20 +16,40 @@ export const PartyFacts = ({ from, to, concept }) => {
 	)
 }
 
-/** How a loan payment divides. */
+/** How a loan payment divides, and what it leaves. */
 export const SplitFacts = ({ split }) => {
 	const { t } = useTranslation()
+	const { toArrearsCents, toInstallmentCents, remainingCents, debtCents, lateNumbers, numbers } = split
 	return (
 		<>
-			<Fact
-				label={t('payment.toArrears')}
-				value={split.toArrearsCents > 0 && formatPesos(split.toArrearsCents)}
-			/>
-			<Fact
-				label={t('payment.toInstallment')}
-				value={split.toInstallmentCents > 0 && formatPesos(split.toInstallmentCents)}
-			/>
-			<Fact label={t('payment.remaining')} value={formatPesos(split.remainingCents)} />
+			{toArrearsCents > 0 && (
+				<Fact
+					label={t('split.toArrears')}
+					value={formatPesos(toArrearsCents)}
+					detail={lateNumbers && installmentsOn(lateNumbers)}
+				/>
+			)}
+			{toInstallmentCents > 0 && (
+				<Fact
+					label={t(split.isAhead ? 'split.ahead' : 'split.toInstallment')}
+					value={formatPesos(toInstallmentCents)}
+					detail={numbers && installmentsOn(numbers, split.dueDate)}
+				/>
+			)}
+			{remainingCents > 0 && (
+				<Fact
+					label={t('split.remaining')}
+					value={formatPesos(remainingCents)}
+					detail={split.dueDate && t('split.upTo', { date: formatWeekday(split.dueDate) })}
+				/>
+			)}
+			{debtCents >= 0 && (
+				<Fact
+					label={t('split.debt')}
+					value={formatPesos(debtCents)}
+					detail={debtCents === 0 && t('credit.paidOff')}
+				/>
+			)}
 		</>
 	)
 }

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { formatPesos } from '../../rules/money'
 import { formatDateTime } from '../i18n/dates'
+import { useSession } from '../session/session'
 import { SPACE, useColors } from '../theme'
 import { Badge, Card, Divider, Fact, HeroAmount, Notice, Stack, Text } from '../ui'
-import { STATUS_LOOKS } from './labels'
+import { operationTitle, STATUS_LOOKS } from './labels'
 import { PartyFacts, SplitFacts } from './PaymentFacts'
 
 const Outcome = ({ status, reason }) => {
 	const { t } = useTranslation()
-	const cause = status !== 'pending' && t([`receipt.reasons.${reason}`, 'receipt.reasons.other'])
+	const cause =
+		['rejected', 'returned'].includes(status) && t([`receipt.reasons.${reason}`, 'receipt.reasons.other'])
 	return <Notice {...STATUS_LOOKS[status]} title={cause} message={t(`receipt.outcome.${status}`)} />
 }
 
@@ -19,20 +21,28 @@ const Outcome = ({ status, reason }) => {
  */
 export const Receipt = ({ ref, receipt }) => {
 	const { t } = useTranslation()
-	const { type, status, amountCents, feeCents, createdAt, reference, trackingKey, split } = receipt
+	const { status, amountCents, feeCents, createdAt, settledAt, reference, trackingKey, split } = receipt
+	const ownName = useSession(state => state.user?.name)
+	// Only an operation of hers has a source account, and a pocket move pays nobody.
+	const payerName = receipt.sourceAccountId && !receipt.direction && ownName
 
 	return (
 		<Stack ref={ref} collapsable={false} style={[styles.sheet, { backgroundColor: useColors().ground }]}>
-			<HeroAmount label={t(`types.${type}`)} cents={amountCents}>
+			<HeroAmount label={operationTitle(receipt)} cents={amountCents}>
 				<Badge {...STATUS_LOOKS[status]} label={t(`receipt.status.${status}`)} />
 			</HeroAmount>
 			{status !== 'completed' && <Outcome status={status} reason={receipt.reason} />}
 			<Card>
+				<Fact label={t('receipt.payer')} value={payerName} />
+				<Fact label={t('receipt.group')} value={receipt.recipient?.groupName} />
 				<PartyFacts {...receipt} />
 				{split && status === 'completed' && <SplitFacts split={split} />}
 				<Fact label={t('payment.fee')} value={formatPesos(feeCents)} tone="success" />
 				<Divider />
 				<Fact label={t('receipt.when')} value={formatDateTime(createdAt)} />
+				{settledAt && ['returned', 'reversed'].includes(status) && (
+					<Fact label={t(`receipt.undoneAt.${status}`)} value={formatDateTime(settledAt)} />
+				)}
 				<Fact label={t('receipt.reference')} value={reference} />
 				<Fact label={t('receipt.trackingKey')} value={trackingKey} />
 			</Card>

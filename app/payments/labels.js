@@ -4,6 +4,7 @@ import { formatPesos } from '../../rules/money'
 import { MOVEMENT_KINDS } from '../../rules/movementKinds'
 import { formatPhone } from '../../rules/phone'
 import { i18n } from '../i18n'
+import { formatWeekday } from '../i18n/dates'
 
 // A party is who pays or is paid, as the review and the receipt show it: `{name, detail?}`.
 
@@ -14,6 +15,7 @@ export const STATUS_LOOKS = {
 	completed: { tone: 'success', icon: 'check' },
 	rejected: { tone: 'danger', icon: 'xmark' },
 	returned: { tone: 'warning', icon: 'rotate-left' },
+	reversed: { tone: 'warning', icon: 'rotate-left' },
 }
 
 /** Joins the parts of a detail line, leaving out the empty ones. */
@@ -41,17 +43,38 @@ export const accountParty = account => ({
 export const withLast4 = (name, digits) =>
 	[name, digits && maskNumber(digits).replace(' ', '\u00a0')].filter(Boolean).join(' ')
 
+/** One of her accounts, in one line. */
+export const accountName = account => withLast4(productName(account.productName), account.maskedNumber)
+
 /** Holder, bank and last four digits: the check digit alone misses some swapped digits. */
 export const bankDetail = ({ holderName, bankName, last4 }) => details(holderName, withLast4(bankName, last4))
 
 /** The other party of an operation. */
 export const recipientOf = ({ type, recipient, phone }) => {
 	if (phone) return { name: formatPhone(phone), detail: recipient.name }
+	if (recipient.alias) return { name: recipient.alias, detail: recipient.name }
 	return {
 		name: type === 'credit_payment' ? productName(recipient.name) : recipient.name,
 		detail: bankDetail(recipient),
 	}
 }
+
+/** What an operation did, in a few words. A pocket move says which way. */
+export const operationTitle = ({ type, direction, closesPocket }) =>
+	i18n.t(direction ? `pockets.moved.${closesPocket ? 'closed' : direction}` : `types.${type}`)
+
+/** An operation's amount for a list. A pocket move is signed as its pocket sees it. */
+export const operationAmount = ({ amountCents, direction }) =>
+	`${{ in: '+', out: '−' }[direction] ?? ''}${formatPesos(amountCents)}`
+
+/** Some consecutive installments by number, and the day that they are due, if given. */
+export const installmentsOn = (numbers, dueDate) =>
+	details(
+		numbers.length > 1
+			? i18n.t('split.numbers', { first: numbers[0], last: numbers.at(-1) })
+			: i18n.t('split.number', { number: numbers[0] }),
+		dueDate && formatWeekday(dueDate),
+	)
 
 /** A fixed amount as an option of `Chips`. Whole pesos go without their cents. */
 export const amountOption = cents => ({ value: cents, label: formatPesos(cents).replace(/\.00$/, '') })

@@ -1,3 +1,4 @@
+import { addDays, bankDate } from '../../rules/calendar.js'
 import { BORROWER, MEMBER } from '../../server/modes/sandbox/examples/people.js'
 import { expect, test } from './support/test.js'
 
@@ -24,6 +25,7 @@ test('acceptance check 6: paying 250.00 clears 100.00 of arrears and leaves 150.
 		await expect(app.fact('To arrears', '$100.00')).toBeVisible()
 		await expect(app.fact('To the installment', '$150.00')).toBeVisible()
 		await expect(app.fact('Still due afterwards', '$150.00')).toBeVisible()
+		await expect(app.fact('Whole debt after this payment', '$450.00')).toBeVisible()
 	}
 	await expectSplit()
 	await app.confirm()
@@ -107,4 +109,59 @@ test('on a small screen, too little money is said beside the button', async ({ a
 	await app.tap('Pay credit')
 	await app.tap('Continue')
 	await expect(app.text('Insufficient funds')).toBeInViewport()
+})
+
+test('Home labels what to pay now and all that she owes, and the receipt serves her treasurer', async ({
+	app,
+	sandbox,
+}) => {
+	const loan = await sandbox.groupLoan()
+	await app.signIn(await sandbox.enrol({ loan }))
+	await expect(app.button(/Group loan/)).toContainText(/To pay now\$400.00.*All that you owe\$700.00/)
+	await app.tap('Pay credit')
+	await app.tap('Continue')
+	await app.confirm()
+	await expect(app.fact('Paid by', 'Rosa Prueba')).toBeVisible()
+	await expect(app.fact('Group', loan.groupName)).toBeVisible()
+	await expect(app.fact('To arrears', '$100.00, Installment 1')).toBeVisible()
+	await expect(app.fact('To the installment', '$300.00, Installment 2')).toBeVisible()
+	await expect(app.fact('Whole debt after this payment', '$300.00')).toBeVisible()
+	await expect(app.text('Still due afterwards')).toHaveCount(0)
+})
+
+test('a paid week reads as paid, the next payment as ahead, and the last as paying off', async ({
+	app,
+	sandbox,
+	page,
+}) => {
+	const customer = await sandbox.customer({ loan: await sandbox.groupLoan() })
+	await customer.pay({ type: 'credit_payment', loanAccountId: customer.credit.id, amountCents: 400_00 })
+	await app.signIn(customer)
+	await expect(app.button(/Group loan/)).toContainText('This week is paid')
+	await app.tap(/Group loan/)
+	await expect(app.fact('To pay now', '$0.00')).toBeVisible()
+	await app.tap('Pay ahead')
+	await expect(app.option('Pay ahead')).toBeChecked()
+	await expect(app.option('Total due')).toHaveCount(0)
+	await app.tap('Continue')
+	await expect(app.fact('Payment ahead', '$300.00, Installment 3')).toBeVisible()
+	await app.confirm()
+	await app.tap('Done')
+	await expect(app.button(/Group loan/)).toContainText('Paid off')
+	await app.tap(/Group loan/)
+	await expect(page.getByRole('progressbar', { name: '3 of 3 installments paid' })).toHaveAttribute(
+		'aria-valuenow',
+		'100',
+	)
+	await expect(app.text(/^Week \d/)).toHaveCount(0)
+})
+
+test('two installments due today are paid together', async ({ app, sandbox }) => {
+	const today = bankDate(await sandbox.advanceClock(0))
+	const installments = [today, today, addDays(today, 7)].map(dueDate => ({ dueDate, amountCents: 300_00 }))
+	await app.signIn(await sandbox.enrol({ loan: { kind: 'individual', installments } }))
+	await app.tap('Pay credit')
+	await app.choose('Total due')
+	await app.tap('Continue')
+	await expect(app.fact('To the installment', '$600.00, Installments 1 to 2')).toBeVisible()
 })

@@ -12,6 +12,7 @@ import payments from './payments.js'
 import payroll from './payroll.js'
 import problems from './problems.js'
 import profile from './profile.js'
+import receipt from './receipt.js'
 
 /** Every string is `[Spanish, English]`, so neither can be left out. Each file adds its own `errors`. */
 export const STRINGS = merge(
@@ -29,4 +30,5 @@ export const STRINGS = merge(
 	payroll,
 	problems,
 	profile,
+	receipt,
 )

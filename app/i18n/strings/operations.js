@@ -86,6 +86,11 @@ export default {
 		reached: ['Llegaste a tu meta de {{goal}}', 'You reached your goal of {{goal}}'],
 		by: ['Para el {{date}}', 'By {{date}}'],
 		move: { in: ['Meter dinero', 'Move money in'], out: ['Sacar dinero', 'Move money out'] },
+		moved: {
+			in: ['Entrada al apartado', 'Moved into pocket'],
+			out: ['Salida del apartado', 'Moved out of pocket'],
+			closed: ['Cierre del apartado', 'Pocket closed'],
+		},
 		close: ['Cerrar apartado', 'Close pocket'],
 		closeTitle: ['¿Cerrar {{name}}?', 'Close {{name}}?'],
 		closeMessage: [
@@ -104,10 +109,6 @@ export default {
 			'A payment for this bill is still pending. Do not pay it again',
 		],
 		bill_amount_changed: ['El monto del recibo cambió', "The bill's amount has changed"],
-		biller_unavailable: [
-			'El servicio no responde. Inténtalo más tarde',
-			'The biller is not answering. Try again later',
-		],
 		duplicate_pocket: ['Ya tienes un apartado con este nombre', 'You already have a pocket with this name'],
 		too_many_pockets: ['Cierra un apartado antes de crear otro', 'Close a pocket before you add another'],
 		pocket_closed: ['Este apartado está cerrado', 'This pocket is closed'],

@@ -25,6 +25,13 @@ export default {
 			'CLABE de 18 dígitos, tarjeta de débito de 16 o cuenta de este banco de 11',
 			'18-digit key, 16-digit debit card or 11-digit account at this bank',
 		],
+		findBank: ['Busca el banco', 'Search for the bank'],
+		moreBanks: ['Escribe más letras para ver otros bancos.', 'Type more letters to see other banks.'],
+		needsBank: ['Elige su banco', 'Choose its bank'],
+		needsBankMessage: [
+			'«{{name}}» no está en la lista de bancos. Elige el de esta tarjeta para poder enviarle dinero.',
+			'“{{name}}” is not in the list of banks. Choose the one that issued this card to send money to it.',
+		],
 		choice: {
 			transfer: ['Banco de la tarjeta', "The card's bank"],
 			biller: ['Servicio', 'Biller'],

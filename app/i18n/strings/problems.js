@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues.js'
-import { PROBLEMS } from '../../../rules/problems.js'
+import { problemMessage, PROBLEMS } from '../../../rules/problems.js'
 
 const SPANISH = {
 	required: 'Este dato es obligatorio',
@@ -21,6 +21,7 @@ const SPANISH = {
 	destination_length: 'Una CLABE tiene 18 dígitos, una tarjeta 16 y una cuenta de este banco 11',
 	bank_required: 'Elige el banco de esta tarjeta',
 	reference_invalid: 'Esta referencia no es de este servicio. Revisa tu recibo',
+	biller_unavailable: 'El servicio no responde. Inténtalo más tarde',
 	code_length: 'El código tiene 6 dígitos',
 	activation_code_length: 'El código de activación tiene 9 dígitos',
 	email_invalid: 'Escribe el correo como nombre@ejemplo.com, sin espacios ni acentos',
@@ -39,6 +40,10 @@ const errors = mapValues(PROBLEMS, (english, problem) => [SPANISH[problem], engl
 export default {
 	errors: {
 		...errors,
+		too_long: [
+			`${SPANISH.too_long}. Usa hasta {{maxLength}} caracteres`,
+			problemMessage({ problem: 'too_long', maxLength: '{{maxLength}}' }),
+		],
 		daily_limit: [
 			`${SPANISH.daily_limit}. Hoy aún puedes enviar {{left}}`,
 			`${PROBLEMS.daily_limit}. You can still send {{left}} today`,

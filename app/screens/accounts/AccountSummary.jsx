@@ -1,21 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { toast } from 'sonner-native'
-import { formatPesos } from '../../../rules/money'
-import { copyText } from '../../device/clipboard'
-import { Button, Card, Fact, HeroAmount, Stack, Text } from '../../ui'
+import { BalanceHero, useBalanceFormat } from '../../shell'
+import { Button, Card, Fact, Stack, Text } from '../../ui'
+import { CopyKeyButton, groupKey } from './interbankKey'
 
-// Bank, city, account and check digit. The key is never kept on the phone, so offline there is none to show.
-const groupKey = key => key.replace(/(\d{3})(\d{3})(\d{11})(\d)/, '$1 $2 $3 $4')
-
+// The interbank key is never kept on the phone, so offline there is none to show.
 const InterbankKey = ({ value }) => {
 	const { t } = useTranslation()
 	const [shown, setShown] = useState(false)
-	const copy = () =>
-		copyText(value).then(
-			() => toast.success(t('accounts.keyCopied')),
-			() => toast.error(t('errors.unexpected')),
-		)
 
 	if (!shown || !value)
 		return (
@@ -33,7 +25,7 @@ const InterbankKey = ({ value }) => {
 			<Text variant="small" tone="muted">
 				{t('accounts.keyHint')}
 			</Text>
-			<Button kind="plain" icon="copy" label={t('accounts.copyKey')} onPress={copy} />
+			<CopyKeyButton kind="plain" interbankKey={value} />
 		</Stack>
 	)
 }
@@ -41,19 +33,20 @@ const InterbankKey = ({ value }) => {
 /** What is available, why that differs from the balance, and the numbers to be paid at. */
 export const AccountSummary = ({ account }) => {
 	const { t } = useTranslation()
+	const formatBalance = useBalanceFormat()
 	const { availableCents, balanceCents, pocketedCents, heldCents, status } = account
 	return (
 		<>
-			<HeroAmount label={t('accounts.available')} cents={availableCents} />
+			<BalanceHero label={t('accounts.available')} cents={availableCents} />
 			<Card>
 				<Fact
 					label={t('accounts.number')}
 					value={account.maskedNumber}
 					detail={status !== 'active' && t(`accounts.status.${status}`)}
 				/>
-				<Fact label={t('accounts.balance')} value={formatPesos(balanceCents)} />
-				<Fact label={t('accounts.pocketed')} value={pocketedCents > 0 && formatPesos(pocketedCents)} />
-				<Fact label={t('accounts.held')} value={heldCents > 0 && formatPesos(heldCents)} />
+				<Fact label={t('accounts.balance')} value={formatBalance(balanceCents)} />
+				<Fact label={t('accounts.pocketed')} value={pocketedCents > 0 && formatBalance(pocketedCents)} />
+				<Fact label={t('accounts.held')} value={heldCents > 0 && formatBalance(heldCents)} />
 				<InterbankKey value={account.interbankKey} />
 			</Card>
 		</>

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { formatPesos } from '../../../rules/money'
 import { operationsQuery } from '../../api/operations'
-import { details, recipientOf, STATUS_LOOKS, TYPE_ICONS } from '../../payments'
+import {
+	details,
+	operationAmount,
+	operationTitle,
+	recipientOf,
+	STATUS_LOOKS,
+	TYPE_ICONS,
+} from '../../payments'
 import { ROUTES } from '../../routes'
 import { Page } from '../../shell'
 import { Row } from '../../ui'
@@ -12,14 +18,14 @@ import { usePages } from './usePages'
 const OperationRow = ({ operation }) => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { id, type, status, amountCents } = operation
+	const { id, type, status } = operation
 	const isDone = status === 'completed'
 	return (
 		<Row
 			{...(isDone ? { icon: TYPE_ICONS[type] } : STATUS_LOOKS[status])}
 			title={recipientOf(operation).name}
-			detail={details(t(`types.${type}`), !isDone && t(`receipt.status.${status}`))}
-			value={formatPesos(amountCents)}
+			detail={details(operationTitle(operation), !isDone && t(`receipt.status.${status}`))}
+			value={operationAmount(operation)}
 			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId: id })}
 		/>
 	)

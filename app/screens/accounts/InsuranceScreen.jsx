@@ -5,23 +5,34 @@ import { formatDate } from '../../i18n/dates'
 import { productName } from '../../payments'
 import { Page, useOpenHelp } from '../../shell'
 import { Button, Card, Fact, HeroAmount, Notice } from '../../ui'
+import { useAccountStatus } from './useAccountStatus'
 
 export const InsuranceScreen = ({ route }) => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
 	const query = useQuery(accountsQuery)
 	const account = query.data?.find(({ id }) => id === route.params.accountId)
+	const status = useAccountStatus(account)
 	if (!account) return <Page title={t('home.accounts')} />
 	const { insurance } = account
 
 	return (
 		<Page title={productName(account.productName)} query={query}>
-			{insurance && <HeroAmount label={t('insurance.coverage')} cents={insurance.coverageCents} />}
+			{status === 'expired' && (
+				<Notice
+					tone="warning"
+					title={t('insurance.expired')}
+					message={t('insurance.expiredOn', { date: formatDate(insurance.validUntil) })}
+				/>
+			)}
+			{insurance && status !== 'expired' && (
+				<HeroAmount label={t('insurance.coverage')} cents={insurance.coverageCents} />
+			)}
 			<Card>
 				<Fact
 					label={t('insurance.policy')}
 					value={account.maskedNumber}
-					detail={t(`accounts.status.${account.status}`)}
+					detail={t(`accounts.status.${status}`)}
 				/>
 				<Fact label={t('insurance.since')} value={formatDate(account.openedAt)} />
 				<Fact label={t('insurance.until')} value={insurance && formatDate(insurance.validUntil)} />

@@ -1,39 +1,44 @@
+import sortBy from 'lodash/sortBy'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { splitPayment } from '../../../rules/loans'
+import { LOAN_STANDINGS, splitPayment } from '../../../rules/loans'
 import { formatPesos, parseAmount } from '../../../rules/money'
-import { formatWeekday } from '../../i18n/dates'
 import {
 	accountParty,
 	affordable,
 	ContinueFooter,
+	details,
+	installmentsOn,
 	SourceField,
 	useSource,
 	useStartReview,
 } from '../../payments'
-import { asIs, Loaded, Page, useForm } from '../../shell'
-import { AmountField, Choices, EmptyState } from '../../ui'
+import { asIs, Loaded, Page, useBalanceFormat, useForm } from '../../shell'
+import { AmountField, Card, Choices, EmptyState, Fact, Notice } from '../../ui'
+import { upToDateKey } from './LoanStanding'
 
-const amountOptions = (t, { nextDueCents, nextDueDate, totalDueCents, arrearsCents }) =>
-	[
-		nextDueDate && {
-			value: 'next',
-			label: t('credit.nextInstallment'),
-			detail: formatWeekday(nextDueDate),
-			amount: formatPesos(nextDueCents),
-		},
-		{
-			value: 'total',
-			label: t('credit.totalDue'),
-			detail: arrearsCents > 0 && t('credit.includesArrears', { amount: formatPesos(arrearsCents) }),
-			amount: formatPesos(totalDueCents),
-		},
-		{ value: 'other', label: t('payment.otherAmount') },
-	].filter(Boolean)
+/** With the present period paid, the next installment and the total due are one thing: paying ahead. */
+const amountOptions = (t, loan) => {
+	const { nextDueCents, nextDueDate, totalDueCents, arrearsCents } = loan
+	const next = nextDueDate && {
+		value: 'next',
+		label: t(loan.standing === 'up_to_date' ? 'credit.payAhead' : 'credit.nextInstallment'),
+		detail: installmentsOn(loan.nextNumbers, nextDueDate),
+		amount: formatPesos(nextDueCents),
+	}
+	const total = loan.standing !== 'up_to_date' && {
+		value: 'total',
+		label: t('credit.totalDue'),
+		detail: arrearsCents > 0 && t('credit.includesArrears', { amount: formatPesos(arrearsCents) }),
+		amount: formatPesos(totalDueCents),
+	}
+	return [next, total, { value: 'other', label: t('payment.otherAmount') }].filter(Boolean)
+}
 
 const PayLoan = ({ source, account, loanChoice }) => {
 	const { t } = useTranslation()
 	const review = useStartReview()
+	const formatBalance = useBalanceFormat()
 	const { loan } = account
 
 	// The cap applies before the funds check.
@@ -52,7 +57,7 @@ const PayLoan = ({ source, account, loanChoice }) => {
 		onSubmit: ({ amountCents }) =>
 			review(source.account, {
 				payment: { type: 'credit_payment', loanAccountId: account.id, amountCents },
-				to: accountParty(account),
+				to: { ...accountParty(account), detail: details(loan.groupName, account.maskedNumber) },
 				split: splitPayment(loan, amountCents),
 			}),
 	})
@@ -66,6 +71,9 @@ const PayLoan = ({ source, account, loanChoice }) => {
 			footer={<ContinueFooter form={form} account={source.account} problem={!isOther && amount.error} />}
 		>
 			{loanChoice}
+			{loan.standing === 'up_to_date' && (
+				<Notice tone="success" title={t(upToDateKey(loan))} message={t('credit.aheadHint')} />
+			)}
 			<SourceField source={source} />
 			<Choices label={t('credit.howMuch')} options={amountOptions(t, loan)} {...form.choice('option')} />
 			{isOther && (
@@ -76,21 +84,27 @@ const PayLoan = ({ source, account, loanChoice }) => {
 					{...amount}
 				/>
 			)}
+			<Card>
+				<Fact label={t('credit.debt')} value={formatBalance(loan.debtCents)} />
+			</Card>
 		</Page>
 	)
 }
 
-/** Pays the loan in `accountId`, or her first with something due. */
+/** Pays the loan in `accountId`, or the one that most needs paying. */
 export const PayCreditScreen = ({ route }) => {
 	const { t } = useTranslation()
 	const source = useSource()
 	const [chosenId, choose] = useState(route.params?.accountId)
-	const owing = source.query.data?.filter(({ loan }) => loan?.totalDueCents > 0) ?? []
+	const owing = sortBy(
+		source.query.data?.filter(({ loan }) => loan?.totalDueCents > 0),
+		({ loan }) => LOAN_STANDINGS.indexOf(loan.standing),
+	)
 	const account = owing.find(({ id }) => id === chosenId) ?? owing[0]
 
 	if (!account) {
 		return (
-			<Page title={t('actions.payCredit')}>
+			<Page title={t('actions.payCredit')} query={source.query}>
 				<Loaded query={source.query}>
 					{() => <EmptyState icon="check" tone="success" title={t('credit.nothingDue')} />}
 				</Loaded>
@@ -106,5 +120,13 @@ export const PayCreditScreen = ({ route }) => {
 	const loanChoice = owing.length > 1 && (
 		<Choices label={t('credit.which')} options={options} value={account.id} onChange={choose} />
 	)
-	return <PayLoan key={account.id} source={source} account={account} loanChoice={loanChoice} />
+	// Once the loan stands otherwise, what she chose may no longer be on offer.
+	return (
+		<PayLoan
+			key={`${account.id} ${account.loan.standing}`}
+			source={source}
+			account={account}
+			loanChoice={loanChoice}
+		/>
+	)
 }

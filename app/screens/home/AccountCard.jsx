@@ -1,55 +1,80 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { formatPesos } from '../../../rules/money'
-import { formatWeekday } from '../../i18n/dates'
 import { details, productName } from '../../payments'
 import { ROUTES } from '../../routes'
-import { Badge, Inline, RowCard } from '../../ui'
+import { useBalanceFormat } from '../../shell'
+import { Button, Divider, Fact, Row, RowCard, Stack, useCardStyle } from '../../ui'
+import { useAccountStatus } from '../accounts/useAccountStatus'
+import { isFinished, LoanStanding } from '../credit/LoanStanding'
 
-const LOOKS = {
-	savings: { icon: 'wallet', route: ROUTES.ACCOUNT },
-	credit: { icon: 'hand-holding-dollar', route: ROUTES.CREDIT },
-	insurance: { icon: 'shield-heart', route: ROUTES.INSURANCE },
-}
-
-const LoanBadges = ({ loan: { nextDueDate, arrearsCents, totalDueCents } }) => {
+const SavingsCard = ({ account, ...row }) => {
 	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const receive = () => navigation.navigate(ROUTES.RECEIVE, { accountId: account.id })
 	return (
-		<Inline wrap>
-			{nextDueDate && (
-				<Badge icon="calendar-day" label={t('credit.nextDue', { date: formatWeekday(nextDueDate) })} />
+		<View style={useCardStyle()}>
+			<Row icon="wallet" value={useBalanceFormat()(account.availableCents)} {...row} />
+			{account.status === 'active' && (
+				<>
+					<Divider />
+					<Button kind="plain" icon="arrow-down" label={t('receive.title')} onPress={receive} />
+				</>
 			)}
-			{arrearsCents > 0 && (
-				<Badge
-					tone="warning"
-					icon="triangle-exclamation"
-					label={t('credit.inArrears', { amount: formatPesos(arrearsCents) })}
-				/>
-			)}
-			{totalDueCents === 0 && <Badge tone="success" icon="check" label={t('credit.paidOff')} />}
-		</Inline>
+		</View>
 	)
 }
 
-/** One account on Home: what she has in savings, owes next on a loan, or is insured for. */
+const LoanCard = ({ account: { loan }, ...row }) => {
+	const { t } = useTranslation()
+	const formatBalance = useBalanceFormat()
+	return (
+		<RowCard icon="hand-holding-dollar" {...row}>
+			<Stack gap="sm">
+				<Fact
+					strong
+					label={t('credit.dueNow')}
+					value={loan.dueNowCents > 0 && formatBalance(loan.dueNowCents)}
+				/>
+				<LoanStanding loan={loan} />
+				<Fact label={t('credit.debt')} value={!isFinished(loan) && formatBalance(loan.debtCents)} />
+			</Stack>
+		</RowCard>
+	)
+}
+
+const InsuranceCard = ({ title, detail, onPress }) => (
+	<RowCard icon="shield-heart" title={title} detail={detail} onPress={onPress} />
+)
+
+const TYPES = {
+	savings: { Card: SavingsCard, route: ROUTES.ACCOUNT },
+	credit: { Card: LoanCard, route: ROUTES.CREDIT },
+	insurance: { Card: InsuranceCard, route: ROUTES.INSURANCE },
+}
+
+/** One account on Home: what she has in savings, has to pay on a loan, or is insured for. */
 export const AccountCard = ({ account }) => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { id, type, status, loan, insurance } = account
-	const cents = type === 'savings' ? account.availableCents : loan?.nextDueCents || undefined
-	const about = insurance
-		? t('accounts.coverage', { amount: formatPesos(insurance.coverageCents) })
-		: loan?.groupName
+	const status = useAccountStatus(account)
+	const { Card, route } = TYPES[account.type]
+	const { loan, insurance } = account
+	const coverage =
+		insurance &&
+		status === 'active' &&
+		t('accounts.coverage', { amount: formatPesos(insurance.coverageCents) })
 
 	return (
-		<RowCard
-			icon={LOOKS[type].icon}
+		<Card
+			account={account}
 			title={productName(account.productName)}
-			detail={details(about ?? account.maskedNumber, status !== 'active' && t(`accounts.status.${status}`))}
-			value={cents !== undefined && formatPesos(cents)}
-			onPress={() => navigation.navigate(LOOKS[type].route, { accountId: id })}
-		>
-			{loan && <LoanBadges loan={loan} />}
-		</RowCard>
+			detail={details(
+				coverage || loan?.groupName || account.maskedNumber,
+				status !== 'active' && t(`accounts.status.${status}`),
+			)}
+			onPress={() => navigation.navigate(route, { accountId: account.id })}
+		/>
 	)
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { operationUnavailable, Refusal } from '../../platform/refusal.js'
+import { operationUnavailable, Refusal, ruleRefusal } from '../../platform/refusal.js'
 
 /** The `destination` of every payment for one bill. */
 export const billDestination = (biller, reference) => `${biller.id}:${reference}`
@@ -48,6 +48,6 @@ export const quoteBill = async (context, biller, reference) => {
 		return { amountCents: bill.amountCents }
 	} catch (err) {
 		context.log.warn({ err }, 'bill look-up failed')
-		return new Refusal(422, 'biller_unavailable', 'The biller is not answering. Try again later')
+		return ruleRefusal('biller_unavailable')
 	}
 }

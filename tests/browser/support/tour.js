@@ -39,6 +39,7 @@ export const tourEveryScreen = async ({ app, sandbox, language, stop }) => {
 	await stop(ROUTES.HOME_TAB)
 
 	await peek('accounts.products.savings', ROUTES.ACCOUNT)
+	await peek('receive.title', ROUTES.RECEIVE)
 	await peek('accounts.products.life', ROUTES.INSURANCE)
 	await open(t('accounts.products.group'), ROUTES.CREDIT)
 	await open(new RegExp(`^${t('credit.pay')}$`), ROUTES.PAY_CREDIT)

@@ -1,0 +1,66 @@
+export default {
+	receipt: {
+		title: ['Comprobante', 'Receipt'],
+		payer: ['Pagó', 'Paid by'],
+		group: ['Grupo', 'Group'],
+		undoneAt: { returned: ['Devuelta el', 'Returned on'], reversed: ['Anulada el', 'Reversed on'] },
+		when: ['Fecha y hora', 'Date and time'],
+		reference: ['Referencia', 'Reference'],
+		trackingKey: ['Clave de rastreo', 'Tracking key'],
+		share: ['Compartir', 'Share'],
+		saved: ['Comprobante guardado en tu galería', 'Receipt saved to your gallery'],
+		saveDenied: [
+			'No se guardó: la app no tiene permiso para agregar fotos. Puedes darlo en Ajustes, o usar Compartir.',
+			'Nothing was saved: the app may not add photos. You can allow it in Settings, or use Share.',
+		],
+		askTitle: ['¿Guardar comprobantes en tu galería?', 'Save receipts to your gallery?'],
+		askMessage: [
+			'Quien use este teléfono podrá verlos.',
+			'Anyone who uses this phone will be able to see them.',
+		],
+		allow: ['Permitir', 'Allow'],
+		deny: ['No permitir', "Don't allow"],
+		imageFailed: ['No pudimos crear la imagen. Inténtalo de nuevo', 'We could not make the image. Try again'],
+		status: {
+			pending: ['En proceso', 'Pending'],
+			completed: ['Completada', 'Completed'],
+			rejected: ['Rechazada', 'Rejected'],
+			returned: ['Devuelta', 'Returned'],
+			reversed: ['Anulada', 'Reversed'],
+		},
+		outcome: {
+			pending: [
+				'Tu dinero está apartado mientras llega la respuesta. No vuelvas a pagar: este comprobante se actualiza solo.',
+				'Your money is set aside while we wait for the answer. Do not pay again: this receipt updates by itself.',
+			],
+			rejected: ['No se te cobró nada.', 'Nothing was charged.'],
+			returned: ['Todo el dinero regresó a tu cuenta.', 'All of the money is back in your account.'],
+			reversed: [
+				'El banco anuló este pago y te devolvió el dinero.',
+				'The bank reversed this payment and gave you the money back.',
+			],
+		},
+		reasons: {
+			'01': ['Esa cuenta no existe.', 'That account does not exist.'],
+			'02': ['Esa cuenta está bloqueada.', 'That account is blocked.'],
+			'03': ['Esa cuenta fue cancelada.', 'That account was cancelled.'],
+			'06': ['Esa cuenta no es de ese banco.', 'That account is not at that bank.'],
+			20: ['Esa cuenta superaría su saldo máximo.', 'That account would go over its maximum balance.'],
+			21: [
+				'Esa cuenta superaría su límite de depósitos del mes.',
+				'That account would go over its monthly deposit limit.',
+			],
+			other: ['Quien debía recibir el pago no lo aceptó.', 'The receiving side did not accept the payment.'],
+		},
+	},
+	split: {
+		toArrears: ['A tu atraso', 'To arrears'],
+		toInstallment: ['A tu pago actual', 'To the installment'],
+		ahead: ['Pago adelantado', 'Payment ahead'],
+		number: ['Pago {{number}}', 'Installment {{number}}'],
+		numbers: ['Pagos {{first}} a {{last}}', 'Installments {{first}} to {{last}}'],
+		remaining: ['Falta por cubrir', 'Still due afterwards'],
+		upTo: ['Hasta el {{date}}', 'Up to {{date}}'],
+		debt: ['Deuda total después de este pago', 'Whole debt after this payment'],
+	},
+}

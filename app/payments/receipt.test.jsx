@@ -1,0 +1,41 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { signIn, tap } from '../testing/app'
+import { gallery } from '../testing/mocks/cameraRoll'
+import { FIXTURES, standIn } from '../testing/standIn'
+
+const openReceiptOf = async fields => {
+	const operation = { ...FIXTURES['POST /operations'], createdAt: '2027-01-06T18:00:00.000Z', ...fields }
+	standIn.on('GET /operations', () => [200, { items: [operation], nextCursor: null }])
+	standIn.on('GET /operations/{id}', () => [200, operation])
+	await signIn()
+	await userEvent.press(await screen.findByRole('tab', { name: 'Payments' }))
+	await tap(/Receipts/)
+	await tap(new RegExp(operation.recipient.alias ?? operation.recipient.name))
+}
+
+test("a returned transfer has its return's own date and cause", async () => {
+	await openReceiptOf({ status: 'returned', reason: '01', settledAt: '2027-01-11T18:00:00.000Z' })
+	expect(await screen.findByLabelText(/^Returned on, Jan 11, 2027/)).toBeOnTheScreen()
+	expect(screen.getByLabelText(/^Date and time, Jan 6, 2027/)).toBeOnTheScreen()
+	expect(screen.getByText('That account does not exist.')).toBeOnTheScreen()
+})
+
+test('a bill has her name for its biller, and a reversal blames nobody else', async () => {
+	await openReceiptOf({
+		type: 'bill',
+		status: 'reversed',
+		recipient: { name: 'Agua Municipal', alias: 'Puesto' },
+	})
+	expect(await screen.findByLabelText('To, Puesto, Agua Municipal')).toBeOnTheScreen()
+	expect(screen.getByText(/The bank reversed this payment/)).toBeOnTheScreen()
+	expect(screen.queryByText(/receiving side/)).toBeNull()
+})
+
+test('a double tap on Save stores one image', async () => {
+	await openReceiptOf({})
+	const save = await screen.findByRole('button', { name: 'Save' })
+	fireEvent.press(save)
+	fireEvent.press(save)
+	await screen.findByText('Receipt saved to your gallery')
+	expect(gallery).toHaveLength(1)
+})
