@@ -1,19 +1,27 @@
 import once from 'lodash/once'
 import { useDeferredValue, useMemo, useState } from 'react'
-import { foldText } from '../../rules/text'
+import { parsePhone } from '../../rules/phone'
+import { foldText, parseDigits } from '../../rules/text'
+
+/** What to look for: the text itself and, if it is a number, its bare digits. */
+const formsOf = typed => [foldText(typed), parsePhone(typed).value, parseDigits(typed).value].filter(Boolean)
 
 /**
- * Narrows `items` to those whose `textOf(item)` contains what she types, ignoring case and accents.
- * Spread `field` on a `SearchField`. Pass a `textOf` that is declared outside the component.
+ * Narrows `items` to those whose `textOf(item)` contains what she types, ignoring case, accents and how
+ * a number is spaced. Spread `field` on a `SearchField`. Pass a `textOf` that is declared outside the
+ * component. The search starts over whenever `scope` changes.
  */
-export const useSearch = (items, textOf) => {
-	const [typed, setTyped] = useState('')
-	const wanted = foldText(useDeferredValue(typed))
+export const useSearch = (items, textOf, scope) => {
+	const [search, setSearch] = useState({ scope, typed: '' })
+	if (search.scope !== scope) setSearch({ scope, typed: '' })
+	const wanted = useDeferredValue(search.typed)
 	// Folding hundreds of names is put off until she types, and then done once.
 	const foldedTexts = useMemo(() => once(() => items.map(item => foldText(textOf(item)))), [items, textOf])
-	const matches = useMemo(
-		() => (wanted ? items.filter((item, at) => foldedTexts()[at].includes(wanted)) : items),
-		[items, foldedTexts, wanted],
-	)
-	return { matches, field: { value: typed, onChangeText: setTyped } }
+	const matches = useMemo(() => {
+		const forms = formsOf(wanted)
+		return forms.length
+			? items.filter((item, at) => forms.some(form => foldedTexts()[at].includes(form)))
+			: items
+	}, [items, foldedTexts, wanted])
+	return { matches, field: { value: search.typed, onChangeText: typed => setSearch({ scope, typed }) } }
 }

@@ -29,7 +29,7 @@ test('acceptance check 3: three steps and four taps lead to a receipt with fee 0
 	const customer = await startTransfer(app, sandbox, '250')
 	await expect(app.text('Step 3 of 3')).toBeVisible()
 	await expect(app.text('No commission')).toBeVisible()
-	await expect(app.fact('To', 'Beto, BBVA BANCOMER')).toContainText('7899')
+	await expect(app.fact('To', 'Beto, BBVA')).toContainText('7899')
 	await expect(app.fact('Available afterwards', '$750.00')).toBeVisible()
 	await app.confirm()
 
@@ -100,7 +100,7 @@ test("a new recipient at this bank is shown by her holder's name, and gets the w
 	await expect(app.fact('Available balance', '$900.50')).toBeVisible()
 })
 
-test('a card needs its bank', async ({ app, sandbox }) => {
+test('a card needs its bank, which a search finds by a former name too', async ({ app, sandbox }) => {
 	await app.signIn(await sandbox.enrol())
 	await app.tap('Transfer')
 	await app.tap('Add recipient')
@@ -108,9 +108,10 @@ test('a card needs its bank', async ({ app, sandbox }) => {
 	await app.fill('Interbank key', '4111 1111 1111 1111')
 	await app.tap('Save and continue')
 	await expect(app.text('Choose the bank that issued this card')).toBeVisible()
-	await app.choose('AZTECA')
+	await app.fill("The card's bank", 'bansefi')
+	await app.choose('Banco del Bienestar')
 	await app.tap('Save and continue')
-	await expect(app.text(/^AZTECA.*1111/)).toBeVisible()
+	await expect(app.text(/^Banco del Bienestar.*1111/)).toBeVisible()
 })
 
 test('a wrong PIN can be corrected on the same review', async ({ app, sandbox }) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AIRTIME_LIMIT_CENTS } from '../../../rules/limits'
 import { formatPhone } from '../../../rules/phone'
 import { carriersQuery } from '../../api/catalog'
+import { editPayee } from '../../api/payees'
 import {
 	affordable,
 	amountOption,
@@ -41,12 +42,15 @@ export const AirtimeAmountScreen = ({ route }) => {
 			...SAVE_PAYEE_FIELDS,
 		},
 		initial: { carrier: payee?.carrier ?? '', alias: name ?? '' },
-		onSubmit: ({ carrier, amountCents, alias }) =>
+		onSubmit: ({ carrier, amountCents, alias }) => {
+			// Numbers move between carriers. If this is lost, she only has to choose again next time.
+			if (payee && payee.carrier !== carrier.id) editPayee(payee.id, { carrier: carrier.id }).catch(() => {})
 			review(source.account, {
 				payment: { type: 'airtime', phone, carrier: carrier.id, amountCents },
 				to: { name: formatPhone(phone), detail: details(name, carrier.name) },
 				payeeToSave: alias && { kind: 'airtime', alias, destination: phone, carrier: carrier.id },
-			}),
+			})
+		},
 	})
 	const { error: amountError, ...amount } = form.choice('amountCents')
 	const amounts = amountsOf(form.values)
@@ -55,6 +59,7 @@ export const AirtimeAmountScreen = ({ route }) => {
 		<Page
 			title={formatPhone(phone)}
 			subtitle={name}
+			query={source.query}
 			footer={
 				<ContinueFooter form={form} account={source.account} problem={amounts.length > 0 && amountError} />
 			}

@@ -3,23 +3,31 @@ import { useTranslation } from 'react-i18next'
 import { parseAmount } from '../../../rules/money'
 import { billQuery } from '../../api/catalog'
 import { errorMessage } from '../../i18n/errors'
-import { affordable, ContinueFooter, SourceField, useSource, useStartReview } from '../../payments'
+import { affordable, ContinueFooter, details, SourceField, useSource, useStartReview } from '../../payments'
 import { Loaded, Page, useForm } from '../../shell'
 import { AmountField, Button, EmptyState, HeroAmount } from '../../ui'
 import { SAVE_PAYEE_FIELDS, SavePayeeFields } from '../payees/SavePayeeFields'
 import { usePayees } from '../payees/usePayees'
 
+const NOT_PAYABLE_LOOKS = {
+	bill_paid: { icon: 'check', tone: 'success' },
+	bill_pending: { icon: 'clock', tone: 'warning' },
+}
+
 export const BillAmountScreen = ({ navigation, route }) => {
 	const { t } = useTranslation()
 	const { biller, reference } = route.params
 	const bill = useQuery(billQuery(biller, reference))
-	const isSaved = usePayees('biller').all.some(
+	const saved = usePayees('biller').all.find(
 		payee => payee.billerId === biller.id && payee.destination === reference,
 	)
 	const source = useSource()
 	const review = useStartReview()
 	const owedCents = bill.data?.amountCents
 	const about = t('bills.reference', { reference })
+	const target = saved
+		? { payeeId: saved.id, payeeRevision: saved.revision }
+		: { billerId: biller.id, reference }
 
 	const form = useForm({
 		fields: {
@@ -30,17 +38,16 @@ export const BillAmountScreen = ({ navigation, route }) => {
 		initial: { alias: biller.name },
 		onSubmit: ({ amountCents, alias }) =>
 			review(source.account, {
-				payment: { type: 'bill', billerId: biller.id, reference, amountCents },
-				to: { name: biller.name, detail: about },
+				payment: { type: 'bill', ...target, amountCents },
+				to: saved
+					? { name: saved.alias, detail: details(biller.name, about) }
+					: { name: biller.name, detail: about },
 				payeeToSave: alias && { kind: 'biller', alias, billerId: biller.id, destination: reference },
 			}),
 	})
 
 	if (bill.error?.field === 'reference') {
-		const look =
-			bill.error.code === 'bill_paid'
-				? { icon: 'check', tone: 'success' }
-				: { icon: 'question', tone: 'warning' }
+		const look = NOT_PAYABLE_LOOKS[bill.error.code] ?? { icon: 'question', tone: 'warning' }
 		return (
 			<Page
 				title={biller.name}
@@ -56,6 +63,7 @@ export const BillAmountScreen = ({ navigation, route }) => {
 		<Page
 			title={biller.name}
 			subtitle={about}
+			query={source.query}
 			footer={
 				bill.data && (
 					<ContinueFooter
@@ -75,7 +83,7 @@ export const BillAmountScreen = ({ navigation, route }) => {
 							<AmountField autoFocus label={t('payment.amount')} {...form.text('amountCents')} />
 						)}
 						<SourceField source={source} />
-						{!isSaved && <SavePayeeFields form={form} label={t('bills.save')} />}
+						{!saved && <SavePayeeFields form={form} label={t('bills.save')} />}
 					</>
 				)}
 			</Loaded>

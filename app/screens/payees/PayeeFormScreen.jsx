@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
-import { parseReference } from '../../../rules/bills'
+import { parseReference, takesLetters } from '../../../rules/bills'
 import { destinationKind, parseDestination } from '../../../rules/destinations'
 import { parsePhone } from '../../../rules/phone'
 import { parseAlias, withoutSeparators } from '../../../rules/text'
@@ -19,15 +20,17 @@ import {
 	useLeaveGuard,
 	WriteButton,
 } from '../../shell'
-import { Chips, TextField } from '../../ui'
+import { Chips, Notice, TextField } from '../../ui'
+import { BankPicker } from './BankPicker'
 
 const isCard = destination => destinationKind(withoutSeparators(destination)) === 'card'
 
 /** Each kind has a destination, and one choice from a catalogue that goes with it. */
 const KINDS = {
 	transfer: {
-		choice: { name: 'bankName', query: banksQuery, by: 'name', problem: 'bank_required', needed: isCard },
+		choice: { name: 'bankCode', query: banksQuery, by: 'code', problem: 'bank_required', needed: isCard },
 		parse: parseDestination,
+		Picker: BankPicker,
 	},
 	biller: {
 		choice: { name: 'billerId', query: billersQuery, by: 'id', problem: 'unknown_biller' },
@@ -39,20 +42,21 @@ const KINDS = {
 	},
 }
 
+const CatalogChips = ({ items, ...choice }) => (
+	<Chips options={items.map(({ id, name }) => ({ value: id, label: name }))} {...choice} />
+)
+
 const PayeeForm = ({ payee, kind, then }) => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { choice, parse } = KINDS[kind]
+	const { choice, parse, Picker = CatalogChips } = KINDS[kind]
 	const catalog = useQuery(choice.query)
 	const needsChoice = values => choice.needed?.(values.destination) ?? true
+	const itemOf = values => catalog.data?.find(item => item[choice.by] === values[choice.name])
 
 	const form = useForm({
 		fields: {
-			destination: (text, values) =>
-				parse(
-					text,
-					catalog.data?.find(item => item[choice.by] === values[choice.name]),
-				),
+			destination: (text, values) => parse(text, itemOf(values)),
 			[choice.name]: (value, values) =>
 				needsChoice(values) ? chosen(choice.problem)(value) : { value: undefined },
 			alias: parseAlias,
@@ -60,11 +64,11 @@ const PayeeForm = ({ payee, kind, then }) => {
 		initial: payee && {
 			destination: payee.destination,
 			alias: payee.alias,
-			[choice.name]: payee[choice.name] ?? '',
+			[choice.name]: (needsChoice(payee) && payee[choice.name]) || '',
 		},
-		onSubmit: async (fields, idempotencyKey) => {
+		onSubmit: async (fields, idempotencyKey, changed) => {
 			const saved = await (payee
-				? editPayee(payee.id, fields)
+				? editPayee(payee.id, changed)
 				: addPayee({ ...fields, kind, idempotencyKey }))
 			if (then) return navigation.replace(then, { payee: saved })
 			toast.success(t('payees.savedOne'))
@@ -72,11 +76,10 @@ const PayeeForm = ({ payee, kind, then }) => {
 		},
 	})
 
-	const remove = useMutation({
-		mutationFn: () => deletePayee(payee.id),
-		onSuccess: () => navigation.goBack(),
-	})
+	const remove = useMutation({ mutationFn: () => deletePayee(payee.id) })
 	useLeaveGuard({ ...form, busy: form.busy || remove.isPending })
+
+	const biller = kind === 'biller' && itemOf(form.values)
 
 	const confirmRemove = async () => {
 		const question = {
@@ -92,26 +95,21 @@ const PayeeForm = ({ payee, kind, then }) => {
 			subtitle={then && t('payment.step', { step: 1 })}
 			footer={<FormFooter form={form} label={t(then ? 'payees.saveAndContinue' : 'common.save')} />}
 		>
+			{payee?.needsBank && <Notice message={t('payees.needsBankMessage', { name: payee.bankName })} />}
 			<TextField label={t('payees.alias')} autoCapitalize="words" {...form.text('alias')} />
 			<TextField
 				label={t(`payees.destination.${kind}`)}
 				hint={kind === 'transfer' && t('payees.destinationHint')}
-				inputMode="numeric"
+				inputMode={biller && takesLetters(biller) ? 'text' : 'numeric'}
 				{...form.text('destination')}
 			/>
 			{needsChoice(form.values) && (
 				<Loaded query={catalog}>
-					{items => (
-						<Chips
-							label={t(`payees.choice.${kind}`)}
-							options={items.map(item => ({ value: item[choice.by], label: item.name }))}
-							{...form.choice(choice.name)}
-						/>
-					)}
+					{items => <Picker items={items} label={t(`payees.choice.${kind}`)} {...form.choice(choice.name)} />}
 				</Loaded>
 			)}
 			<ErrorNotice error={remove.error} />
-			{payee && (
+			{payee && !then && (
 				<WriteButton
 					kind="danger"
 					icon="trash"
@@ -125,10 +123,13 @@ const PayeeForm = ({ payee, kind, then }) => {
 }
 
 /** Adds a payee of a `kind`, or edits `payeeId`. With `then`, it goes on to that screen with the new payee. */
-export const PayeeFormScreen = ({ route: { params } }) => {
+export const PayeeFormScreen = ({ navigation, route: { params } }) => {
 	const { t } = useTranslation()
 	const query = useQuery(payeesQuery)
 	const payee = query.data?.find(({ id }) => id === params.payeeId)
+	// It leaves the list when it is deleted, whether or not the answer to deleting arrived.
+	const isGone = Boolean(params.payeeId && query.data && !payee)
+	useFocusEffect(useCallback(() => void (isGone && navigation.goBack()), [isGone, navigation]))
 	if (!params.payeeId || payee?.destination) return <PayeeForm {...params} payee={payee} />
 
 	// The copy that the phone keeps has no full number, so the form waits for the bank's.

@@ -1,11 +1,12 @@
 import { formatPhone } from '../../../rules/phone'
-import { bankDetail, TYPE_ICONS } from '../../payments'
+import { i18n } from '../../i18n'
+import { bankDetail, details, TYPE_ICONS } from '../../payments'
 import { Row } from '../../ui'
 
 export const PAYEE_ICONS = { transfer: 'user', biller: TYPE_ICONS.bill, airtime: TYPE_ICONS.airtime }
 
 const DETAILS = {
-	transfer: bankDetail,
+	transfer: payee => details(bankDetail(payee), payee.needsBank && i18n.t('payees.needsBank')),
 	biller: payee => payee.destination,
 	airtime: payee => formatPhone(payee.destination),
 }

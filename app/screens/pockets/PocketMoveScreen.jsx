@@ -1,24 +1,24 @@
-import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../../rules/money'
-import { accountsQuery } from '../../api/accounts'
-import { amountWithin, ContinueFooter, useStartReview } from '../../payments'
+import { accountName, amountWithin, ContinueFooter, useStartReview } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Page, useForm } from '../../shell'
-import { AmountField } from '../../ui'
+import { AmountField, Card, Fact } from '../../ui'
+import { usePocket } from './usePocket'
 
 export const PocketMoveScreen = ({ route }) => {
 	const { t } = useTranslation()
-	const { pocket, direction } = route.params
-	const account = useQuery(accountsQuery).data?.find(({ id }) => id === pocket.accountId)
-	const fundsCents = (direction === 'in' ? account?.availableCents : pocket.balanceCents) ?? 0
+	const { pocketId, direction } = route.params
+	const { queries, pocket, account } = usePocket(pocketId)
 	const review = useStartReview()
 
 	const form = useForm({
-		fields: { amountCents: amountWithin(fundsCents) },
+		fields: {
+			amountCents: amountWithin(direction === 'in' ? account?.availableCents : pocket?.balanceCents),
+		},
 		onSubmit: ({ amountCents }) =>
 			review(account, {
-				payment: { type: 'pocket_move', pocketId: pocket.id, direction, amountCents },
+				payment: { type: 'pocket_move', pocketId, direction, amountCents },
 				to: { name: pocket.name },
 				returnTo: ROUTES.POCKETS,
 			}),
@@ -27,15 +27,21 @@ export const PocketMoveScreen = ({ route }) => {
 	return (
 		<Page
 			title={t(`pockets.move.${direction}`)}
-			subtitle={pocket.name}
+			subtitle={pocket?.name}
+			query={queries}
 			footer={<ContinueFooter form={form} account={account} />}
 		>
-			<AmountField
-				autoFocus
-				label={t('payment.amount')}
-				hint={t('payment.available', { amount: formatPesos(fundsCents) })}
-				{...form.text('amountCents')}
-			/>
+			<AmountField autoFocus label={t('payment.amount')} {...form.text('amountCents')} />
+			{account && (
+				<Card>
+					<Fact label={t('pockets.balance')} value={formatPesos(pocket.balanceCents)} />
+					<Fact
+						label={t('accounts.available')}
+						value={formatPesos(account.availableCents)}
+						detail={accountName(account)}
+					/>
+				</Card>
+			)}
 		</Page>
 	)
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../../rules/money'
 import { formatDate } from '../../i18n/dates'
 import { details } from '../../payments'
+import { useBalanceFormat } from '../../shell'
 import { ProgressBar, Stack, Text } from '../../ui'
 
 /** Whether a pocket has anything for `PocketProgress` to show. */
@@ -10,11 +11,12 @@ export const hasTarget = pocket => Boolean(pocket.goalCents || pocket.targetDate
 /** How near a pocket is to its goal and date. */
 export const PocketProgress = ({ pocket: { balanceCents, goalCents, targetDate } }) => {
 	const { t } = useTranslation()
+	const formatBalance = useBalanceFormat()
 	const reached = balanceCents >= goalCents
 	const words = details(
 		goalCents &&
 			t(reached ? 'pockets.reached' : 'pockets.toGo', {
-				left: formatPesos(goalCents - balanceCents),
+				left: formatBalance(goalCents - balanceCents),
 				goal: formatPesos(goalCents),
 			}),
 		targetDate && t('pockets.by', { date: formatDate(targetDate) }),

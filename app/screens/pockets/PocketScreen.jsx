@@ -1,28 +1,29 @@
-import { useMutation, useQuery } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { formatPesos } from '../../../rules/money'
-import { closePocket, pocketsQuery } from '../../api/pockets'
-import { useMoneyActions } from '../../payments'
+import { closePocket } from '../../api/pockets'
+import { accountName, useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
-import { ask, ErrorNotice, Page, WriteButton } from '../../shell'
-import { Card, HeroAmount } from '../../ui'
+import { ask, BalanceHero, ErrorNotice, Page, WriteButton } from '../../shell'
+import { Card, Fact } from '../../ui'
 import { hasTarget, PocketProgress } from './PocketProgress'
+import { usePocket } from './usePocket'
 
 export const PocketScreen = ({ navigation, route }) => {
 	const { t } = useTranslation()
 	const { pocketId } = route.params
-	const query = useQuery(pocketsQuery)
-	const pocket = query.data?.find(({ id }) => id === pocketId)
-	const { start } = useMoneyActions()
+	const { queries, pocket, account } = usePocket(pocketId)
+	const { disabled, start } = useMoneyActions()
 
 	const close = useMutation({
 		mutationFn: () => closePocket(pocketId),
 		onSuccess: () => toast.success(t('pockets.closed')),
 	})
 	// It leaves the list when it closes, whether or not the answer to closing arrived.
-	useEffect(() => void (!pocket && navigation.popTo(ROUTES.POCKETS)), [pocket, navigation])
+	useFocusEffect(useCallback(() => void (!pocket && navigation.popTo(ROUTES.POCKETS)), [pocket, navigation]))
 	if (!pocket) return <Page title={t('actions.pockets')} />
 
 	const confirmClose = async () => {
@@ -39,29 +40,28 @@ export const PocketScreen = ({ navigation, route }) => {
 		)
 			close.mutate()
 	}
-	const move = direction => () => start(ROUTES.POCKET_MOVE, { pocket, direction })
+	const move = direction => () => start(ROUTES.POCKET_MOVE, { pocketId, direction })
 
 	const footer = (
 		<>
-			<WriteButton icon="arrow-down" label={t('pockets.move.in')} onPress={move('in')} />
+			<WriteButton icon="arrow-down" label={t('pockets.move.in')} disabled={disabled} onPress={move('in')} />
 			<WriteButton
 				kind="secondary"
 				icon="arrow-up"
 				label={t('pockets.move.out')}
-				disabled={!pocket.balanceCents}
+				disabled={disabled || !pocket.balanceCents}
 				onPress={move('out')}
 			/>
 		</>
 	)
 
 	return (
-		<Page title={pocket.name} query={query} footer={footer}>
-			<HeroAmount label={t('pockets.balance')} cents={pocket.balanceCents} />
-			{hasTarget(pocket) && (
-				<Card>
-					<PocketProgress pocket={pocket} />
-				</Card>
-			)}
+		<Page title={pocket.name} query={queries} footer={footer}>
+			<BalanceHero label={t('pockets.balance')} cents={pocket.balanceCents} />
+			<Card>
+				{hasTarget(pocket) && <PocketProgress pocket={pocket} />}
+				<Fact label={t('accounts.number')} value={account && accountName(account)} />
+			</Card>
 			<ErrorNotice error={close.error} />
 			<WriteButton kind="plain" label={t('pockets.close')} busy={close.isPending} onPress={confirmClose} />
 		</Page>

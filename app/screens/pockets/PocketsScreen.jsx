@@ -1,23 +1,29 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { formatPesos } from '../../../rules/money'
+import { accountsQuery } from '../../api/accounts'
 import { pocketsQuery } from '../../api/pockets'
-import { TYPE_ICONS } from '../../payments'
+import { accountName, TYPE_ICONS } from '../../payments'
 import { ROUTES } from '../../routes'
-import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
+import { Loaded, Page, useBalanceFormat, usePullToRefresh, WriteButton } from '../../shell'
 import { EmptyState, RowCard, Stack } from '../../ui'
 import { hasTarget, PocketProgress } from './PocketProgress'
 
 export const PocketsScreen = ({ navigation }) => {
 	const { t } = useTranslation()
 	const query = useQuery(pocketsQuery)
+	const formatBalance = useBalanceFormat()
+	const savings = useQuery(accountsQuery).data?.filter(({ type }) => type === 'savings') ?? []
+	// Worth saying only when she has several.
+	const accountOf = pocket =>
+		savings.length > 1 && savings.filter(({ id }) => id === pocket.accountId).map(accountName)[0]
 
 	const card = pocket => (
 		<RowCard
 			key={pocket.id}
 			icon={TYPE_ICONS.pocket_move}
 			title={pocket.name}
-			value={formatPesos(pocket.balanceCents)}
+			detail={accountOf(pocket)}
+			value={formatBalance(pocket.balanceCents)}
 			onPress={() => navigation.navigate(ROUTES.POCKET, { pocketId: pocket.id })}
 		>
 			{hasTarget(pocket) && <PocketProgress pocket={pocket} />}

@@ -8,7 +8,10 @@ import { usePayees } from '../payees/usePayees'
 export const RecipientScreen = ({ navigation }) => {
 	const { t } = useTranslation()
 	const payees = usePayees('transfer')
-	const add = () => navigation.navigate(ROUTES.PAYEE_FORM, { kind: 'transfer', then: ROUTES.TRANSFER_AMOUNT })
+	const openForm = payeeId =>
+		navigation.navigate(ROUTES.PAYEE_FORM, { kind: 'transfer', payeeId, then: ROUTES.TRANSFER_AMOUNT })
+	const pick = payee =>
+		payee.needsBank ? openForm(payee.id) : navigation.navigate(ROUTES.TRANSFER_AMOUNT, { payee })
 
 	return (
 		<Page
@@ -21,16 +24,11 @@ export const RecipientScreen = ({ navigation }) => {
 					kind={payees.all.length ? 'secondary' : 'primary'}
 					icon="plus"
 					label={t('payees.add')}
-					onPress={add}
+					onPress={() => openForm()}
 				/>
 			}
 		>
-			<PayeeList
-				kind="transfer"
-				payees={payees}
-				emptyMessage={t('transfer.emptyMessage')}
-				onPick={payee => navigation.navigate(ROUTES.TRANSFER_AMOUNT, { payee })}
-			/>
+			<PayeeList kind="transfer" payees={payees} emptyMessage={t('transfer.emptyMessage')} onPick={pick} />
 		</Page>
 	)
 }

@@ -38,6 +38,7 @@ export const TransferAmountScreen = ({ route }) => {
 		<Page
 			title={t('transfer.amount')}
 			subtitle={t('payment.step', { step: 2 })}
+			query={source.query}
 			footer={<ContinueFooter form={form} account={source.account} />}
 		>
 			<RowGroup>
