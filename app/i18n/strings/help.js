@@ -49,6 +49,19 @@ export default {
 			'Al pedir la llamada, el asesor verá este pago.',
 			'When you request a callback, the advisor will see this payment.',
 		],
+		willAttachLater: [
+			'El SMS no lleva el pago. Se lo pasaremos al asesor cuando abras la app con conexión.',
+			'The text does not carry the payment. We will give it to the advisor when the app is open with a connection.',
+		],
+		paymentAdded: [
+			'Agregamos este pago a tu solicitud abierta',
+			'We added this payment to your open request',
+		],
+		findBranch: ['Buscar una sucursal', 'Find a branch'],
+		findBranchHint: [
+			'Para un NIP olvidado, o para hablar en persona',
+			'For a forgotten PIN, or to talk in person',
+		],
 
 		stage: {
 			waiting: ['Abierta', 'Open'],
@@ -89,6 +102,7 @@ export default {
 			title: ['¿Ya no necesitas la llamada?', 'No longer need the call?'],
 			yes: ['Sí, cancelarla', 'Yes, cancel it'],
 			no: ['Seguir esperando', 'Keep waiting'],
+			needsUnlock: ['Para cancelarla, primero desbloquea la app.', 'To cancel it, unlock the app first.'],
 		},
 
 		ended: {
@@ -112,6 +126,10 @@ export default {
 					'Te responderemos por SMS con tu folio. Si no llega respuesta, llama al {{line}}.',
 					'We will text you back with a reference. If no reply comes, call {{line}}.',
 				],
+				mayJoin: [
+					'No sabemos si tu solicitud de abajo sigue abierta. Si es así, el SMS se le suma y su hora no cambia.',
+					'We cannot tell if your request below is still open. If it is, the text joins it and its time stays.',
+				],
 			},
 			missing: {
 				title: ['Aún no tenemos una solicitud de tu número', 'We have no request from your number yet'],
@@ -124,6 +142,13 @@ export default {
 				title: ['No pudimos confirmar tu solicitud', 'We could not confirm your request'],
 				message: otherWays,
 			},
+			failed: {
+				title: [
+					'Algo falló y no pudimos registrar tu solicitud',
+					'Something went wrong, and we could not register your request',
+				],
+				message: [`Intenta de nuevo. ${otherWays[0]}`, `Try again. ${otherWays[1]}`],
+			},
 			notMade: {
 				title: ['No se hizo ninguna solicitud', 'No request was made'],
 				message: otherWays,
@@ -131,7 +156,14 @@ export default {
 		},
 		reminder: {
 			due: ['Llamada antes de las {{time}}', 'Callback by {{time}}'],
+			unconfirmed: ['Aún no confirmamos tu solicitud de llamada', 'Your callback is not confirmed yet'],
 			late: ['Vamos tarde con tu llamada', 'We are late with your call'],
 		},
+	},
+	errors: {
+		too_many_payments: [
+			'Tu solicitud ya no admite más pagos. Cuéntale de este al asesor',
+			'Your request cannot hold more payments. Tell the advisor about this one',
+		],
 	},
 }

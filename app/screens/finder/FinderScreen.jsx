@@ -17,10 +17,10 @@ const formatDistance = meters =>
 
 export const FinderScreen = () => {
 	const { t } = useTranslation()
-	const { query, place, nearby, field } = usePoints()
-	const points = (query.data ?? []).map((point, at) => ({ ...point, number: at + 1 }))
+	const { query, found, onlySaved, place, nearby, field } = usePoints()
+	const points = found.map((point, at) => ({ ...point, number: at + 1 }))
 	const framed = points.filter(
-		({ distanceMeters }) => !(distanceMeters > points[0].distanceMeters + FRAMED_METERS),
+		({ distanceMeters }) => !(nearby && distanceMeters > points[0].distanceMeters + FRAMED_METERS),
 	)
 
 	const row = point => (
@@ -42,6 +42,7 @@ export const FinderScreen = () => {
 	const header = (
 		<>
 			{place === null && <Notice icon="location-dot" message={t('finder.noLocation')} />}
+			{onlySaved && points.length > 0 && <Notice icon="wifi" message={t('finder.onlySaved')} />}
 			<SearchField label={t('finder.city')} {...field} />
 			{framed.length > 0 && (
 				<PointsMap label={t('finder.map')} points={framed} place={nearby ? place : undefined} />
@@ -51,13 +52,22 @@ export const FinderScreen = () => {
 	const nothing = () => (
 		<EmptyState icon="location-dot" title={t('finder.empty')} message={t('finder.emptyHint')} />
 	)
+	const noneSaved = (
+		<EmptyState
+			icon="wifi"
+			tone="warning"
+			title={t('finder.noneSaved')}
+			message={t('finder.noneSavedHint')}
+		/>
+	)
+	const title = onlySaved ? t('finder.saved') : nearby ? t('finder.nearest') : undefined
 
 	return (
 		<Page list title={t('finder.title')} query={query}>
 			<List
 				header={header}
-				sections={[{ title: nearby ? t('finder.nearest') : undefined, items: points, row }]}
-				empty={<Loaded query={query}>{nothing}</Loaded>}
+				sections={[{ title, items: points, row }]}
+				empty={onlySaved ? noneSaved : <Loaded query={query}>{nothing}</Loaded>}
 			/>
 		</Page>
 	)

@@ -1,7 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native'
+import Geolocation from 'react-native-geolocation-service'
 import { person } from 'react-native-permissions'
 import { config } from '../../config'
-import { signIn, tap } from '../../testing/app'
+import { fill, signIn, tap } from '../../testing/app'
+import { setData } from '../../testing/help'
 import { standIn } from '../../testing/standIn'
 
 const open = async (tab, row) => {
@@ -26,11 +28,30 @@ test("when she refuses the phone's location prompt, the finder offers the city s
 	expect(screen.getByLabelText('Search by city')).toBeOnTheScreen()
 })
 
+test('offline and far from last time, saved points have true distances and can be searched', async () => {
+	await open('Profile', /Branch\/ATM finder/)
+	await screen.findByText('Nearest to you')
+	await tap('Back')
+	standIn.on('GET /points', () => undefined)
+	await setData(false)
+	Geolocation.getCurrentPosition.mockImplementationOnce(onPosition =>
+		onPosition({ coords: { latitude: 25.68, longitude: -100.32 } }),
+	)
+	await tap(/Branch\/ATM finder/)
+	expect(await screen.findByText(/Branch · 705 km/)).toBeOnTheScreen()
+	expect(screen.queryByText('Nearest to you')).toBeNull()
+
+	await fill('Search by city', 'Puebla, Pue.')
+	await screen.findByText('No saved place matches')
+	await fill('Search by city', 'Centro, CDMX')
+	expect(await screen.findByText('1. Centro')).toBeOnTheScreen()
+})
+
 test('a suspension that fails says so, and the direct debit stays active', async () => {
 	standIn.on('POST /direct-debits/{id}/suspend', () => [500, { code: 'server_error', message: '' }])
 	await open('Payments', /Direct debit/)
 	await tap(/Cable Estrella/)
 	await tap('Suspend')
-	expect(await screen.findByText('Something went wrong on our side. Try again')).toBeOnTheScreen()
+	expect(await screen.findByText(/^We do not know if that went through/)).toBeOnTheScreen()
 	expect(screen.getByRole('button', { name: 'Suspend' })).toBeEnabled()
 })

@@ -1,16 +1,25 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import sortBy from 'lodash/sortBy'
 import { useEffect, useState } from 'react'
-import { parseCity } from '../../../rules/points'
-import { cityPointsQuery, nearbyPointsQuery } from '../../api/points'
+import { metersBetween, parseCity, searchPoints } from '../../../rules/points'
+import { cityPointsQuery, nearbyPointsQuery, savedPointsQuery } from '../../api/points'
 import { askLocation } from '../../device/location'
 import { errorMessage } from '../../i18n/errors'
 import { useOnline } from '../../session/connectivity'
 
 const TYPING_PAUSE_MS = 300
 
+// From where she is now, so that a saved point never shows the distance from where she once was.
+const measuredFrom = (place, points) =>
+	sortBy(
+		points.map(point => ({ ...point, distanceMeters: metersBetween(place, point) })),
+		'distanceMeters',
+	)
+
 /**
  * The points of the city that she types in `field`, or else those near her. `place` is undefined
- * while the phone is being asked, and null if it will not or cannot say.
+ * while the phone is being asked, and null if it will not or cannot say. While the bank cannot
+ * answer, they are found among those saved on the phone, and `onlySaved` is true.
  */
 export const usePoints = () => {
 	const online = useOnline()
@@ -37,8 +46,14 @@ export const usePoints = () => {
 		placeholderData: online ? keepPreviousData : undefined,
 	})
 
+	const saved = useQuery(savedPointsQuery).data
+	const onlySaved = Boolean(saved && !query.data && (!online || query.isError))
+	const points = onlySaved ? (city ? searchPoints(saved, city) : saved) : (query.data ?? [])
+
 	return {
 		query,
+		found: place ? measuredFrom(place, points) : points,
+		onlySaved,
 		place,
 		nearby,
 		field: { value: typed, onChangeText: setTyped, error: problem && errorMessage(problem) },

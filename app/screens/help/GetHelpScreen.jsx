@@ -3,43 +3,44 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { HELP_TOPICS } from '../../../rules/help'
+import { ROUTES } from '../../routes'
 import { useOnline } from '../../session/connectivity'
 import { useSession } from '../../session/session'
 import { lockoutLeftMs } from '../../session/unlock'
 import { Page } from '../../shell'
-import { Chips, Notice } from '../../ui'
+import { Chips, Notice, Row, RowGroup } from '../../ui'
 import { askForCallback } from './askForCallback'
 import { HelpActions } from './HelpActions'
 import { CallbackPromise, AttemptNotice, EndedNotice, StandingAdvice } from './notices'
 import { OpenCallback } from './OpenCallback'
 import { PastCallbacks } from './PastCallbacks'
-import { noteAttempt, useCallbackStatus } from './useCallbackStatus'
+import { useCallbackStatus } from './useCallbackStatus'
 
-const CLOSELY = { pollMs: 10_000, tickMs: 1000 }
+const CLOSELY = { pollMs: 10_000, tickMs: 1000, alwaysAsks: true }
 
-/** Reaches a person, from any state of the session. Takes the route params `{operationId?, topic?}`. */
-export const GetHelpScreen = ({ route: { params = {} } }) => {
+/** Reaches a person, from any state of the session. Takes the route params `{payment?, topic?}`. */
+export const GetHelpScreen = ({ navigation, route: { params = {} } }) => {
 	const { t } = useTranslation()
-	const { query, hasToken, now, attempt, request, stage } = useCallbackStatus(CLOSELY)
+	const { query, hasToken, now, attempt, paymentsWait, request, stage } = useCallbackStatus(CLOSELY)
 	const reachable = useOnline() && hasToken
 	const discreet = useSession(session => session.status !== 'open' || lockoutLeftMs(session.lockout) > 0)
 	const [topic, setTopic] = useState(params.topic)
-	const { operationId } = params
+	const { payment } = params
 
 	const isOpen = request?.status === 'open'
-	// A late request does not count: a text is then worth sending, since it flags the request at the desk.
-	const knownOpen = isOpen && stage !== 'late'
 	const inAppOnly = reachable && attempt === 'missing'
-	const canAttach = reachable && operationId && !(isOpen && request.operationId === operationId)
-
 	const asking = useMutation({
-		mutationFn: () => askForCallback({ reachable, knownOpen, inAppOnly, about: { topic, operationId } }),
+		mutationFn: () => askForCallback({ reachable, inAppOnly, about: { topic, payment } }),
 		onSuccess: outcome => {
-			noteAttempt(outcome)
-			if (outcome === 'joined') toast(t('help.alreadyOpen'))
+			if (outcome === 'joined') toast(t(payment ? 'help.paymentAdded' : 'help.alreadyOpen'))
 			if (outcome === 'opened') setTopic(params.topic)
 		},
 	})
+
+	const wasAskedHere = asking.isSuccess && (isOpen || Boolean(attempt))
+	const wasAskedBefore =
+		isOpen && Boolean(payment?.operationId) && request.operationId === payment.operationId
+	const canAttach = Boolean(payment) && !wasAskedHere && !wasAskedBefore
 	const actions = (
 		<HelpActions
 			lead={stage === 'late' ? 'call' : (!isOpen || canAttach) && 'request'}
@@ -59,14 +60,27 @@ export const GetHelpScreen = ({ route: { params = {} } }) => {
 			footer={actions}
 			{...(isOpen ? { query } : { banner: null })}
 		>
-			{attempt && <AttemptNotice attempt={attempt} />}
+			{attempt && <AttemptNotice attempt={attempt} remembersOpen={isOpen} />}
 			{request && !isOpen && <EndedNotice request={request} stage={stage} />}
-			{canAttach && <Notice icon="receipt" message={t('help.willAttach')} />}
-			{isOpen && <OpenCallback request={request} stage={stage} now={now} discreet={discreet} />}
+			{canAttach && (
+				<Notice icon="receipt" message={t(reachable ? 'help.willAttach' : 'help.willAttachLater')} />
+			)}
+			{!canAttach && paymentsWait && !discreet && (isOpen || attempt === 'drafted') && (
+				<Notice icon="receipt" message={t('help.willAttachLater')} />
+			)}
+			{isOpen && (
+				<OpenCallback
+					request={request}
+					stage={stage}
+					now={now}
+					discreet={discreet}
+					hasThisPayment={Boolean(payment) && !canAttach && !paymentsWait}
+				/>
+			)}
 			{!isOpen && !attempt && (
 				<CallbackPromise way={reachable ? 'online' : hasToken ? 'offline' : 'signedOut'} />
 			)}
-			{!isOpen && reachable && !operationId && (
+			{!isOpen && reachable && !payment && (
 				<Chips
 					label={t('help.topic')}
 					options={HELP_TOPICS.map(value => ({ value, label: t(`help.topics.${value}`) }))}
@@ -75,7 +89,15 @@ export const GetHelpScreen = ({ route: { params = {} } }) => {
 				/>
 			)}
 			<StandingAdvice />
-			{!discreet && <PastCallbacks />}
+			<RowGroup>
+				<Row
+					icon="location-dot"
+					title={t('help.findBranch')}
+					detail={t('help.findBranchHint')}
+					onPress={() => navigation.navigate(ROUTES.FINDER)}
+				/>
+			</RowGroup>
+			{!discreet && <PastCallbacks callbacks={query.data} />}
 		</Page>
 	)
 }

@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query'
+import { formatISO } from 'date-fns/formatISO'
 import { isSameDay } from 'date-fns/isSameDay'
 import { useTranslation } from 'react-i18next'
 import { maskNumber } from '../../../rules/destinations'
 import { formatPhone } from '../../../rules/phone'
 import { cancelCallback } from '../../api/support'
-import { formatTime, formatWeekday } from '../../i18n/dates'
+import { formatWeekday } from '../../i18n/dates'
 import { ask, ErrorNotice, WriteButton } from '../../shell'
 import { Badge, Card, Fact, Notice, ProgressBar, Stack, Text } from '../../ui'
+import { formatCallTime, onPhoneClock } from './phoneClock'
 import { STAGE_LOOKS } from './stages'
 
 const asClock = ms => new Date(Math.ceil(ms / 1000) * 1000).toISOString().slice(14, 19)
@@ -41,12 +43,11 @@ const CancelButton = ({ request }) => {
 }
 
 /** The request that the bank holds. `discreet` is for a phone that anyone may be holding. */
-export const OpenCallback = ({ request, stage, now, discreet }) => {
+export const OpenCallback = ({ request, stage, now, discreet, hasThisPayment }) => {
 	const { t } = useTranslation()
-	const { reference, phone, topic, operationId, channel, idempotencyKey, dueBy, lastTriedAt, chasedAt } =
-		request
+	const { reference, phone, topic, channel, idempotencyKey, dueBy, lastTriedAt, chasedAt } = request
 	const isLate = stage === 'late'
-	const about = operationId ? t('help.paymentAttached') : topic && t(`help.topics.${topic}`)
+	const about = hasThisPayment ? t('help.paymentAttached') : topic && t(`help.topics.${topic}`)
 
 	return (
 		<Stack gap="sm">
@@ -57,16 +58,16 @@ export const OpenCallback = ({ request, stage, now, discreet }) => {
 						{t(isLate ? 'help.wasDue' : 'help.due')}
 					</Text>
 					<Text variant="title" align="center">
-						{formatTime(dueBy)}
+						{formatCallTime(dueBy)}
 					</Text>
-					{!isSameDay(dueBy, now) && (
+					{!isSameDay(onPhoneClock(dueBy), onPhoneClock(now)) && (
 						<Text variant="small" tone="muted">
-							{formatWeekday(dueBy)}
+							{formatWeekday(formatISO(onPhoneClock(dueBy), { representation: 'date' }))}
 						</Text>
 					)}
 					{isLate && (
 						<Text variant="small" align="center">
-							{chasedAt ? t('help.chased', { time: formatTime(chasedAt) }) : t('help.lateHint')}
+							{chasedAt ? t('help.chased', { time: formatCallTime(chasedAt) }) : t('help.lateHint')}
 						</Text>
 					)}
 				</Stack>
@@ -74,7 +75,7 @@ export const OpenCallback = ({ request, stage, now, discreet }) => {
 				{lastTriedAt && (
 					<Notice
 						{...STAGE_LOOKS.tried}
-						title={t('help.triedAt', { time: formatTime(lastTriedAt) })}
+						title={t('help.triedAt', { time: formatCallTime(lastTriedAt) })}
 						message={t('help.triedHint')}
 					/>
 				)}
@@ -87,7 +88,13 @@ export const OpenCallback = ({ request, stage, now, discreet }) => {
 					</Text>
 				)}
 			</Card>
-			<CancelButton request={request} />
+			{discreet ? (
+				<Text variant="small" tone="muted" align="center">
+					{t('help.cancel.needsUnlock')}
+				</Text>
+			) : (
+				<CancelButton request={request} />
+			)}
 		</Stack>
 	)
 }

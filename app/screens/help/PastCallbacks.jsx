@@ -1,15 +1,13 @@
-import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { callbackStage } from '../../../rules/help'
-import { callbacksQuery } from '../../api/support'
 import { formatDateTime } from '../../i18n/dates'
 import { Row, RowGroup } from '../../ui'
 import { STAGE_LOOKS } from './stages'
 
 /** Her last few requests that have ended. Nothing shows until there is one. */
-export const PastCallbacks = () => {
+export const PastCallbacks = ({ callbacks }) => {
 	const { t } = useTranslation()
-	const past = useQuery(callbacksQuery).data?.filter(({ status }) => status !== 'open')
+	const past = callbacks?.filter(({ status }) => status !== 'open')
 	if (!past?.length) return null
 	return (
 		<RowGroup title={t('help.past')}>

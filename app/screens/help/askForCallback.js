@@ -1,40 +1,69 @@
-import { requestCallback } from '../../api/support'
+import { markCallbacksStale, requestCallback } from '../../api/support'
 import { withTimeout } from '../../api/withTimeout'
 import { config } from '../../config'
 import { canText, draftText } from '../../device/phoneApps'
 import { newKey } from '../../device/random'
-
-const HELP_TEXT = [config.smsShortCode, config.helpKeyword]
+import { lastTapAmender, withPayment } from './lastTap'
 
 /** Never rejects. The call carries on after she stops waiting, and a late answer still reaches her screen. */
 const register = (channel, about) => {
 	const idempotencyKey = newKey()
 	return requestCallback({ channel, idempotencyKey, ...about }).then(
-		request => (request.idempotencyKey === idempotencyKey ? 'opened' : 'joined'),
-		error => (error.unanswered ? 'unconfirmed' : 'notMade'),
+		({ reference, idempotencyKey: opener }) => ({
+			outcome: opener === idempotencyKey ? 'opened' : 'joined',
+			reference,
+		}),
+		error => ({ outcome: error.status ? 'failed' : 'unconfirmed' }),
 	)
 }
 
+const recorder = payment => {
+	const amend = lastTapAmender()
+	const at = Date.now()
+	return async outcome => {
+		const isHeld = outcome === 'opened' || outcome === 'joined'
+		await amend(({ payments }) =>
+			isHeld
+				? { at, outcome: undefined }
+				: { at: Date.now(), outcome, payments: withPayment(payments, payment) },
+		)
+		if (!isHeld) markCallbacksStale()
+		return outcome
+	}
+}
+
 /**
- * One tap on "Request callback", with or without data and with or without SMS. It resolves to all that
- * the phone knows:
+ * One tap on "Request callback", with or without data and with or without SMS. It records, and resolves
+ * to, all that the phone knows:
  *
  * - `opened`: the bank holds a new request, whatever becomes of the text
- * - `joined`: one was open already, and no text is drafted
+ * - `joined`: the bank says that one was open already, and no text is drafted
  * - `drafted`: only the SMS app opened, and nobody knows whether she pressed Send
  * - `unconfirmed`: the bank did not answer and there is no SMS, so it may or may not hold one
- * - `notMade`: nothing reached the bank, and nothing is queued
+ * - `failed`: the bank answered with an error, and there is no SMS
+ * - `notMade`: nothing reached the bank, and no request is queued
  *
  * `reachable` is whether she has a token and data. `inAppOnly` is for when her text did not arrive.
+ * `about` is `{topic?, payment?}`.
  */
-export const askForCallback = async ({ reachable, knownOpen, inAppOnly, about }) => {
-	if (knownOpen && !reachable) return 'joined'
-	const bySms = !inAppOnly && (await canText(...HELP_TEXT))
-	const registering = reachable ? register(bySms ? 'sms' : 'app', about) : Promise.resolve('notMade')
-	if (!bySms) return registering
+export const askForCallback = async ({ reachable, inAppOnly, about }) => {
+	const { smsShortCode, helpKeyword } = config
+	const record = recorder(about.payment)
+	const bySms = !inAppOnly && (await canText(smsShortCode, helpKeyword))
+	const registering = reachable
+		? register(bySms ? 'sms' : 'app', about)
+		: Promise.resolve({ outcome: 'notMade' })
+	const recordAnswer = async () => record((await registering).outcome)
+	if (!bySms) return recordAnswer()
 
-	const outcome = await withTimeout(registering)
-	if (outcome === 'joined' || (knownOpen && outcome !== 'opened')) return 'joined'
-	const drafted = await draftText(...HELP_TEXT)
-	return drafted && outcome !== 'opened' ? 'drafted' : registering
+	const { outcome, reference } = (await withTimeout(registering)) ?? {}
+	if (reference) {
+		await record(outcome)
+		// With its reference, a text that leaves after the call opens no second request.
+		if (outcome === 'opened') await draftText(smsShortCode, `${helpKeyword} ${reference}`)
+		return outcome
+	}
+	// With no reference, even if the phone remembers one: that request may have ended.
+	await record('drafted')
+	return (await draftText(smsShortCode, helpKeyword)) ? 'drafted' : recordAnswer()
 }

@@ -1,72 +1,46 @@
-import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native'
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native'
 import { Linking } from 'react-native'
-import { MINUTE_MS } from '../../../rules/calendar'
-import { refresh } from '../../api/cache'
-import { client } from '../../api/client'
-import { formatTime } from '../../i18n/dates'
-import { connectivity } from '../../session/connectivity'
+import { formatLocalTime } from '../../i18n/dates'
 import { restartApp, signIn, startApp, tap } from '../../testing/app'
+import {
+	bank,
+	callback,
+	channels,
+	DUE,
+	minutesAgo,
+	NOTHING_YET,
+	opened,
+	openHelp,
+	poll,
+	PRESS_SEND,
+	READ,
+	setData,
+	answerTap,
+	WRITE,
+} from '../../testing/help'
 import { runOn } from '../../testing/phones'
 import { FIXTURES, standIn } from '../../testing/standIn'
 
-const [READ, WRITE] = ['GET /support-requests', 'POST /support-requests']
-const PRESS_SEND = 'Press Send. The 30 minutes start when it reaches us'
-const NOTHING_YET = 'We have no request from your number yet'
-const DUE = 'We will call you by'
-
-const minutesAgo = minutes => new Date(Date.now() - minutes * MINUTE_MS).toISOString()
-const callback = ({ waited = 0, ...fields } = {}) => ({
-	...FIXTURES[WRITE],
-	createdAt: minutesAgo(waited),
-	dueBy: minutesAgo(waited - 30),
-	...fields,
-})
-
-// The request that the stand-in holds, and whether the phone can reach it.
-let held, hasData
-
-const answerTap = ({ body }) => (held?.status === 'open' ? [200, held] : [201, (held = callback(body))])
-
-beforeEach(() => {
-	;[held, hasData] = [undefined, true]
-	Linking.canOpenURL.mockReset().mockResolvedValue(true)
-	Linking.openURL.mockReset().mockResolvedValue(true)
-	standIn.on('GET /health', (request, usual) => hasData && usual())
-	standIn.on(READ, () => hasData && [200, { items: held ? [held] : [], nextCursor: null }])
-	standIn.on(WRITE, request => hasData && answerTap(request))
-})
-
-const openHelp = async () => {
-	await signIn()
-	await userEvent.press(screen.getByRole('tab', { name: /Help/ }))
-	await screen.findByText(held?.status === 'open' ? held.reference : /within 30 minutes/)
-}
-const setData = async on => {
-	hasData = on
-	await client.get('/health').catch(() => {})
-	await waitFor(() => expect(connectivity.getState().online).toBe(on))
-}
-const poll = () => act(() => refresh('latestCallback'))
-const channels = () => standIn.received(WRITE).map(({ body }) => body.channel)
-const opened = () => Linking.openURL.mock.calls.flat()
-
 test.each([
-	['Android 13', 'sms:55010?body=AYUDA'],
-	['iOS', 'sms:55010&body=AYUDA'],
-])('online with SMS on %s, it is registered and then the text is drafted', async (phone, url) => {
-	runOn(phone)
-	await openHelp()
-	let heldAtDraft
-	Linking.openURL.mockImplementation(async () => (heldAtDraft = held))
-	await tap('Request callback')
-	await screen.findByText(DUE)
-	await waitFor(() => expect(opened()).toEqual([url]))
+	['Android 13', 'sms:55010?body=AYUDA%20KR-4821'],
+	['iOS', 'sms:55010&body=AYUDA%20KR-4821'],
+])(
+	'online with SMS on %s, it is registered and then the text is drafted with its reference',
+	async (phone, url) => {
+		runOn(phone)
+		await openHelp()
+		let heldAtDraft
+		Linking.openURL.mockImplementation(async () => (heldAtDraft = bank.held))
+		await tap('Request callback')
+		await screen.findByText(DUE)
+		await waitFor(() => expect(opened()).toEqual([url]))
 
-	expect(heldAtDraft.channel).toBe('sms')
-	expect(screen.getByText(formatTime(held.dueBy))).toBeTruthy()
-	expect(screen.getByLabelText('We will call, 55 5010 0001')).toBeTruthy()
-	expect(screen.queryByText(/\bsent\b/i)).toBeNull()
-})
+		expect(heldAtDraft.channel).toBe('sms')
+		expect(screen.getByText(formatLocalTime(bank.held.dueBy))).toBeTruthy()
+		expect(screen.getByLabelText('We will call, 55 5010 0001')).toBeTruthy()
+		expect(screen.queryByText(/\bsent\b/i)).toBeNull()
+	},
+)
 
 test.each([
 	['says no', () => Linking.canOpenURL.mockResolvedValue(false)],
@@ -92,20 +66,21 @@ test('when openURL fails after canOpenURL said yes, the request stands', async (
 
 test('a request that is open is shown and no text is drafted, even if the phone did not know of it', async () => {
 	await openHelp()
-	held = callback({ waited: 5 })
+	bank.held = callback({ waited: 5 })
 	await tap('Request callback')
 	await screen.findByText('Your request is already open')
-	expect(screen.getByText(formatTime(held.dueBy))).toBeTruthy()
+	expect(screen.getByText(formatLocalTime(bank.held.dueBy))).toBeTruthy()
 	expect(opened()).toEqual([])
 })
 
-test('with no data, a request that is open is shown and no text is drafted', async () => {
-	held = callback()
+test('with no data, a request that it remembers may have ended, so a text is drafted with no reference', async () => {
+	bank.held = callback()
 	await openHelp()
 	await setData(false)
 	await tap('Request callback')
-	await screen.findByText('Your request is already open')
-	expect(opened()).toEqual([])
+	await screen.findByText(/We cannot tell if your request below is still open/)
+	await waitFor(() => expect(opened()).toEqual(['sms:55010&body=AYUDA']))
+	expect(screen.queryByText('Your request is already open')).toBeNull()
 })
 
 test('with no data the text is drafted, and a due time shows only once the bank holds the request', async () => {
@@ -116,7 +91,7 @@ test('with no data the text is drafted, and a due time shows only once the bank 
 	expect(opened()).toHaveLength(1)
 	expect(screen.queryByText(DUE)).toBeNull()
 
-	held = callback({ channel: 'sms' })
+	bank.held = callback({ channel: 'sms' })
 	await setData(true)
 	await screen.findByText(DUE)
 	expect(screen.queryByText(PRESS_SEND)).toBeNull()
@@ -137,7 +112,7 @@ test('with no reply in 3 s the text is drafted, and the late reply still reaches
 })
 
 test('when data is back and the bank has nothing, one tap asks in the app', async () => {
-	held = callback({ waited: 10, status: 'contacted', endedAt: minutesAgo(5) })
+	bank.held = callback({ waited: 10, status: 'contacted', endedAt: minutesAgo(5) })
 	await openHelp()
 	await setData(false)
 	await tap('Request callback')
@@ -172,7 +147,7 @@ test('with no SMS and a lost reply, it claims neither that a request was made no
 	Linking.canOpenURL.mockResolvedValue(false)
 	standIn.on(WRITE, request => {
 		answerTap(request)
-		hasData = false
+		bank.hasData = false
 	})
 	await openHelp()
 	await tap('Request callback')
@@ -182,6 +157,22 @@ test('with no SMS and a lost reply, it claims neither that a request was made no
 	await screen.findByText(DUE)
 })
 
+test('a 500 on the in-app request shows an error, which stays until a request is open', async () => {
+	Linking.canOpenURL.mockResolvedValue(false)
+	let fails = true
+	standIn.on(WRITE, request => (fails ? [500, { code: 'server_error', message: '' }] : answerTap(request)))
+	await openHelp()
+	await tap('Request callback')
+	await screen.findByText(/we could not register your request/)
+	await poll()
+	expect(screen.getByText(/we could not register your request/)).toBeOnTheScreen()
+
+	fails = false
+	await tap('Request callback')
+	await screen.findByText(DUE)
+	expect(screen.queryByText(/we could not register your request/)).toBeNull()
+})
+
 test('when the bank refuses the tap, the text is drafted', async () => {
 	standIn.on(WRITE, () => [429, { code: 'rate_limited', message: 'Too many requests' }])
 	await openHelp()
@@ -189,8 +180,8 @@ test('when the bank refuses the tap, the text is drafted', async () => {
 	await screen.findByText(PRESS_SEND)
 })
 
-test('on the lock screen it works with her token, and shows no number, topic or history', async () => {
-	held = callback({ waited: 90, status: 'contacted', endedAt: minutesAgo(80) })
+test('on the lock screen it works with her token, and shows no number, topic or history, and cannot cancel', async () => {
+	bank.held = callback({ waited: 90, status: 'contacted', endedAt: minutesAgo(80) })
 	await signIn()
 	await restartApp()
 	await tap('Get help')
@@ -198,8 +189,8 @@ test('on the lock screen it works with her token, and shows no number, topic or 
 	await screen.findByLabelText('We will call, •••• 0001')
 	expect(standIn.received(WRITE)[0].headers.authorization).toBe('Bearer stand-in-token')
 
-	held = {
-		...held,
+	bank.held = {
+		...bank.held,
 		topic: 'payment',
 		operationId: FIXTURES['POST /operations'].id,
 		lastTriedAt: minutesAgo(0),
@@ -207,6 +198,8 @@ test('on the lock screen it works with her token, and shows no number, topic or 
 	await poll()
 	await screen.findByText(/^We tried at/)
 	expect(screen.queryByText(/5010 0001|payment|Past requests/i)).toBeNull()
+	expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull()
+	expect(screen.getByText('To cancel it, unlock the app first.')).toBeOnTheScreen()
 })
 
 test('signed out it offers the call and the text, and asks the bank for nothing', async () => {
@@ -228,7 +221,7 @@ test('a phone that cannot dial gives the number', async () => {
 })
 
 test('once late, Call comes first, and with no data a tap drafts the text that flags it', async () => {
-	held = callback({ waited: 31 })
+	bank.held = callback({ waited: 31 })
 	await openHelp()
 	expect(screen.getByText('We are late')).toBeTruthy()
 	const [first] = screen.getAllByRole('button', { name: /^(Call|Request callback)$/ })
@@ -239,13 +232,24 @@ test('once late, Call comes first, and with no data a tap drafts the text that f
 	await screen.findByText(PRESS_SEND)
 })
 
-test('Home reads one request to remind her of it, and stops reminding once it ends', async () => {
-	held = callback()
+test('Home reminds her of an open request, and stops once it ends', async () => {
+	bank.held = callback()
 	await signIn()
-	await screen.findByRole('button', { name: new RegExp(`Callback by ${formatTime(held.dueBy)}`) })
-	expect(standIn.received(READ)).toHaveLength(1)
+	await screen.findByRole('button', { name: new RegExp(`Callback by ${formatLocalTime(bank.held.dueBy)}`) })
 
-	held = { ...held, status: 'contacted', endedAt: minutesAgo(0) }
+	bank.held = { ...bank.held, status: 'contacted', endedAt: minutesAgo(0) }
 	await poll()
 	await waitFor(() => expect(screen.queryAllByText(/Callback by/).length).toBe(0))
+})
+
+test('with no request open, Home asks for none', async () => {
+	await signIn()
+	expect(standIn.received(READ)).toEqual([])
+})
+
+test('signed out, Help leads on to the branch finder', async () => {
+	await startApp()
+	await tap('Get help')
+	await tap(/Find a branch/)
+	expect(await screen.findByText('1. Centro')).toBeOnTheScreen()
 })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { formatTime } from '../../i18n/dates'
 import { Card, Fact, IconDisc, Notice, Stack, Text } from '../../ui'
 import { NUMBERS } from './numbers'
+import { formatCallTime } from './phoneClock'
 import { STAGE_LOOKS } from './stages'
 
 /** The 30-minute promise, and how a tap would reach us: `online`, `offline` or `signedOut`. */
@@ -20,14 +20,17 @@ export const CallbackPromise = ({ way }) => {
 	)
 }
 
+const ATTEMPT_LOOKS = { drafted: { icon: 'comment-sms' }, failed: { tone: 'danger' } }
+
 /** What is known after a tap that led to no request that the bank is known to hold. */
-export const AttemptNotice = ({ attempt }) => {
+export const AttemptNotice = ({ attempt, remembersOpen }) => {
 	const { t } = useTranslation()
+	const message = attempt === 'drafted' && remembersOpen ? 'mayJoin' : 'message'
 	return (
 		<Notice
-			{...(attempt === 'drafted' ? { icon: 'comment-sms' } : { tone: 'warning' })}
+			{...(ATTEMPT_LOOKS[attempt] ?? { tone: 'warning' })}
 			title={t(`help.attempt.${attempt}.title`)}
-			message={t(`help.attempt.${attempt}.message`, NUMBERS)}
+			message={t(`help.attempt.${attempt}.${message}`, NUMBERS)}
 		/>
 	)
 }
@@ -37,7 +40,7 @@ export const EndedNotice = ({ request, stage }) => {
 	return (
 		<Notice
 			{...STAGE_LOOKS[stage]}
-			title={t(`help.ended.${stage}`, { time: formatTime(request.endedAt) })}
+			title={t(`help.ended.${stage}`, { time: formatCallTime(request.endedAt) })}
 			message={t('help.askAgain')}
 		/>
 	)

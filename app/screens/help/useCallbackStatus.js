@@ -1,33 +1,36 @@
 import { useIsFocused } from '@react-navigation/native'
-import { skipToken, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { useEffect, useReducer } from 'react'
 import { MINUTE_MS } from '../../../rules/calendar'
 import { CALLBACK_MINUTES, callbackStage } from '../../../rules/help'
-import { fields, keepOnPhone, queryClient } from '../../api/cache'
-import { markLatestCallbackStale, latestCallbackQuery } from '../../api/support'
+import { bankClockOffset, bankNow } from '../../api/client'
+import { homeQuery } from '../../api/home'
+import { callbacksQuery } from '../../api/support'
 import { useSession } from '../../session/session'
+import { useAttachWaitingPayments, useLastTap } from './lastTap'
 
 // How long a request that ended, or a tap that led to none, is still worth her attention.
 const RECENT_MS = CALLBACK_MINUTES * MINUTE_MS
 
-// Kept on the phone, since a cheap one may end the app while she is in the SMS app.
-const attemptQuery = { queryKey: ['callbackAttempt'], queryFn: skipToken }
-keepOnPhone(attemptQuery.queryKey, fields('outcome', 'at'))
+const isOpen = request => request?.status === 'open'
 
-/** Notes the outcome of a tap. Unless the bank is known to hold her request, it is read again when it can be. */
-export const noteAttempt = outcome => {
-	const isHeld = outcome === 'opened' || outcome === 'joined'
-	queryClient.setQueryData(attemptQuery.queryKey, isHeld ? {} : { outcome, at: Date.now() })
-	if (!isHeld) markLatestCallbackStale()
+/** Her open request or else her newest, by whichever of Home and the list the bank said last, and when. */
+const lastWordOf = (list, home) => {
+	const listed = list.data?.find(isOpen) ?? list.data?.[0]
+	if (home.dataUpdatedAt <= list.dataUpdatedAt) return { latest: listed, saidAt: list.dataUpdatedAt }
+	return { latest: home.data.callback ?? (isOpen(listed) ? undefined : listed), saidAt: home.dataUpdatedAt }
 }
 
-/** What became of her last tap: its outcome until the bank is read again, then `missing` or nothing. */
-const unresolvedOutcome = (lastTap, { data, dataUpdatedAt }) => {
-	if (!lastTap?.outcome || Math.abs(Date.now() - lastTap.at) > RECENT_MS) return undefined
-	if (dataUpdatedAt <= lastTap.at) return lastTap.outcome
-	const { request, clockOffsetMs } = data
-	const arrived = request && (!request.endedAt || Date.parse(request.endedAt) > lastTap.at + clockOffsetMs)
-	return arrived ? undefined : 'missing'
+/** The request that her last tap led to, once the bank has been heard since. */
+const requestFrom = (lastTap, { latest, saidAt }) => {
+	if (!latest || saidAt < lastTap.at) return undefined
+	return isOpen(latest) || Date.parse(latest.endedAt) > lastTap.at + bankClockOffset() ? latest : undefined
+}
+
+/** A tap that led to no request keeps its outcome until the bank is read again, and is then `missing`. */
+const attemptOf = ({ outcome, at }, list) => {
+	if (!outcome || Math.abs(Date.now() - at) > RECENT_MS) return undefined
+	return list.dataUpdatedAt > at && outcome !== 'failed' ? 'missing' : outcome
 }
 
 const useTicks = everyMs => {
@@ -40,30 +43,46 @@ const useTicks = everyMs => {
 }
 
 /**
- * Where her callback stands. While one is open or unconfirmed, and only while this screen is in front, the
- * bank is asked again every `pollMs` and the time is read again every `tickMs`.
+ * Where her callback stands. While one is open or unconfirmed and this screen is in front, the bank is asked
+ * again every `pollMs` and the time is read again every `tickMs`. Otherwise it is asked only if `alwaysAsks`.
  *
  * - `request`, `stage`: the open request, or one that has just ended
  * - `now`: the time by the bank's clock
- * - `attempt`: `drafted`, `unconfirmed`, `notMade` or `missing`, after a tap that led to no known request
+ * - `attempt`: `missing` or an outcome of `askForCallback`, after a tap that led to no known request
+ * - `paymentsWait`: whether payments are still to be attached
  */
-export const useCallbackStatus = ({ pollMs, tickMs }) => {
+export const useCallbackStatus = ({ pollMs, tickMs, alwaysAsks = false }) => {
 	const hasToken = useSession(session => Boolean(session.user))
 	const inFront = useIsFocused()
-	const lastTap = useQuery(attemptQuery).data
-	const isUnsettled = state =>
-		state.data?.request?.status === 'open' || Boolean(unresolvedOutcome(lastTap, state))
-	const query = useQuery({
-		...latestCallbackQuery,
-		enabled: hasToken && inFront,
-		refetchInterval: ({ state }) => isUnsettled(state) && pollMs,
-	})
-	useTicks(inFront && isUnsettled(query) && tickMs)
+	const lastTap = useLastTap()
+	const list = useQuery({ ...callbacksQuery, enabled: false })
+	const lastWord = lastWordOf(list, useQuery({ ...homeQuery, enabled: false }))
+	const { latest } = lastWord
 
-	const latest = query.data?.request
-	const now = Date.now() + (query.data?.clockOffsetMs ?? 0)
-	const attempt = unresolvedOutcome(lastTap, query)
-	const isRecent = latest && (!latest.endedAt || (!attempt && now - Date.parse(latest.endedAt) < RECENT_MS))
+	const tapped = requestFrom(lastTap, lastWord)
+	const attempt = tapped ? undefined : attemptOf(lastTap, list)
+	const paymentsWait = lastTap.payments.length > 0
+	const isUnsettled = Boolean(isOpen(latest) || list.data?.some(isOpen) || attempt)
+	// The advisor needs her payment whichever screen she has gone on to.
+	const follows = (inFront && isUnsettled) || (paymentsWait && Boolean(attempt))
+	const query = useQuery({
+		...callbacksQuery,
+		enabled: hasToken && (follows || (inFront && alwaysAsks)),
+		refetchInterval: follows && pollMs,
+	})
+	useAttachWaitingPayments(tapped, lastTap.payments, pollMs)
+	useTicks(inFront && isUnsettled && tickMs)
+
+	const now = bankNow()
+	const isRecent = isOpen(latest) || (latest && !attempt && now - Date.parse(latest.endedAt) < RECENT_MS)
 	const request = isRecent ? latest : undefined
-	return { query, hasToken, now, attempt, request, stage: request && callbackStage(request, now) }
+	return {
+		query,
+		hasToken,
+		now,
+		attempt,
+		paymentsWait,
+		request,
+		stage: request && callbackStage(request, now),
+	}
 }

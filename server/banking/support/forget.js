@@ -1,13 +1,14 @@
 import { ending, lockOpenCallback } from './requests.js'
 
 /**
- * Erases what a customer told us through Help, and what her number did as an unknown one, and closes
+ * Erases what a customer told us through Help, from an unknown or a borrowed number too, and closes
  * those requests. Call it in the transaction that anonymises her, with the `phone` that she had, if any.
  */
 export const forgetHelpOf = async ({ db, now }, { id, phone }) => {
 	if (phone) await lockOpenCallback(db, { unidentifiedPhone: phone })
 	await lockOpenCallback(db, { customerId: id })
-	const hers = row => row.or({ customerId: id, ...(phone && { unidentifiedPhone: phone }) })
+	const hers = row =>
+		row.or({ customerId: id, tiedCustomerId: id, ...(phone && { unidentifiedPhone: phone }) })
 	const requestIds = db.selectFrom('supportRequests').select('id').where(hers)
 
 	await db.deleteFrom('supportTexts').where('requestId', 'in', requestIds).execute()
@@ -20,7 +21,7 @@ export const forgetHelpOf = async ({ db, now }, { id, phone }) => {
 		.execute()
 	await db
 		.updateTable('supportRequests')
-		.set({ customerId: id, unidentifiedPhone: null, message: null })
+		.set({ customerId: id, unidentifiedPhone: null, tiedCustomerId: null })
 		.where(hers)
 		.execute()
 	if (phone) await db.deleteFrom('incomingTexts').where('sender', '=', phone).execute()

@@ -33,6 +33,7 @@ insert into support_payments (request_id, kind, subject_id, attached_at)
 select id, 'operation', operation_id, created_at from support_requests where operation_id is not null;
 
 alter table support_requests
+	drop column message,
 	-- Whether her signed-in app opened or joined it. A text alone proves no identity.
 	add column from_app boolean not null default false,
 	-- Set on a request that was closed because another of the same person's carries on for it.

@@ -1,0 +1,12 @@
+import { MINUTE_MS } from '../../../rules/calendar'
+import { bankClockOffset } from '../../api/client'
+import { formatLocalTime } from '../../i18n/dates'
+
+/**
+ * What her phone's clock, right or wrong, reads at an instant of the bank's. The offset counts in whole
+ * minutes, so that the delay of one answer or another never moves a due time.
+ */
+export const onPhoneClock = instant =>
+	new Date(new Date(instant) - Math.round(bankClockOffset() / MINUTE_MS) * MINUTE_MS)
+
+export const formatCallTime = instant => formatLocalTime(onPhoneClock(instant))
