@@ -10,14 +10,11 @@ import {
 	UNREADABLE_BODIES,
 } from '../../tests/support/walk/malformed.js'
 import { listRoutes, send } from '../../tests/support/walk/routes.js'
-import { placesIn, validCall, withValue } from '../../tests/support/walk/validCall.js'
+import { EXPECTED_REFUSALS, placesIn, validCall, withValue } from '../../tests/support/walk/validCall.js'
 
 const SEED = Number(process.env.SEED ?? 1)
 const RANDOM_CHANGES = 15
 const MARK = '<malformed>'
-
-/** Valid calls that are rightly refused, by the code that they get. */
-const EXPECTED_REFUSALS = ['loan_outstanding', 'already_identified', 'accounts_open', 'principal_changed']
 
 /** An earlier write can cause these short of the code under test, so a new customer then tries again. */
 const SPENT = [401, 403, 404, 409, 422, 423, 429]

@@ -55,7 +55,7 @@ const idPlacesOf = async holder => {
 
 const victim = createHolder(sandbox)
 const trespasses = await idPlacesOf(victim)
-await victim.payrollRequest()
+await Promise.all([victim.payrollRequest(), victim.deposit()])
 const before = await readEverything(victim)
 const herIds = new Set(idsIn(before))
 

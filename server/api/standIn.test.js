@@ -4,11 +4,12 @@ import { test } from 'node:test'
 import addFormats from 'ajv-formats'
 import Ajv from 'ajv/dist/2020.js'
 import { startTestSandbox } from '../../tests/support/sandbox.js'
+import { readPaths } from '../../tests/support/walk/openApi.js'
 
 const FOLDER = new URL('../../app/testing/fixtures/', import.meta.url)
 
 const sandbox = await startTestSandbox()
-const { paths } = (await sandbox.get('/openapi.json')).body
+const paths = await readPaths(sandbox)
 const ajv = addFormats(new Ajv({ strict: false }))
 
 for (const file of readdirSync(FOLDER)) {

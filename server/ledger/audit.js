@@ -96,16 +96,15 @@ const CHECKS = {
 				and c.outgoing_cents <> coalesce(sum(o.amount_cents) filter (where o.status in ('pending', 'completed')), 0)`,
 }
 
+const checkAll = async snapshot => {
+	const problems = []
+	for (const [fault, query] of Object.entries(CHECKS)) {
+		const { rows } = await sql`${query} limit ${MOST_PER_CHECK}`.execute(snapshot)
+		problems.push(...rows.map(({ id }) => `${fault}: ${id}`))
+	}
+	return { ok: problems.length === 0, problems }
+}
+
 /** Checks the books in one snapshot, so it can run beside payments. Each problem names its record. */
 export const audit = db =>
-	db
-		.transaction()
-		.setIsolationLevel('repeatable read')
-		.execute(async snapshot => {
-			const problems = []
-			for (const [fault, query] of Object.entries(CHECKS)) {
-				const { rows } = await sql`${query} limit ${MOST_PER_CHECK}`.execute(snapshot)
-				problems.push(...rows.map(({ id }) => `${fault}: ${id}`))
-			}
-			return { ok: problems.length === 0, problems }
-		})
+	db.isTransaction ? checkAll(db) : db.transaction().setIsolationLevel('repeatable read').execute(checkAll)

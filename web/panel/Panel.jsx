@@ -1,4 +1,5 @@
 import { useState, useSyncExternalStore } from 'react'
+import { Branch } from './Branch'
 import { Customers } from './Customers'
 import { Networks } from './Networks'
 import './panel.css'
@@ -26,6 +27,7 @@ const Sheet = () => {
 					<Texts {...state} />
 					<SimulatedPhone {...state} />
 					<Networks {...state} />
+					<Branch {...state} />
 				</>
 			)}
 		</div>

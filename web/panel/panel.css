@@ -72,6 +72,10 @@
 		}
 	}
 
+	.branch input {
+		width: 9em;
+	}
+
 	.sheet {
 		position: fixed;
 		inset: 0;

@@ -11,16 +11,27 @@ export const control = (path, body) =>
 		body: JSON.stringify(body),
 	})
 
-const asCoreSystem = async (method, path) =>
-	(
-		await fetch(`/core/${path}`, { method, headers: { authorization: `Bearer ${EXAMPLE_CORE.secret}` } })
-	).json()
+/** Calls the core API: a POST under a new idempotency key if there is a body. Rejects with a refusal's message. */
+export const asCoreSystem = async (path, body) => {
+	const response = await fetch(`/core/${path}`, {
+		method: body ? 'POST' : 'GET',
+		headers: { authorization: `Bearer ${EXAMPLE_CORE.secret}`, 'content-type': 'application/json' },
+		body: body && JSON.stringify({ idempotencyKey: crypto.randomUUID(), ...body }),
+	})
+	const answer = await response.json()
+	if (!response.ok) throw new Error(answer.message)
+	return answer
+}
+
+/** The customer who has a phone number, or undefined. */
+export const findByPhone = async phone =>
+	(await asCoreSystem(`customers?${new URLSearchParams({ phone })}`)).items[0]
 
 /** Does what a branch would, through the core API. Resolves to the code, or to why there is none. */
 export const issueActivationCode = async phone => {
-	const [customer] = (await asCoreSystem('GET', `customers?phone=${phone}`)).items
+	const customer = await findByPhone(phone)
 	return customer
-		? (await asCoreSystem('POST', `customers/${customer.id}/activation-code`)).code
+		? (await asCoreSystem(`customers/${customer.id}/activation-code`, {})).code
 		: 'Number changed'
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { loadCatalog, removeFromCatalog } from '../../banking/catalog/store.js'
 import { slug } from '../../platform/identifiers.js'
-import { CATALOG_LOADS } from './catalogLoads.js'
+import { CATALOG_LOADS, keyOf } from './catalogLoads.js'
 
 export const catalogRoutes = async (app, { context }) => {
 	for (const [table, body] of Object.entries(CATALOG_LOADS)) {
@@ -9,13 +9,13 @@ export const catalogRoutes = async (app, { context }) => {
 			`/${table}`,
 			{
 				schema: {
-					summary: `Add ${table}, replacing those with the same id`,
+					summary: `Add ${table}, replacing those with the same ${keyOf(table)}`,
 					body,
 					response: { 200: z.object({ loaded: z.int() }) },
 				},
 			},
 			async ({ body: { items } }) => {
-				await loadCatalog(context.db, table, items)
+				await loadCatalog(context.db, table, items, keyOf(table))
 				return { loaded: items.length }
 			},
 		)

@@ -1,21 +1,15 @@
+import mapValues from 'lodash/mapValues.js'
 import uniqBy from 'lodash/uniqBy.js'
 import { z } from 'zod'
+import { compilePattern } from '../../../rules/bills.js'
 import { textParser } from '../../../rules/text.js'
 import { slug } from '../../platform/identifiers.js'
 import { typed } from '../http/fields.js'
-import { Biller } from '../schemas/catalog.js'
+import { Biller, NewBank } from '../schemas/catalog.js'
 import { NewPoint } from '../schemas/points.js'
 
 const MOST_PER_LOAD = 1000
 const MOST_AIRTIME_CENTS = 10_000_00
-
-const compiles = source => {
-	try {
-		return Boolean(new RegExp(source))
-	} catch {
-		return false
-	}
-}
 
 const name = typed(textParser(60))
 
@@ -24,7 +18,7 @@ const NewBiller = Biller.extend({
 	referenceRegex: z
 		.string()
 		.regex(/^[ -~]{1,200}$/, 'Expected 1 to 200 printable ASCII characters')
-		.refine(compiles, 'This is not a regular expression'),
+		.refine(compilePattern, 'Expected a regular expression, with no lookaround or back-reference'),
 }).strict()
 
 const NewCarrier = z.strictObject({
@@ -33,18 +27,23 @@ const NewCarrier = z.strictObject({
 	amountsCents: z.array(z.int().min(1).max(MOST_AIRTIME_CENTS)).min(1).max(30),
 })
 
-const loadOf = record =>
+/** The field that tells a catalogue's records apart. */
+export const keyOf = table => (table === 'banks' ? 'code' : 'id')
+
+const loadOf = (record, table) =>
 	z.strictObject({
 		items: z
 			.array(record)
 			.min(1)
 			.max(MOST_PER_LOAD)
-			.refine(items => uniqBy(items, 'id').length === items.length, 'An id appears twice'),
+			.refine(
+				items => uniqBy(items, keyOf(table)).length === items.length,
+				`${table === 'banks' ? 'A code' : 'An id'} appears twice`,
+			),
 	})
 
 /** The body that loads each catalogue, by its table. */
-export const CATALOG_LOADS = {
-	billers: loadOf(NewBiller),
-	carriers: loadOf(NewCarrier),
-	points: loadOf(NewPoint),
-}
+export const CATALOG_LOADS = mapValues(
+	{ banks: NewBank, billers: NewBiller, carriers: NewCarrier, points: NewPoint },
+	loadOf,
+)

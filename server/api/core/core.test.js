@@ -158,7 +158,7 @@ test('a catalogue load adds and replaces, and one bad record refuses all of it',
 	const names = async () =>
 		(await rosa.list('/billers')).filter(({ id }) => id === 'nuevo').map(({ name }) => name)
 
-	for (const referenceRegex of ['(\\d', 'a)(b', '\\d{2,1}', '']) {
+	for (const referenceRegex of ['(\\d', 'a)(b', '\\d{2,1}', '(?!0)\\d+', '']) {
 		const answer = await core.post('/billers', { items: [biller, { ...biller, id: 'roto', referenceRegex }] })
 		assert.deepEqual([answer.status, answer.body.field], [400, 'items.1.referenceRegex'])
 	}
@@ -195,4 +195,15 @@ test('a load may hold 1,000 records and 1 MB', async () => {
 test("neither a customer's token nor an advisor's secret opens it", async () => {
 	for (const token of [undefined, (await sandbox.customer()).token, 'sandbox-advisor'])
 		assert.equal(verdict(await httpClient(sandbox.url, token).get('/core/customers')), '401 unauthorized')
+})
+
+test('a load of banks adds one and renames another, and the app lists them', async () => {
+	const items = [
+		{ code: '012', name: 'BBVA Nuevo' },
+		{ code: '997', name: 'Caja Ficticia' },
+	]
+	assert.deepEqual(bodyOf(await core.post('/banks', { items })), { loaded: 2 })
+	const banks = await (await sandbox.customer()).list('/banks')
+	for (const { code, name } of items) assert.equal(banks.find(bank => bank.code === code).name, name)
+	assert.equal((await core.post('/banks', { items: [items[0], items[0]] })).body.field, 'items')
 })

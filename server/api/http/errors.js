@@ -7,7 +7,9 @@ const invalid = (message, field) => new Refusal(400, 'invalid_request', message,
 
 const refusalOf = ({ path, keys, message, params }) => {
 	const field = [...path, ...(keys?.slice(0, 1) ?? [])].join('.') || undefined
-	return params?.problem ? new Refusal(422, params.problem, message, { field }) : invalid(message, field)
+	return params?.problem
+		? new Refusal(422, params.problem, message, { field, ...params.about })
+		: invalid(message, field)
 }
 
 // On first use, so that a start does not wait for every route's schemas.

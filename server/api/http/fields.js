@@ -2,10 +2,13 @@ import { z } from 'zod'
 import { isCalendarDate } from '../../../rules/calendar.js'
 import { MAX_CENTS } from '../../../rules/money.js'
 import { parseCode, parseNewPin, parsePin } from '../../../rules/pin.js'
-import { PROBLEMS } from '../../../rules/problems.js'
+import { problemMessage } from '../../../rules/problems.js'
 import { id } from '../../platform/identifiers.js'
 
-const problemOf = problem => ({ message: PROBLEMS[problem], params: { problem } })
+const problemOf = (problem, about) => ({
+	message: problemMessage({ problem, ...about }),
+	params: { problem, about },
+})
 
 /** Text as a person typed it, before any rule has read it. */
 export const typedText = z.string().max(500)
@@ -13,9 +16,9 @@ export const typedText = z.string().max(500)
 /** A field that a person types, read by the same parser from `rules/` as in the app. */
 export const typed = parse =>
 	typedText.transform((text, context) => {
-		const { value, problem } = parse(text)
+		const { value, problem, ...about } = parse(text)
 		if (!problem) return value
-		context.addIssue({ code: 'custom', ...problemOf(problem) })
+		context.addIssue({ code: 'custom', ...problemOf(problem, about) })
 		return z.NEVER
 	})
 

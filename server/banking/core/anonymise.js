@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 import { found, Refusal } from '../../platform/refusal.js'
 import { SIGNED_OUT } from '../access/session.js'
+import { forgetDeskRecords } from '../desk/notes.js'
 import { deletionObstacles } from '../support/deletion.js'
 import { forgetHelpOf } from '../support/forget.js'
 
@@ -60,6 +61,7 @@ export const anonymise = async (books, id) => {
 	if (obstacles.length)
 		throw new Refusal(409, 'accounts_open', 'Close all of her accounts first', { obstacles })
 
+	await forgetDeskRecords(db, id)
 	await forgetHelpOf(books, customer)
 	for (const table of DELETED_WHOLE) await db.deleteFrom(table).where('customerId', '=', id).execute()
 	for (const [table, columns] of Object.entries(ERASED))

@@ -1,11 +1,14 @@
 import groupBy from 'lodash/groupBy.js'
 import map from 'lodash/map.js'
+import some from 'lodash/some.js'
 import sortBy from 'lodash/sortBy.js'
 import { bankDate } from '../../../rules/calendar.js'
 import { debtCents, loanPosition } from '../../../rules/loans.js'
 import { found } from '../../platform/refusal.js'
 import { groupStatus } from '../loans/describe.js'
 import { schedulesOf } from '../loans/schedules.js'
+
+const isRunning = (installments, today) => debtCents(installments) > 0 || installments.at(-1).dueDate >= today
 
 /** A group as its loan officer needs it: the totals that its members see, and where each of them stands. */
 export const groupPosition = async ({ db, clock }, id) => {
@@ -22,10 +25,10 @@ export const groupPosition = async ({ db, clock }, id) => {
 	const { groupName } = found(loans.at(-1))
 	const schedules = await schedulesOf(db, map(loans, 'accountId'))
 
-	const running = loans.filter(
-		({ accountId }) => debtCents(schedules[accountId]) || schedules[accountId].at(-1).dueDate >= today,
-	)
-	const members = Object.values(groupBy(running.length ? running : loans, 'userId')).map(hers => {
+	// The loans that `groupStatus` counts.
+	const counted = loans.filter(({ accountId }) => !some(schedules[accountId], 'writtenOff'))
+	const running = counted.filter(({ accountId }) => isRunning(schedules[accountId], today))
+	const members = Object.values(groupBy(running.length ? running : counted, 'userId')).map(hers => {
 		const loanAccountIds = map(hers, 'accountId')
 		const installments = sortBy(
 			loanAccountIds.flatMap(accountId => schedules[accountId]),

@@ -16,6 +16,7 @@ export const createHolder = sandbox => {
 	const { context } = sandbox
 	const create = async (path, body) => bodyOf(await (await holder.customer()).post(path, body))
 	const inSavings = async (path, body) => create(path, { accountId: (await holder.savings()).id, ...body })
+	const createAsCore = async (path, body) => bodyOf(await coreClient(sandbox.url).create(path, body))
 	const payee = (kind, destination, more) => create('/payees', { kind, alias: kind, destination, ...more })
 
 	const holder = mapValues(
@@ -26,7 +27,9 @@ export const createHolder = sandbox => {
 			},
 			savings: async () => (await holder.customer()).savings,
 			credit: async () => (await holder.customer()).credit,
-			group: async () => ({ id: (await holder.customer()).loan.groupName }),
+			group: async () => ({
+				id: bodyOf(await (await holder.customer()).get(`/loans/${(await holder.credit()).id}`)).groupName,
+			}),
 			movement: async () => (await (await holder.customer()).movements()).at(-1),
 			outsidePayee: () => payee('transfer', OUTSIDE_KEY),
 			insidePayee: async () => payee('transfer', (await sandbox.enrol()).savings.accountNumber),
@@ -50,6 +53,18 @@ export const createHolder = sandbox => {
 					consent: true,
 				}),
 			callback: () => create('/support-requests', { kind: 'callback', channel: 'app' }),
+
+			// For calls that use up what they are given.
+			deposit: async () =>
+				createAsCore(`/accounts/${(await holder.savings()).id}/deposits`, {
+					amountCents: 1,
+					description: 'Caja',
+				}),
+			spareCustomer: () => createAsCore('/customers', { name: 'Juana Prueba' }),
+			spareLoan: async () =>
+				createAsCore(`/customers/${(await holder.spareCustomer()).id}/loans`, {
+					loan: { kind: 'individual', installments: [{ dueDate: holder.tomorrow(), amountCents: 100_00 }] },
+				}),
 
 			tomorrow: () => addDays(bankDate(context.clock.now()), 1),
 			newPhone: randomPhone,

@@ -1,5 +1,6 @@
 import omit from 'lodash/omit.js'
 import pickBy from 'lodash/pickBy.js'
+import { readPaths } from './openApi.js'
 
 const alternatives = schema =>
 	(schema.oneOf ?? schema.anyOf ?? [schema]).filter(({ type }) => type !== 'null')
@@ -15,11 +16,12 @@ const eitherRecipient = schema =>
 
 const objectOf = (parameters, place) => ({
 	properties: Object.fromEntries(parameters.filter(at => at.in === place).map(at => [at.name, at.schema])),
+	required: parameters.filter(at => at.in === place && at.required).map(at => at.name),
 })
 
 /** Every route in the OpenAPI document, with one of `shapes` for each form that its request can take. */
 export const listRoutes = async sandbox =>
-	Object.entries((await sandbox.get('/openapi.json')).body.paths).flatMap(([path, methods]) =>
+	Object.entries(await readPaths(sandbox)).flatMap(([path, methods]) =>
 		Object.entries(methods).map(([verb, { security = [{}], parameters = [], requestBody }]) => {
 			const method = verb.toUpperCase()
 			const body = requestBody?.content['application/json'].schema

@@ -14,7 +14,7 @@ const RECORD_IN_PATH = {
 	'direct-debits': 'debit',
 	groups: 'group',
 	loans: 'credit',
-	movements: 'movement',
+	movements: 'deposit',
 	operations: 'operation',
 	payees: 'outsidePayee',
 	'payroll-requests': 'payrollRequest',
@@ -22,6 +22,9 @@ const RECORD_IN_PATH = {
 	requests: 'callback',
 	'support-requests': 'callback',
 }
+
+/** Routes whose path names another record than that, by their last segment. */
+const RECORD_FOR_ACTION = { anonymise: 'spareCustomer', reschedule: 'spareLoan', 'write-off': 'spareLoan' }
 
 const RECORD_IN_FIELD = {
 	accountId: 'savings',
@@ -62,8 +65,11 @@ const CONSTANTS = {
 	username: EXAMPLE_ADVISOR.username,
 }
 
+/** Valid calls that are rightly refused, by the code that they get. */
+export const EXPECTED_REFUSALS = ['loan_outstanding', 'already_identified']
+
 const knownValues = (route, holder) => {
-	const segment = /([\w-]+)\/\{id\}/.exec(route.path)?.[1]
+	const [, segment, pathField] = /([\w-]+)\/\{(id|accountId)\}/.exec(route.path) ?? []
 	const challenge = route.path.startsWith('/profile') ? holder.phoneChallenge : holder.signInChallenge
 	const made = {
 		activationCode: async () => (await holder.activation()).code,
@@ -83,8 +89,7 @@ const knownValues = (route, holder) => {
 	return async (field, siblings, format) => {
 		const record = {
 			...RECORD_IN_FIELD,
-			...(route.path.includes('/loans/{accountId}') && { accountId: 'credit' }),
-			id: RECORD_IN_PATH[segment],
+			[pathField]: RECORD_FOR_ACTION[route.path.split('/').at(-1)] ?? RECORD_IN_PATH[segment],
 			payeeId: PAYEE_FOR_TYPE[siblings?.type],
 		}[field]
 		if (record) return (await holder[record]()).id

@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { sql } from 'kysely'
+import { backOfficeOf } from '../../../tests/support/backOffice.js'
+import { bodyOf, eventually, OUTSIDE_KEY, PIN, randomPhone, verdict } from '../../../tests/support/client.js'
+import { startTestSandbox } from '../../../tests/support/sandbox.js'
+import { createHolder } from '../../../tests/support/walk/holder.js'
+import { deletionObstacles } from '../support/deletion.js'
+
+const sandbox = await startTestSandbox()
+const { db } = sandbox.context
+const { core, borrower, deposit, withdraw, setStatus, writeOff } = backOfficeOf(sandbox)
+
+const transferTo = async (her, destination = OUTSIDE_KEY, alias = 'Beto') =>
+	her.pay({ type: 'transfer_interbank', payeeId: (await her.addPayee({ destination, alias })).id })
+const report = (operation, status) => sandbox.post(`/sandbox/operations/${operation.id}`, { status })
+const emptyAndClose = async her => {
+	bodyOf(await withdraw(her, (await her.account()).balanceCents))
+	bodyOf(await setStatus(her.savings, 'closed'))
+}
+
+test('a blocked account neither pays nor receives, but takes back a return', async () => {
+	const [her, friend] = [await sandbox.customer(), await sandbox.customer()]
+	const payee = await friend.addPayee({ destination: her.savings.accountNumber })
+	const transfer = bodyOf(await transferTo(her))
+	const { status, holder } = bodyOf(await setStatus(her.savings, 'blocked'))
+	assert.deepEqual([status, holder.id], ['blocked', her.id])
+
+	for (const answer of [await her.pay(), await withdraw(her, 1)])
+		assert.equal(verdict(answer), '422 account_cannot_pay')
+	for (const answer of [
+		await deposit(her, 1),
+		await friend.pay({ type: 'transfer_internal', payeeId: payee.id }),
+	])
+		assert.equal(verdict(answer), '422 account_cannot_receive')
+	bodyOf(await report(transfer, 'returned'))
+	assert.equal(bodyOf(await core.get(`/accounts/${her.savings.id}`)).balanceCents, 1000_00)
+})
+
+test('a late copy of a keyed block does not undo the unblock', async () => {
+	const her = await sandbox.enrol()
+	const block = { idempotencyKey: crypto.randomUUID(), status: 'blocked' }
+	bodyOf(await core.post(`/accounts/${her.savings.id}/status`, block))
+	bodyOf(await setStatus(her.savings, 'active'))
+	assert.equal(bodyOf(await core.post(`/accounts/${her.savings.id}/status`, block)).status, 'active')
+})
+
+test('an account closes only when empty, for good, and its pockets and direct debits end with it', async t => {
+	const holder = createHolder(sandbox)
+	const her = await holder.customer()
+	await Promise.all([holder.pocket(), holder.debit(), holder.payrollRequest()])
+	await sandbox.post('/sandbox/network', { answer: 'hold' })
+	t.after(() => sandbox.post('/sandbox/network', { answer: 'complete' }))
+	const pending = bodyOf(await transferTo(her))
+	bodyOf(await withdraw(her, 900_00))
+	assert.equal(verdict(await setStatus(her.savings, 'closed')), '409 account_not_empty')
+
+	bodyOf(await report(pending, 'completed'))
+	for (const copy of [1, 2])
+		assert.equal(bodyOf(await setStatus(her.savings, 'closed')).status, 'closed', copy)
+	assert.deepEqual(
+		(await her.list('/pockets')).filter(({ status }) => status === 'open'),
+		[],
+	)
+	assert.equal((await her.list('/direct-debits'))[0].status, 'cancelled')
+	assert.equal((await her.list('/payroll-requests'))[0].status, 'rejected')
+	assert.equal(verdict(await setStatus(her.savings, 'active')), '409 account_closed')
+
+	bodyOf(await report(pending, 'returned'))
+	const { status, balanceCents } = await her.account()
+	assert.deepEqual([status, balanceCents], ['blocked', 100_00], 'a late return is not lost')
+})
+
+test('a new phone ends her token and the codes of the old one, which is told', async () => {
+	const [her, other, phone] = [await sandbox.customer(), await sandbox.enrol(), randomPhone()]
+	const change = body => core.patch(`/customers/${her.id}`, body)
+	assert.equal(verdict(await change({ name: 'Otra', phone: other.phone })), '409 phone_taken')
+	assert.equal(bodyOf(await change({ email: 'rosa@example.com', phone: her.phone })).name, her.name)
+	assert.equal((await her.get('/accounts')).status, 200)
+
+	const thiefsCode = await sandbox.challenge(her.phone)
+	for (const copy of [1, 2]) assert.equal(bodyOf(await change({ phone: `+52 ${phone}` })).phone, phone, copy)
+	assert.equal((await her.get('/accounts')).status, 401)
+	assert.equal(verdict(await sandbox.post('/auth/verify', { ...thiefsCode, pin: PIN })), '401 wrong_code')
+	await eventually(
+		async () => (await sandbox.texts(her.phone)).filter(({ text }) => text.includes('cambio')).length === 1,
+	)
+	assert.equal((await (await sandbox.signIn({ ...her, phone })).account()).balanceCents, 1000_00)
+})
+
+test('a customer number of 6 or 9 digits signs in, and one with no phone is answered like any other', async () => {
+	for (const customerNumber of ['123456', '123456789']) {
+		const phone = randomPhone()
+		bodyOf(await core.create('/customers', { name: 'Rosa Prueba', phone, customerNumber }))
+		await sandbox.codeAfter(phone, () => sandbox.post('/auth/code', { identifier: customerNumber }))
+	}
+	const { customerNumber, phone } = bodyOf(await core.create('/customers', { name: 'Juana Prueba' }))
+	assert.equal(phone, null)
+	assert.ok(bodyOf(await sandbox.post('/auth/code', { identifier: customerNumber })).challengeId)
+})
+
+test('each open account stands in the way of anonymising, with what is left in it', async () => {
+	const her = await borrower()
+	const obstacles = async () =>
+		(await deletionObstacles(db, her.id)).map(({ kind, amountCents }) => [kind, amountCents]).sort()
+	assert.deepEqual(await obstacles(), [
+		['balance', 1000_00],
+		['loan', 900_00],
+	])
+	await emptyAndClose(her)
+	bodyOf(await writeOff(her))
+	assert.deepEqual(await obstacles(), [['open_account', 0]])
+	assert.equal(verdict(await core.post(`/customers/${her.id}/anonymise`, {})), '409 accounts_open')
+})
+
+/** The tables in which any row holds any of these texts. */
+const tablesHolding = async texts => {
+	const { rows: tables } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db)
+	const holding = []
+	for (const { tablename } of tables) {
+		const { rows } =
+			await sql`select 1 from ${sql.table(tablename)} t where t::text ~* ${texts.join('|')}`.execute(db)
+		if (rows.length) holding.push(tablename)
+	}
+	return holding
+}
+
+test('anonymising leaves nothing of her in any table, frees her number, and keeps the money', async () => {
+	const [her, friend] = [await sandbox.customer({ name: 'Xochitl Quintanar' }), await sandbox.customer()]
+	const [sonsPhone, billReference] = ['5550177123', '771234567890']
+	bodyOf(await core.patch(`/customers/${her.id}`, { email: 'xq@example.com', address: 'Calle Zarzamora 4' }))
+	bodyOf(await transferTo(her, friend.savings.accountNumber, 'Comadre Yolanda'))
+	bodyOf(await transferTo(friend, her.savings.accountNumber))
+	bodyOf(await her.pay({ concept: 'Por Wenceslao', latitude: 19.4321987, longitude: -99.1234987 }))
+	bodyOf(await her.pay({ type: 'airtime', phone: sonsPhone, carrier: 'azul' }))
+	bodyOf(await her.pay({ type: 'bill', billerId: 'agua', reference: billReference }))
+	bodyOf(await her.post('/pockets', { accountId: her.savings.id, name: 'Bautizo' }))
+	bodyOf(await sandbox.post('/sandbox/sms', { id: 'x1', from: her.phone, text: 'AYUDA vivo en Tlalpujahua' }))
+	await emptyAndClose(her)
+	const moneyOf = async () =>
+		bodyOf(await core.get(`/accounts/${her.savings.id}/movements`)).items.map(({ id, amountCents }) => [
+			id,
+			amountCents,
+		])
+	const money = await moneyOf()
+
+	const words = ['Xochitl', 'Quintanar', 'xq@', 'Zarzamora', 'Yolanda', 'Wenceslao', 'Bautizo', 'Tlalpujahua']
+	const traces = [...words, her.phone, sonsPhone, billReference, '4321987']
+	await sandbox.context.background.idle()
+	assert.ok((await tablesHolding(traces)).length > 5)
+	for (const copy of [1, 2])
+		assert.ok(bodyOf(await core.post(`/customers/${her.id}/anonymise`, {})).anonymisedAt, copy)
+	assert.deepEqual(await tablesHolding(traces), [])
+
+	assert.deepEqual(await moneyOf(), money)
+	assert.equal((await her.get('/accounts')).status, 401)
+	for (const path of ['/payees', '/operations']) assert.equal((await friend.list(path)).length, 1)
+	assert.equal(verdict(await core.patch(`/customers/${her.id}`, { name: 'Otra' })), '409 customer_anonymised')
+	assert.notEqual((await sandbox.customer({ phone: her.phone })).id, her.id)
+})
+
+test('the words on an entry can be erased, and nothing else about it can change', async () => {
+	for (const change of [sql`debit_label = 'Otra'`, sql`amount_cents = 1`, sql`posted_at = now()`])
+		await assert.rejects(sql`update entries set ${change}`.execute(db), /append-only/)
+})

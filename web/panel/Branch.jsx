@@ -1,0 +1,95 @@
+import { useState } from 'react'
+import { formatPesos, parseAmount } from '../../rules/money'
+import { parsePhone } from '../../rules/phone'
+import { PROBLEMS } from '../../rules/problems'
+import { asCoreSystem, findByPhone } from './sandboxApi'
+
+const MOST_SHOWN = 5
+
+const SERVICES = [
+	{
+		button: 'Take a cash repayment',
+		label: 'Cash repayment',
+		lacking: 'She has no loan to repay',
+		fits: ({ loan }) => loan?.debtCents > 0,
+		post: (account, amountCents) => asCoreSystem(`loans/${account.id}/repayments`, { amountCents }),
+	},
+	{
+		button: 'Make a withdrawal',
+		label: 'Withdrawal',
+		lacking: 'She has no savings account',
+		fits: ({ type, status }) => type === 'savings' && status !== 'closed',
+		post: (account, amountCents) =>
+			asCoreSystem(`accounts/${account.id}/withdrawals`, { amountCents, description: 'Retiro en sucursal' }),
+	},
+]
+
+const read = ({ value, problem }) => {
+	if (problem) throw new Error(PROBLEMS[problem])
+	return value
+}
+
+/** What a teller would do, through the core API, so that it can be watched reaching the app. */
+export const Branch = ({ examples }) => {
+	const [phone, setPhone] = useState(examples[0].phone)
+	const [amount, setAmount] = useState('100')
+	const [movements, setMovements] = useState([])
+	const [note, setNote] = useState()
+	const [isBusy, setBusy] = useState(false)
+
+	const act = work => {
+		setBusy(true)
+		work()
+			.then(
+				() => setNote('Done. Refresh the app to see it.'),
+				error => setNote(error.message),
+			)
+			.finally(() => setBusy(false))
+	}
+
+	const serve = async ({ label, lacking, fits, post }) => {
+		const amountCents = read(parseAmount(amount))
+		const customer = await findByPhone(read(parsePhone(phone)))
+		if (!customer) throw new Error('No customer has that number')
+		const account = (await asCoreSystem(`customers/${customer.id}`)).accounts.find(fits)
+		if (!account) throw new Error(lacking)
+		const { id } = await post(account, amountCents)
+		const text = `${label} of ${formatPesos(amountCents)}, ${customer.name}`
+		setMovements(earlier => [{ id, text }, ...earlier].slice(0, MOST_SHOWN))
+	}
+
+	const reverse = async id => {
+		await asCoreSystem(`movements/${id}/reversal`, { reason: 'Tried in the sandbox' })
+		setMovements(all => all.map(each => (each.id === id ? { ...each, isReversed: true } : each)))
+	}
+
+	return (
+		<section className="branch">
+			<h3>At the branch</h3>
+			<label className="controls spread">
+				Her phone number
+				<input inputMode="tel" value={phone} onChange={event => setPhone(event.target.value)} />
+			</label>
+			<label className="controls spread">
+				Pesos in cash
+				<input inputMode="decimal" value={amount} onChange={event => setAmount(event.target.value)} />
+			</label>
+			<div className="controls">
+				{SERVICES.map(service => (
+					<button key={service.label} disabled={isBusy} onClick={() => act(() => serve(service))}>
+						{service.button}
+					</button>
+				))}
+			</div>
+			<small role="status">{note}</small>
+			{movements.map(({ id, text, isReversed }) => (
+				<div key={id} className="controls spread">
+					<small>{text}</small>
+					<button disabled={isBusy || isReversed} onClick={() => act(() => reverse(id))}>
+						{isReversed ? 'Reversed' : 'Reverse'}
+					</button>
+				</div>
+			))}
+		</section>
+	)
+}
