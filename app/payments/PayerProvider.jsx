@@ -60,6 +60,7 @@ const run = payer => {
 	]
 	payer.start({ isNewSignIn: useSession.getState().isNewSignIn })
 	useSession.setState({ isNewSignIn: false })
+	saveWaitingPayees(sayNotSaved)
 	return () => stops.forEach(stop => stop())
 }
 

@@ -5,14 +5,14 @@ import { PIN_LENGTH } from '../../rules/pin'
 import { buzz } from '../device/haptics'
 import { errorMessage } from '../i18n/errors'
 import { useColors } from '../theme'
-import { DigitBoxes, FieldError, Inline, Stack, Text } from '../ui'
+import { FieldError, Inline, Keypad, PinBoxes, Stack, Text } from '../ui'
 import { ErrorNotice } from './writes'
 
 /**
- * The PIN boxes. The sixth digit calls `onSubmit(pin)`; if that throws, the boxes empty and say why.
+ * The PIN boxes and their keypad. The sixth digit calls `onSubmit(pin)`; if that throws, the boxes empty and say why.
  * `prompt` stands above them, and gives way to `busyLabel` while the answer is awaited.
  */
-export const PinEntry = ({ onSubmit, prompt, busyLabel, label, ...boxes }) => {
+export const PinEntry = ({ onSubmit, prompt, busyLabel, label, editable = true, autoFocus = true }) => {
 	const { t } = useTranslation()
 	const colors = useColors()
 	const [pin, setPin] = useState('')
@@ -42,20 +42,21 @@ export const PinEntry = ({ onSubmit, prompt, busyLabel, label, ...boxes }) => {
 			<Inline aria-live="polite">
 				{busy && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
 				<Stack grow>
-					<Text variant="smallLabel" tone="muted">
+					<Text variant="smallLabel" tone="muted" maxFontSizeMultiplier={1.3}>
 						{(busy && busyLabel) || prompt || t('common.enterPin')}
 					</Text>
 				</Stack>
 			</Inline>
-			<DigitBoxes
-				secret
+			<PinBoxes
 				label={label ?? t('common.pin')}
 				value={pin}
 				onChange={type}
 				invalid={isOwn}
-				{...boxes}
+				editable={editable || busy}
+				autoFocus={autoFocus}
 			/>
 			{isOwn ? <FieldError message={errorMessage(error)} /> : <ErrorNotice error={error} />}
+			<Keypad value={pin} onChange={type} disabled={busy || !editable} />
 		</Stack>
 	)
 }

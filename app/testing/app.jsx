@@ -1,5 +1,13 @@
 import { onlineManager } from '@tanstack/react-query'
-import { act, cleanupAsync, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
+import {
+	act,
+	cleanupAsync,
+	fireEvent,
+	render,
+	screen,
+	userEvent,
+	waitFor,
+} from '@testing-library/react-native'
 import { toast } from 'sonner-native'
 import { queryClient } from '../api/cache'
 import { wipeCache } from '../api/savedCache'
@@ -33,7 +41,12 @@ afterAll(standIn.stop)
 export const tap = async name => userEvent.press(await screen.findByRole('button', { name }))
 export const fill = async (label, text) =>
 	void fireEvent.changeText(await screen.findByLabelText(label), text)
-export const typePin = pin => fill('PIN', pin)
+
+/** Types on the keypad, once it takes digits. */
+export const typePin = async pin => {
+	await waitFor(() => expect(screen.getByLabelText('0')).toBeEnabled())
+	for (const digit of pin) fireEvent.press(screen.getByLabelText(digit))
+}
 
 /** Starts the whole app, in English, against the stand-in. */
 export const startApp = async () => {

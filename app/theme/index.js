@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native'
+import { useColorScheme, useWindowDimensions } from 'react-native'
 import { PALETTES } from './palettes'
 import { textSize } from './textScale'
 
@@ -29,6 +29,9 @@ export const TYPE = {
 	small: face('Regular', 14, 19),
 	tiny: face('Medium', 12, 15),
 }
+
+/** Whether the screen is so short that a keypad must leave all the room that it can. */
+export const useIsShort = () => useWindowDimensions().height < 700
 
 /** Whether the phone is set to dark. */
 export const useIsDark = () => useColorScheme() === 'dark'

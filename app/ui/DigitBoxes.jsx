@@ -1,44 +1,72 @@
-import { StyleSheet, TextInput, View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native'
 import { PIN_LENGTH } from '../../rules/pin'
-import { SPACE, useColors } from '../theme'
+import { SPACE, TARGET, useColors } from '../theme'
 import { Text } from './primitives'
 
 const BOXES = Array.from({ length: PIN_LENGTH }, (_, at) => at)
 
-/** Six boxes for a PIN (`secret`) or a code. One unseen input lies over them, so pasting and autofill work. */
-export const DigitBoxes = ({ label, value, onChange, secret, invalid, ...input }) => {
+const Boxes = ({ value, secret, invalid, active = true }) => {
 	const colors = useColors()
-	const edge = at => (invalid && colors.danger) || (at === value.length ? colors.action : colors.line)
-
-	return (
-		<View style={styles.boxes}>
-			{BOXES.map(at => (
-				<View
-					key={at}
-					aria-hidden
-					style={[styles.box, { backgroundColor: colors.card, borderColor: edge(at) }]}
-				>
-					{at < value.length && secret && <View style={[styles.dot, { backgroundColor: colors.text }]} />}
-					{!secret && (
-						<Text variant="heading" maxFontSizeMultiplier={1.5}>
-							{value[at]}
-						</Text>
-					)}
-				</View>
-			))}
-			<TextInput
-				aria-label={label}
-				value={value}
-				onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, PIN_LENGTH))}
-				inputMode="numeric"
-				autoComplete={secret ? 'off' : 'one-time-code'}
-				secureTextEntry={secret}
-				autoFocus
-				caretHidden
-				style={styles.input}
-				{...input}
-			/>
+	const edge = at =>
+		(invalid && colors.danger) || (active && at === value.length ? colors.action : colors.line)
+	return BOXES.map(at => (
+		<View
+			key={at}
+			aria-hidden
+			style={[styles.box, secret && styles.low, { backgroundColor: colors.card, borderColor: edge(at) }]}
+		>
+			{at < value.length && secret && <View style={[styles.dot, { backgroundColor: colors.text }]} />}
+			{!secret && (
+				<Text variant="heading" maxFontSizeMultiplier={1.5}>
+					{value[at]}
+				</Text>
+			)}
 		</View>
+	))
+}
+
+const UnseenInput = ({ label, onChange, ...input }) => (
+	<TextInput
+		aria-label={label}
+		onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, PIN_LENGTH))}
+		autoFocus
+		caretHidden
+		style={styles.input}
+		{...input}
+	/>
+)
+
+/** Six boxes for a texted code. One unseen input lies over them, so pasting and autofill work. */
+export const DigitBoxes = ({ invalid, ...input }) => (
+	<View style={styles.boxes}>
+		<Boxes value={input.value} invalid={invalid} />
+		<UnseenInput inputMode="numeric" autoComplete="one-time-code" {...input} />
+	</View>
+)
+
+/**
+ * Six boxes for a PIN that is typed on a `Keypad`. On a phone they hold no input, so no keyboard app can
+ * attach to one. In a browser they do, for a hardware keyboard. A tap on them calls `onFocus`.
+ */
+export const PinBoxes = ({ invalid, active, ...input }) => {
+	const { t } = useTranslation()
+	const { label, value, onFocus } = input
+	const boxes = <Boxes secret value={value} invalid={invalid} active={active} />
+	return Platform.OS === 'web' ? (
+		<View style={styles.boxes}>
+			{boxes}
+			<UnseenInput inputMode="none" autoComplete="off" secureTextEntry {...input} />
+		</View>
+	) : (
+		<Pressable
+			aria-label={label}
+			aria-valuetext={t('common.digitsTyped', { typed: value.length })}
+			onPress={onFocus}
+			style={styles.boxes}
+		>
+			{boxes}
+		</Pressable>
 	)
 }
 
@@ -52,6 +80,7 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		justifyContent: 'center',
 	},
+	low: { minHeight: TARGET },
 	dot: { width: 12, height: 12, borderRadius: 6 },
 	// iOS sends no touches to a view that is fainter than 0.01.
 	input: { position: 'absolute', inset: 0, width: '100%', opacity: 0.02, color: 'transparent' },

@@ -29,14 +29,26 @@ const Header = ({ title, subtitle, onBack, action }) => {
 /**
  * The frame of every screen: a header, content that scrolls, and a `footer` pinned above the keyboard.
  * With `list` the content does its own scrolling. `inTabs` leaves the bottom edge to the tab bar.
- * Whenever `scrollToTopOn` changes, the content goes back to its top, where she will see it.
+ * Whenever `scrollToTopOn` changes, the content goes back to its top, where she will see it, and
+ * likewise to its end for `scrollToEndOn`.
  */
-export const Screen = ({ banner, footer, refresh, list, inTabs, scrollToTopOn, children, ...header }) => {
+export const Screen = ({
+	banner,
+	footer,
+	refresh,
+	list,
+	inTabs,
+	scrollToTopOn,
+	scrollToEndOn,
+	children,
+	...header
+}) => {
 	const scroll = useRef()
 	useEffect(
 		() => void (scrollToTopOn && scroll.current?.scrollTo({ y: 0, animated: false })),
 		[scrollToTopOn],
 	)
+	useEffect(() => void (scrollToEndOn && scroll.current?.scrollToEnd({ animated: false })), [scrollToEndOn])
 	const insets = useSafeAreaInsets()
 	const colors = useColors()
 	const frame = {

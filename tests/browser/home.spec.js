@@ -12,7 +12,7 @@ test("acceptance check 1: phone, code and PIN lead to Home, with that user's acc
 	await expect(app.fact('Available balance', '$1,000.00')).toBeVisible()
 	await expect(app.button(/••••|Group loan/)).toHaveText([
 		new RegExp(`Savings account•••• ${customer.savings.accountNumber.slice(-4)}\\$1,000.00`),
-		/Group loan.*\$300.00.*Next due.*\$100.00 in arrears/,
+		/Group loan.*To pay now\$400.00.*\$100.00 in arrears.*Next due.*All that you owe/,
 	])
 })
 

@@ -98,7 +98,8 @@ test('cancelling voids the key, so the request cannot charge when it arrives lat
 test('cancelling a payment that had arrived meanwhile gives its receipt', async ({ app, sandbox, page }) => {
 	const customer = await reviewLoanPayment(app, sandbox)
 	const sent = page.waitForRequest(SUBMIT)
-	await Promise.all([page.waitForResponse(LOOK_UP), loseNextRequest(app, sandbox)])
+	await page.route(LOOK_UP, route => route.abort())
+	await loseNextRequest(app, sandbox)
 	await customer.post('/operations', (await sent).postDataJSON())
 	await app.tap('Cancel payment')
 	await expectPaidOnce(app, customer)

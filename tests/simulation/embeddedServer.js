@@ -39,6 +39,8 @@ export const startEmbeddedServer = async world => {
 	const start = async () => {
 		;({ app, context } = await buildSandbox({ db: failingDb, log: createLog('silent') }))
 		await context.background.stop()
+		// Only its timers were to stop: sweeps are run by hand.
+		context.background.isStopping = () => false
 		Object.assign(context.clock, clock)
 		await world.planted.server?.(app, context)
 		address = await app.listen({ host: '127.0.0.1', port: 0 })

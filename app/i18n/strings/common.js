@@ -22,7 +22,7 @@ export default {
 		hideBalances: ['Ocultar saldos', 'Hide balances'],
 		showBalances: ['Mostrar saldos', 'Show balances'],
 		deleteDigit: ['Borrar el último dígito', 'Delete the last digit'],
-		digitsTyped: ['{{label}}: {{typed}} de 6 dígitos', '{{label}}: {{typed}} of 6 digits'],
+		digitsTyped: ['{{typed}} de 6 dígitos', '{{typed}} of 6 digits'],
 		couldNotLoad: ['No pudimos cargar esto', 'We could not load this'],
 		notSaved: ['Aún no está guardado en este teléfono', 'This is not on this phone yet'],
 		notSavedHint: ['Aparecerá en cuanto tengas internet.', 'It will appear as soon as you are online.'],

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { parseActivationCode } from '../../../rules/access'
 import { activate } from '../../session/session'
-import { FormFooter, Page, useForm, useLeaveGuard, useOpenHelp } from '../../shell'
+import { Page, useForm, useLeaveGuard, useOpenHelp } from '../../shell'
 import { Button, Text, TextField } from '../../ui'
 import { offerBiometrics } from './biometrics'
 import { backIfWrongCode } from './CodeScreen'
-import { NEW_PIN_FIELDS, NewPinFields } from './NewPinFields'
+import { NEW_PIN_FIELDS, NewPinFields, NewPinFooter, usePinFields } from './NewPinFields'
 
 /** A first or a forgotten PIN. She comes here with the texted code. */
 export const ActivateScreen = ({ navigation, route }) => {
@@ -21,18 +21,24 @@ export const ActivateScreen = ({ navigation, route }) => {
 			),
 	})
 	useLeaveGuard(form)
+	const pins = usePinFields(form, Object.keys(NEW_PIN_FIELDS))
 
 	return (
-		<Page title={t('activate.title')} footer={<FormFooter form={form} label={t('newPin.save')} />}>
+		<Page
+			title={t('activate.title')}
+			scrollToEndOn={pins.active}
+			footer={<NewPinFooter form={form} pins={pins} />}
+		>
 			<Text tone="muted">{t('activate.intro')}</Text>
 			<TextField
 				label={t('activate.code')}
 				inputMode="numeric"
 				autoComplete="off"
+				onFocus={pins.leave}
 				{...form.text('activationCode')}
 			/>
-			<NewPinFields form={form} />
-			<Button kind="plain" icon="headset" label={t('common.getHelp')} onPress={openHelp} />
+			<NewPinFields pins={pins} />
+			{!pins.active && <Button kind="plain" icon="headset" label={t('common.getHelp')} onPress={openHelp} />}
 		</Page>
 	)
 }

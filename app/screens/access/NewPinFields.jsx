@@ -1,11 +1,8 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { parseNewPin, parsePin } from '../../../rules/pin'
-import { TextField } from '../../ui'
-
-/** A form field for a PIN. */
-export const PinField = props => (
-	<TextField secureTextEntry inputMode="numeric" autoComplete="off" {...props} />
-)
+import { parseNewPin, parsePin, PIN_LENGTH } from '../../../rules/pin'
+import { FormFooter } from '../../shell'
+import { FieldError, Keypad, PinBoxes, Stack, Text } from '../../ui'
 
 /** The `useForm` fields behind `NewPinFields`. */
 export const NEW_PIN_FIELDS = {
@@ -14,13 +11,59 @@ export const NEW_PIN_FIELDS = {
 		parsePin(text).value === parsePin(newPin).value ? { value: null } : { problem: 'pin_mismatch' },
 }
 
+/**
+ * One keypad for the PIN fields of a form, in the order of `names`. It types into the `active` one, and a
+ * sixth digit moves it on to the next that is not full. `leave` is for when another kind of field is focused.
+ */
+export const usePinFields = (form, names, first) => {
+	const [active, setActive] = useState(first)
+	const type = (name, pin) => {
+		form.set(name, pin)
+		const isOpen = other => other !== name && form.values[other].length < PIN_LENGTH
+		setActive(pin.length < PIN_LENGTH ? name : names.find(isOpen))
+	}
+	const field = name => ({
+		...form.choice(name),
+		active: name === active,
+		onChange: pin => type(name, pin),
+		onFocus: () => setActive(name),
+	})
+	return { active, field, leave: () => setActive(undefined) }
+}
+
+/** A form field for a PIN. Spread `field(name)` from `usePinFields` on it. */
+export const PinField = ({ label, hint, error, ...boxes }) => (
+	<Stack gap="xs">
+		<Text variant="smallLabel" tone="muted" aria-hidden>
+			{label}
+		</Text>
+		<PinBoxes label={label} invalid={Boolean(error)} autoFocus={boxes.active} {...boxes} />
+		<FieldError message={error} />
+		{!error && Boolean(hint) && (
+			<Text variant="small" tone="muted">
+				{hint}
+			</Text>
+		)}
+	</Stack>
+)
+
 /** The PIN that she is choosing, typed twice. */
-export const NewPinFields = ({ form }) => {
+export const NewPinFields = ({ pins }) => {
 	const { t } = useTranslation()
 	return (
 		<>
-			<PinField label={t('newPin.label')} hint={t('newPin.hint')} {...form.text('newPin')} />
-			<PinField label={t('newPin.again')} {...form.text('newPinAgain')} />
+			<PinField label={t('newPin.label')} hint={t('newPin.hint')} {...pins.field('newPin')} />
+			<PinField label={t('newPin.again')} {...pins.field('newPinAgain')} />
 		</>
 	)
+}
+
+/** The keypad while a PIN field is active, and otherwise the button that saves. */
+export const NewPinFooter = ({ form, pins }) => {
+	const { t } = useTranslation()
+	if (!pins.active) return <FormFooter form={form} label={t('newPin.save')} />
+	const { value, onChange } = pins.field(pins.active)
+	// A digit typed into a full field starts it again, as she would after a mistake.
+	const isFull = value.length === PIN_LENGTH
+	return <Keypad value={isFull ? '' : value} onChange={onChange} />
 }

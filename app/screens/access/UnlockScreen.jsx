@@ -8,6 +8,7 @@ import { errorMessage } from '../../i18n/errors'
 import { signOut, useSession } from '../../session/session'
 import { lockoutLeftMs, unlockWithBiometrics, unlockWithPin } from '../../session/unlock'
 import { ask, Page, PinEntry, useOpenHelp } from '../../shell'
+import { useIsShort } from '../../theme'
 import { Button, IconDisc, Inline, Notice, Stack, Text } from '../../ui'
 import { recognise } from './biometrics'
 import { confirmSignOut } from './confirmSignOut'
@@ -46,6 +47,7 @@ export const UnlockScreen = () => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
 	const name = useSession(session => session.user && givenNames(session.user.name))
+	const isShort = useIsShort()
 	const lockout = useLockout()
 	const biometrics = useSession(session => session.biometrics) && !lockout
 	useFocusEffect(backLeavesTheApp)
@@ -67,7 +69,7 @@ export const UnlockScreen = () => {
 			footer={<Button kind="secondary" icon="headset" label={t('common.getHelp')} onPress={openHelp} />}
 		>
 			<Stack center gap="sm" style={styles.greeting}>
-				{!lockout && <IconDisc name="lock" size={56} />}
+				{!lockout && !isShort && <IconDisc name="lock" size={56} />}
 				<Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
 					{t('lock.title', { name })}
 				</Text>

@@ -44,6 +44,7 @@ export const NewDirectDebitScreen = ({ navigation }) => {
 	return (
 		<Page
 			title={t('debits.add')}
+			query={source.query}
 			footer={source.account && <PinFormFooter form={form} prompt={prompt} label={t('debits.authorize')} />}
 		>
 			{source.account && (

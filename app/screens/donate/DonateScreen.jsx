@@ -40,6 +40,7 @@ export const DonateScreen = () => {
 	return (
 		<Page
 			title={t('actions.donate')}
+			query={source.query}
 			footer={<ContinueFooter form={form} account={source.account} problem={!isOther && amount.error} />}
 		>
 			<Notice icon="heart" title={t('donate.foundation')} message={t('donate.message')} />

@@ -43,7 +43,7 @@ export const PayrollForm = () => {
 		</>
 	)
 	return (
-		<Page title={t('actions.payroll')} footer={footer}>
+		<Page title={t('actions.payroll')} query={source.query} footer={footer}>
 			<Text tone="muted">{t('payroll.intro')}</Text>
 			<TextField label={t('payroll.employer')} autoCapitalize="words" {...form.text('employerName')} />
 			<TextField

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { parsePin } from '../../../rules/pin'
 import { changePin } from '../../session/profile'
-import { FormFooter, Page, useForm, useLeaveGuard } from '../../shell'
+import { Page, useForm, useLeaveGuard } from '../../shell'
 import { Notice } from '../../ui'
-import { NEW_PIN_FIELDS, NewPinFields, PinField } from '../access/NewPinFields'
+import { NEW_PIN_FIELDS, NewPinFields, NewPinFooter, PinField, usePinFields } from '../access/NewPinFields'
 
 export const ChangePinScreen = ({ navigation }) => {
 	const { t } = useTranslation()
@@ -17,12 +17,17 @@ export const ChangePinScreen = ({ navigation }) => {
 		},
 	})
 	useLeaveGuard(form)
+	const pins = usePinFields(form, ['pin', ...Object.keys(NEW_PIN_FIELDS)], 'pin')
 
 	return (
-		<Page title={t('profile.changePin')} footer={<FormFooter form={form} label={t('newPin.save')} />}>
+		<Page
+			title={t('profile.changePin')}
+			scrollToEndOn={pins.active === 'newPinAgain'}
+			footer={<NewPinFooter form={form} pins={pins} />}
+		>
 			{form.error?.unanswered && <Notice tone="warning" message={t('changePin.unconfirmed')} />}
-			<PinField label={t('changePin.current')} {...form.text('pin')} />
-			<NewPinFields form={form} />
+			<PinField label={t('changePin.current')} {...pins.field('pin')} />
+			<NewPinFields pins={pins} />
 		</Page>
 	)
 }

@@ -1,11 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import sumBy from 'lodash/sumBy'
 import { useTranslation } from 'react-i18next'
-import { formatPesos } from '../../../rules/money'
 import { accountsQuery } from '../../api/accounts'
 import { errorMessage } from '../../i18n/errors'
 import { askForDeletion } from '../../session/profile'
-import { ask, ErrorNotice, Loaded, Page, useOpenHelp, WriteButton } from '../../shell'
+import { ask, ErrorNotice, Loaded, Page, useBalanceFormat, useOpenHelp, WriteButton } from '../../shell'
 import { Button, Notice, Stack, Text } from '../../ui'
 
 // The posted balance, since money in pockets is hers too.
@@ -32,8 +31,9 @@ export const DataDeletionScreen = () => {
 	const { t } = useTranslation()
 	const query = useQuery(accountsQuery)
 	const deletion = useMutation({ mutationFn: askForDeletion })
+	const formatBalance = useBalanceFormat()
 	const savingsCents = savingsIn(query.data ?? [])
-	const warning = savingsCents > 0 && t('deletion.savingsLeft', { amount: formatPesos(savingsCents) })
+	const warning = savingsCents > 0 && t('deletion.savingsLeft', { amount: formatBalance(savingsCents) })
 
 	const confirm = async () => {
 		const question = {

@@ -17,6 +17,7 @@ export const TextField = ({
 	before,
 	after,
 	variant = 'body',
+	onFocus,
 	onBlur,
 	...input
 }) => {
@@ -45,7 +46,10 @@ export const TextField = ({
 					aria-invalid={Boolean(error)}
 					placeholderTextColor={colors.muted}
 					autoCorrect={false}
-					onFocus={() => setFocused(true)}
+					onFocus={() => {
+						setFocused(true)
+						onFocus?.()
+					}}
 					onBlur={() => {
 						setFocused(false)
 						onBlur?.()
