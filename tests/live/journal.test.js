@@ -28,6 +28,7 @@ const releasedDatabase = async () => {
 	const dump = readFileSync(new URL('../releases/format1/database.sql', import.meta.url), 'utf8')
 	await db.transaction().execute(transaction => sql.raw(dump).execute(transaction))
 	await db.updateTable('bank').set({ mode: 'live' }).execute()
+	await db.deleteFrom('lastingSettings').execute()
 	const entryIds = map(await db.selectFrom('entries').select('id').execute(), 'id')
 	await db.destroy()
 	return { url, entryIds }

@@ -22,7 +22,8 @@ export const requestPhoneCode = (context, customer, phone) => {
 /** Moves her to a new number, given its code and her PIN, and tells the old one. A repeat does nothing. */
 export const changePhone = async (context, caller, { phone, challengeId, code }) => {
 	const challenge =
-		caller.customer.phone !== phone && (await checkCode(context, { purpose: PURPOSE, challengeId, code }))
+		caller.customer.phone !== phone &&
+		(await checkCode(context, { purpose: PURPOSE, identifier: caller.customer.id, challengeId, code }))
 
 	return writeAsCustomer(context, caller, async (books, customer) => {
 		if (customer.phone === phone) return customer
