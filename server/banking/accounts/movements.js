@@ -1,6 +1,5 @@
 import { sql } from 'kysely'
 import { MOVEMENT_KINDS } from '../../../rules/movementKinds.js'
-import { formatPhone } from '../../../rules/phone.js'
 import { newestFirst, toPage, withinDates } from '../../platform/db/paging.js'
 
 const SIDES = { in: 'creditAccountId', out: 'debitAccountId' }
@@ -8,13 +7,9 @@ const SIDES = { in: 'creditAccountId', out: 'debitAccountId' }
 const REVERSAL_OF = sql`case when kind = 'reversal' then
 	(select reversed_id from reversals where reversal_id = entries.id) end`.as('reversalOf')
 
-const TOPPED_UP = sql`case when kind = 'airtime' then
-	(select details ->> 'phone' from operations where id = entries.operation_id) end`.as('phone')
-
 const movementView = accountId => entry => {
 	const incoming = entry.creditAccountId === accountId
-	const label = incoming ? entry.creditLabel : entry.debitLabel
-	const counterparty = entry.phone ? `${formatPhone(entry.phone)} · ${label}` : label
+	const counterparty = incoming ? entry.creditLabel : entry.debitLabel
 	return {
 		...entry,
 		accountId,
@@ -29,11 +24,7 @@ const movementView = accountId => entry => {
 /** One page of an account's movements. Each direction has its own index; together they are merged. */
 export const listMovements = async (db, accountId, { from, to, direction, ...page }) => {
 	const side = column => {
-		const query = db
-			.selectFrom('entries')
-			.selectAll()
-			.select([REVERSAL_OF, TOPPED_UP])
-			.where(column, '=', accountId)
+		const query = db.selectFrom('entries').selectAll().select(REVERSAL_OF).where(column, '=', accountId)
 		return newestFirst(withinDates(query, 'postedAt', { from, to }), 'postedAt', page)
 	}
 	const both = () => {
