@@ -1,2 +1,3 @@
 export const hasBiometrics = async () => false
-export const promptBiometrics = async () => false
+export const bindBiometrics = async () => {}
+export const promptBiometrics = async () => 'cancelled'

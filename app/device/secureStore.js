@@ -21,6 +21,8 @@ export const secureStore = {
 	},
 	remove: service => Keychain.resetGenericPassword({ service }),
 	clear: async () => {
-		for (const service of await Keychain.getAllGenericPasswordServices()) await secureStore.remove(service)
+		// Without this option, listing the entry that biometrics guard would bring up Face ID.
+		const services = await Keychain.getAllGenericPasswordServices({ skipUIAuth: true })
+		for (const service of services) await secureStore.remove(service)
 	},
 }

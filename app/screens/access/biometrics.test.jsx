@@ -2,16 +2,16 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { secureStore } from '../../device/secureStore'
 import { fill, killApp, PIN, restartApp, signIn, startApp, tap, typePin } from '../../testing/app'
 import { sensor } from '../../testing/mocks/biometrics'
+import { runOn } from '../../testing/phones'
 import { standIn } from '../../testing/standIn'
 
 const OFFER = 'Unlock with your fingerprint or face?'
-const CANCELLED = { success: false, error: 'User cancellation' }
 
 const reported = () => standIn.received('PATCH /profile').map(({ body }) => body.biometricEnabled)
 const atHome = () => screen.findByText('Available balance')
 
 const signInWithSensor = async () => {
-	sensor.isSensorAvailable.mockResolvedValue({ available: true, biometryType: 'Biometrics' })
+	sensor.available = true
 	await startApp()
 	await fill('Phone or customer number', '55 5010 0001')
 	await tap('Continue')
@@ -24,7 +24,7 @@ const turnOn = async () => {
 	await signInWithSensor()
 	await tap('Turn on')
 	await waitFor(() => expect(reported()).toEqual([true]))
-	sensor.simplePrompt.mockClear()
+	sensor.prompt.mockClear()
 }
 
 test('a phone with no sensor offers nothing', async () => {
@@ -40,7 +40,7 @@ test('they are offered after sign-in, and if she declines the lock never prompts
 	await restartApp()
 	await typePin(PIN)
 	await atHome()
-	expect(sensor.simplePrompt).not.toHaveBeenCalled()
+	expect(sensor.prompt).not.toHaveBeenCalled()
 	expect(screen.queryByText(OFFER)).toBeNull()
 })
 
@@ -58,20 +58,8 @@ test('once on, they unlock a cold start, and a payment still takes the PIN', asy
 	await screen.findByText('No commission')
 	await tap('Confirm')
 	await screen.findByLabelText('PIN')
-	expect(sensor.simplePrompt).toHaveBeenCalledTimes(1)
+	expect(sensor.prompt).toHaveBeenCalledTimes(1)
 	expect(standIn.received('POST /operations')).toEqual([])
-})
-
-test('a cancelled prompt or a failing sensor leaves it locked, and she can try again', async () => {
-	await turnOn()
-	sensor.simplePrompt.mockResolvedValueOnce(CANCELLED).mockRejectedValueOnce(new Error('Too many attempts'))
-	await restartApp()
-	await tap('Use fingerprint or face')
-	await screen.findByText(/We could not read your fingerprint/)
-	expect(screen.queryByText('Available balance')).toBeNull()
-
-	await tap('Use fingerprint or face')
-	await atHome()
 })
 
 test('a lock-out refuses them until it ends', async () => {
@@ -85,7 +73,7 @@ test('a lock-out refuses them until it ends', async () => {
 	await lockOut(30)
 	await restartApp()
 	expect(screen.queryByText('Use fingerprint or face')).toBeNull()
-	expect(sensor.simplePrompt).not.toHaveBeenCalled()
+	expect(sensor.prompt).not.toHaveBeenCalled()
 
 	await lockOut(-1)
 	await killApp()
@@ -101,5 +89,53 @@ test('Profile switches them off, even with no connection', async () => {
 	await screen.findByRole('switch', { checked: false })
 
 	await restartApp()
-	expect(sensor.simplePrompt).not.toHaveBeenCalled()
+	expect(sensor.prompt).not.toHaveBeenCalled()
+})
+
+describe.each(['iOS', 'Android 13'])('on %s', phone => {
+	beforeEach(() => runOn(phone))
+
+	test('a cancelled prompt or a failing sensor leaves it locked, and she can try again', async () => {
+		await turnOn()
+		sensor.prompt.mockResolvedValueOnce(false).mockRejectedValueOnce(new Error('Too many attempts'))
+		await restartApp()
+		await tap('Use fingerprint or face')
+		await screen.findByText(/We could not read your fingerprint/)
+		expect(screen.queryByText('Available balance')).toBeNull()
+
+		await tap('Use fingerprint or face')
+		await atHome()
+	})
+
+	const needsHerPinAndCanTurnThemOnAgain = async () => {
+		await restartApp()
+		await waitFor(() => expect(reported().at(-1)).toBe(false))
+		await screen.findByText(/may have changed. Use your PIN/)
+		expect(screen.queryByText('Use fingerprint or face')).toBeNull()
+		expect(screen.queryByText('Available balance')).toBeNull()
+		expect(sensor.prompt).not.toHaveBeenCalled()
+
+		await typePin(PIN)
+		await atHome()
+		await userEvent.press(screen.getByRole('tab', { name: /Profile/ }))
+		await userEvent.press(await screen.findByRole('switch', { name: /fingerprint/, checked: false }))
+		await tap('Turn on')
+		await waitFor(() => expect(reported().at(-1)).toBe(true))
+		await killApp()
+		await startApp()
+		await atHome()
+	}
+
+	test('a finger that is enrolled later does not unlock', async () => {
+		await turnOn()
+		sensor.enrolment++
+		await needsHerPinAndCanTurnThemOnAgain()
+	})
+
+	test('a choice that an earlier release saved, bound to no enrolment, does not unlock', async () => {
+		await signIn()
+		await secureStore.write('sign-in', { ...(await secureStore.read('sign-in')), biometrics: true })
+		sensor.available = true
+		await needsHerPinAndCanTurnThemOnAgain()
+	})
 })
