@@ -1,5 +1,5 @@
 // Vision Camera's scanner plug-in links ML Kit, which reports to Google. So an iPhone reads barcodes
-// with its own detector, and Android with ZXing.
+// with its own detector, and Android in JavaScript.
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState, Platform, StyleSheet } from 'react-native'
 import { Camera, useObjectOutput } from 'react-native-vision-camera'
@@ -9,13 +9,9 @@ import { keepLooking, useSteadyReading } from './scanning'
 
 const IOS_TYPES = ['code-128', 'interleaved-2-of-5', 'itf-14']
 
-// Bars are upright, so a picture squashed to a few rows loses nothing and is quick to read.
-const ROWS = 32
-
 const readPreview = async camera => {
 	const snapshot = await camera.takeSnapshot()
-	const squashed = await snapshot.resizeAsync(snapshot.width, ROWS).finally(() => snapshot.dispose())
-	return decodeBarcode(await squashed.toRawPixelDataAsync().finally(() => squashed.dispose()))
+	return decodeBarcode(await snapshot.toRawPixelDataAsync().finally(() => snapshot.dispose()))
 }
 
 const AndroidCamera = ({ onRead, ...props }) => {

@@ -30,6 +30,7 @@ describe('on Android', () => {
 		['Code 128', code128(ELECTRICITY), ELECTRICITY],
 		['Code 128 upside down', code128(ELECTRICITY).reverse(), ELECTRICITY],
 		['ITF', itf(TELEPHONE), TELEPHONE],
+		['ITF printed at 2 to 1', itf(ELECTRICITY, 2), ELECTRICITY],
 	])('%s is read from the pixels, once', async (_, barcode, text) => {
 		const { heard } = await open()
 		lens.picture = pictureOf(barcode)

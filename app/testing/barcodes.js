@@ -14,11 +14,13 @@ export const code128 = digits => {
 
 const ITF_DIGITS = ['11331', '31113', '13113', '33111', '11313', '31311', '13311', '11133', '31131', '13131']
 
-/** Interleaved 2 of 5, for an even number of digits. */
-export const itf = digits => {
+/** Interleaved 2 of 5, for an even number of digits. A wide bar is `ratio` narrow ones. */
+export const itf = (digits, ratio = 3) => {
 	const interleave = ([bars, spaces]) =>
 		[...ITF_DIGITS[bars]].flatMap((bar, i) => [bar, ITF_DIGITS[spaces][i]])
-	return [1, 1, 1, 1, ...pairsOf(digits).flatMap(interleave), 3, 1, 1].map(Number)
+	return [1, 1, 1, 1, ...pairsOf(digits).flatMap(interleave), 3, 1, 1].map(size =>
+		Number(size) === 3 ? ratio : 1,
+	)
 }
 
 const SAMPLES = 8
@@ -32,5 +34,7 @@ export const pictureOf = widths => (width, height) => {
 		const grey = 190 - 130 * ink
 		return [grey, grey, grey, 255]
 	}).flat()
-	return new Uint8Array(Array(height).fill(row).flat()).buffer
+	const bytes = new Uint8Array(row.length * height)
+	for (let y = 0; y < height; y++) bytes.set(row, y * row.length)
+	return bytes.buffer
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { parseReference } from '../../../rules/bills'
+import { barcodeLength, parseBarcode } from '../../../rules/barcodes'
 import { buzz } from '../../device/haptics'
 import { Scanner } from '../../device/Scanner'
 import { useSession } from '../../session/session'
@@ -23,7 +23,7 @@ export const BillScanner = ({ biller, onReference }) => {
 		setScanning(!scanning)
 	}
 	const read = text => {
-		const { value } = parseReference(biller, text)
+		const { value } = parseBarcode(biller, text)
 		if (!value) return setProblem('other')
 		buzz('Success')
 		toggle()
@@ -34,6 +34,7 @@ export const BillScanner = ({ biller, onReference }) => {
 		setProblem(cause)
 	}
 
+	if (!barcodeLength(biller)) return null
 	return (
 		<Stack>
 			{problem && (

@@ -19,7 +19,6 @@ const image = (width, height) => {
 	return {
 		width,
 		height,
-		resizeAsync: async (...size) => image(...size),
 		toRawPixelDataAsync: async () => ({
 			buffer: lens.picture(width, height),
 			width,
@@ -32,7 +31,7 @@ const image = (width, height) => {
 
 const takeSnapshot = async () => {
 	if (Platform.OS !== 'android' || !lens.picture) throw new Error("PreviewView isn't ready yet!")
-	return image(720, 960)
+	return image(656, 400)
 }
 
 export const useObjectOutput = output => {

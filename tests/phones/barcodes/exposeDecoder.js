@@ -1,0 +1,3 @@
+import { decodeBarcode } from '../../../app/device/decodeBarcode'
+
+globalThis.decodeBarcode = decodeBarcode
