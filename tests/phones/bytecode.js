@@ -1,18 +1,13 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { inScratchFolder, reactNative, read, ROOT, run } from './project.js'
+import { hermesProgram, inScratchFolder, reactNative, read, ROOT, run } from './project.js'
 
 export const PLATFORMS = ['android', 'ios']
 
 /** The most bytecode that one platform may ship. */
 export const BUDGET_BYTES = 6_000_000
 
-const COMPILER = {
-	'darwin-arm64': 'osx-bin/hermesc',
-	'darwin-x64': 'osx-bin/hermesc',
-	'linux-x64': 'linux64-bin/hermesc',
-	'win32-x64': 'win64-bin/hermesc.exe',
-}[`${process.platform}-${process.arch}`]
+const COMPILER = hermesProgram('hermesc')
 
 /** React Native ships no Hermes compiler for Linux on Arm. */
 export const canCompile = Boolean(COMPILER)

@@ -45,3 +45,12 @@ export const linkSchemes = findAll(adapterSource, /['`](tel|sms|mailto|geo|maps|
 /** The colour that the app's theme gives `role`, in light and then in dark. */
 export const themeColors = role =>
 	[...read('app/theme/palettes.js').matchAll(new RegExp(`\\b${role}: '(#\\w+)'`, 'g'))].map(match => match[1])
+
+/** Where Meta's packages keep a Hermes program for this computer. They have none for Linux on Arm. */
+export const hermesProgram = name =>
+	({
+		'darwin-arm64': `osx-bin/${name}`,
+		'darwin-x64': `osx-bin/${name}`,
+		'linux-x64': `linux64-bin/${name}`,
+		'win32-x64': `win64-bin/${name}.exe`,
+	})[`${process.platform}-${process.arch}`]

@@ -2,14 +2,9 @@
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import Metro from 'metro'
-import { inScratchFolder, ROOT, run } from '../project.js'
+import { hermesProgram, inScratchFolder, ROOT, run } from '../project.js'
 
-const VM = {
-	'darwin-arm64': 'osx-bin/hermes',
-	'darwin-x64': 'osx-bin/hermes',
-	'linux-x64': 'linux64-bin/hermes',
-	'win32-x64': 'win64-bin/hermes.exe',
-}[`${process.platform}-${process.arch}`]
+const VM = hermesProgram('hermes')
 
 /** hermes-engine-cli has no VM for Linux on Arm. */
 export const hasHermes = Boolean(VM)
