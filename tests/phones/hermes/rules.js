@@ -1,4 +1,4 @@
-/* global require, print */
+/* global print */
 // Runs every test in rules/, and prints `[{file, name, failure}]`.
 import './newerMethods.js'
 import { cases } from './nodeTest.js'
