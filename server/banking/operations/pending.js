@@ -1,7 +1,7 @@
+import { createBatcher } from '../../platform/batcher.js'
 import { sweepDue } from '../../platform/db/sweepDue.js'
-import { createLanes } from '../../platform/lanes.js'
 import { orderFor } from './orders.js'
-import { applyReport } from './settlement.js'
+import { applyReport, applyReports } from './settlement.js'
 
 // `context.network` is the outside world:
 //
@@ -14,36 +14,31 @@ import { applyReport } from './settlement.js'
 
 const ASK_AGAIN_MS = 10_000
 const CALLS_AT_ONCE = 250
-// Under half of the pool, so that a backlog leaves connections for customers.
-const SETTLED_AT_ONCE = 4
 
 /** When to ask again about an operation that is still pending. No timer ever fails one. */
 export const nextAttempt = now => new Date(+now + ASK_AGAIN_MS)
 
 const submitOrder = async (context, operation) => context.network.submit(await orderFor(operation, context))
 
-const follow = (context, operation, report, inLane = work => work()) =>
+const follow = (context, operation, report, apply) =>
 	context.background.run(
 		'asking the network',
-		report.then(answer =>
-			answer.status === 'pending' ? operation : inLane(() => applyReport(context, operation.id, answer)),
-		),
+		report.then(answer => (answer.status === 'pending' ? operation : apply(answer))),
 	)
 
 /** Sends a new operation to its network. Resolves to the operation as it then stands, if the network answers. */
 export const sendToNetwork = (context, operation) =>
-	follow(
-		context,
-		operation,
-		submitOrder(context, operation).then(report => ({ ...report, isFirstAnswer: true })),
+	follow(context, operation, submitOrder(context, operation), report =>
+		applyReport(context, operation.id, { ...report, isFirstAnswer: true }),
 	)
 
 /** Asks about the pending operations that are due, and sends any that the network never received. */
 export const sweepPending = context => {
-	const inLane = createLanes(SETTLED_AT_ONCE)
 	const ask = async operation =>
 		(await context.network.status(operation.id)) ?? submitOrder(context, operation)
+	// Gathered, so that a backlog takes few commits, and one connection.
+	const apply = createBatcher(reports => applyReports(context, reports))
 	return sweepDue(context, { table: 'operations', retryAt: nextAttempt, atOnce: CALLS_AT_ONCE }, operation =>
-		follow(context, operation, ask(operation), inLane),
+		follow(context, operation, ask(operation), report => apply({ ...report, id: operation.id })),
 	)
 }

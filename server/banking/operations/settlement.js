@@ -1,6 +1,8 @@
+import keyBy from 'lodash/keyBy.js'
+import map from 'lodash/map.js'
 import { stepsTo } from '../../../rules/operations.js'
 import { BANK_ACCOUNTS, withBooks } from '../../ledger/books.js'
-import { findById } from '../../platform/db/findById.js'
+import { found } from '../../platform/refusal.js'
 import { recordEnding } from '../home/endings.js'
 import { deliverText } from '../sms/outbox.js'
 import { entryFor } from './plans.js'
@@ -32,35 +34,53 @@ const isRepeatOrLate = ({ status }, reported) =>
 	reported === 'pending' ||
 	(reported === 'completed' && ['returned', 'reversed'].includes(status))
 
-const settle = (context, id, { status, reason, isFirstAnswer }) =>
-	withBooks(context, async books => {
-		const { customerId, sourceAccountId } = await findById(books.db, 'operations', id)
-		const [customer] = await books.lockCustomers([customerId])
-		const [account] = await books.lockAccounts([sourceAccountId])
-		// Read again: another report may have held the lock first.
-		const operation = await findById(books.db, 'operations', id)
-
-		const steps = stepsTo(operation, status)
-		if (!steps.length) {
-			if (!isRepeatOrLate(operation, status)) {
-				context.log.error(
-					{ operationId: id, stored: operation.status, reported: status },
-					'network contradicts itself',
-				)
-			}
-			return { operation }
+const settle = (context, books, operation, rows, { status, reason, isFirstAnswer }) => {
+	const steps = stepsTo(operation, status)
+	if (!steps.length) {
+		if (!isRepeatOrLate(operation, status)) {
+			context.log.error(
+				{ operationId: operation.id, stored: operation.status, reported: status },
+				'network contradicts itself',
+			)
 		}
-		for (const step of steps) STEPS[step](books, operation, { account, customer })
-		const isAwaited = isFirstAnswer && books.now - operation.createdAt < SURELY_WAITING_MS
-		return recordEnding(context, books, customer, operation, { status, reason, isAwaited })
+		return { operation }
+	}
+	for (const step of steps) STEPS[step](books, operation, rows)
+	const isAwaited = isFirstAnswer && books.now - operation.createdAt < SURELY_WAITING_MS
+	return recordEnding(context, books, rows.customer, operation, { status, reason, isAwaited })
+}
+
+const settleTogether = (context, reports) =>
+	withBooks(context, async books => {
+		const ofOperations = books.db.selectFrom('operations').where('id', 'in', map(reports, 'id'))
+		const owners = await ofOperations.select(['customerId', 'sourceAccountId']).execute()
+		const customers = keyBy(await books.lockCustomers(map(owners, 'customerId')), 'id')
+		const accounts = keyBy(await books.lockAccounts(map(owners, 'sourceAccountId')), 'id')
+		// Read under the locks: another report may have held them first.
+		const operations = keyBy(await ofOperations.selectAll().execute(), 'id')
+
+		const outcomes = []
+		for (const report of reports) {
+			const operation = found(operations[report.id])
+			const rows = { customer: customers[operation.customerId], account: accounts[operation.sourceAccountId] }
+			const outcome = await settle(context, books, operation, rows, report)
+			operations[report.id] = outcome.operation
+			outcomes.push(outcome)
+		}
+		return outcomes
 	})
 
 /**
- * Applies what a network says of an operation, and returns the operation. Reports may repeat or come late.
- * `isFirstAnswer` marks the one that answers the order's first sending.
+ * Applies what networks say of operations, `{id, status, reason?, isFirstAnswer?}` each, in one transaction,
+ * and returns the operations. Reports may repeat or come late. `isFirstAnswer` marks one that answers its
+ * order's first sending.
  */
-export const applyReport = async (context, id, report) => {
-	const { operation, text } = await settle(context, id, report)
-	if (text) deliverText(context, text)
-	return operation
+export const applyReports = async (context, reports) => {
+	const outcomes = await settleTogether(context, reports)
+	for (const { text } of outcomes) if (text) deliverText(context, text)
+	return map(outcomes, 'operation')
 }
+
+/** `applyReports` for one operation. */
+export const applyReport = async (context, id, report) =>
+	(await applyReports(context, [{ ...report, id }]))[0]
