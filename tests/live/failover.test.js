@@ -28,7 +28,11 @@ const startCallbacks = caller => {
 		}
 		return ids
 	})()
-	return { finish: () => (stopping = true) && running }
+	const finish = () => {
+		stopping = true
+		return running
+	}
+	return { finish }
 }
 
 test('the primary dies under load: nothing answered is lost or repeated, and payments flow within 45 s', async t => {

@@ -103,10 +103,10 @@ export const startPatroni = async () => {
 		for (const member of members) if (await member.says(`/${role}`)) return member
 	}
 
-	let haproxy
+	const services = [etcd]
 	const discard = () => {
 		members.forEach(killMember)
-		for (const each of [etcd, haproxy]) each?.child.kill('SIGKILL')
+		for (const each of services) each.child.kill('SIGKILL')
 		rmSync(folder, { recursive: true, force: true, maxRetries: 5 })
 	}
 	process.once('exit', discard)
@@ -122,10 +122,11 @@ export const startPatroni = async () => {
 		[name.toUpperCase(), onLoopback(port)],
 		[`${name.toUpperCase()}_API_PORT`, apiPort],
 	])
-	haproxy = run('haproxy', ['-db', '-f', 'haproxy.cfg'], {
+	const haproxy = run('haproxy', ['-db', '-f', 'haproxy.cfg'], {
 		PRIMARY_LISTEN: onLoopback(primaryPort),
 		...Object.fromEntries(addresses),
 	})
+	services.push(haproxy)
 	// It starts by trusting every member.
 	await eventually(() => haproxy.output().match(/is DOWN/g)?.length >= 2)
 

@@ -69,14 +69,15 @@ const findTexted = async (context, db, { purpose, customerId }, code) => {
 
 /**
  * One guess at the live codes that were texted to a challenge's customer, whoever asked for them. A wrong
- * guess uses a try of this challenge and of no other. Resolves to:
+ * guess uses a try of this challenge and of no other. Given an `identifier`, a challenge that another asked
+ * for counts as missing. Resolves to:
  *
  * - `texted`: the code, if the guess is right. It is not spent yet
  * - `isBlind`: its budget has had too many wrong guesses, so the caller must not tell whether this one is
  *   right. Right or wrong, it then uses a try
  * - `attemptsLeft`: for this challenge
  */
-export const guessCode = (context, { purpose, challengeId, code }) =>
+export const guessCode = (context, { purpose, identifier, challengeId, code }) =>
 	inTransaction(context.db, async db => {
 		const now = context.clock.now()
 		const request = await db
@@ -84,6 +85,7 @@ export const guessCode = (context, { purpose, challengeId, code }) =>
 			.selectAll()
 			.where('id', '=', challengeId)
 			.where('purpose', '=', purpose)
+			.$if(Boolean(identifier), query => query.where('identifier', '=', identifier))
 			.where('tries', '<', TRIES_PER_REQUEST)
 			.where('createdAt', '>', addMinutes(now, -CODE_MINUTES))
 			.forUpdate()
