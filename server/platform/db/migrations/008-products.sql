@@ -1,5 +1,31 @@
--- A group's figures start from each member's present period.
+-- A group's figures read two rows a member, however long her schedule: the installment of her present
+-- period, which carries the total scheduled up to its date, and what is unpaid up to there.
+alter table installments add column scheduled_to_date_cents bigint not null default 0;
+
+create function total_schedules(loan_ids uuid[]) returns void language plpgsql as $$
+begin
+	update installments i set scheduled_to_date_cents = totals.cents
+	from (
+		select id, sum(amount_cents) over (partition by loan_account_id order by due_date) as cents
+		from installments where loan_account_id = any(loan_ids)
+	) totals
+	where i.loan_account_id = any(loan_ids) and i.id = totals.id;
+end
+$$;
+select total_schedules(array(select account_id from loans));
+
+-- A schedule is only ever written whole. Afterwards its dates and amounts do not change.
+create function total_new_schedules() returns trigger language plpgsql as $$
+begin
+	perform total_schedules(array(select distinct loan_account_id from added));
+	return null;
+end
+$$;
+create trigger total_new_schedules after insert on installments referencing new table as added
+	for each statement execute function total_new_schedules();
+
 create index on installments (loan_account_id, due_date);
+create index on installments (loan_account_id, due_date) where paid_cents < amount_cents;
 
 -- Finds a payment for a bill that is pending, or that has only just settled.
 create index on operations (destination, settled_at) where type = 'bill';
