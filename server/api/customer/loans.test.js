@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy.js'
 import { addDays, bankDate } from '../../../rules/calendar.js'
 import { periodInstallment } from '../../../rules/loans.js'
 import { bodyOf } from '../../../tests/support/client.js'
-import { coreOf } from '../../../tests/support/core.js'
+import { coreClient } from '../../../tests/support/core.js'
 import { startTestSandbox } from '../../../tests/support/sandbox.js'
 
 const sandbox = await startTestSandbox()
@@ -47,8 +47,7 @@ test('a new schedule changes the totals, and a written-off loan reads as finishe
 	const [member, other] = [await sandbox.customer({ loan }), await sandbox.customer({ loan })]
 	const change = async (action, body) =>
 		bodyOf(
-			await coreOf(sandbox).post(`/core/loans/${other.credit.id}/${action}`, {
-				idempotencyKey: crypto.randomUUID(),
+			await coreClient(sandbox.url).create(`/loans/${other.credit.id}/${action}`, {
 				reason: 'Acuerdo',
 				...body,
 			}),

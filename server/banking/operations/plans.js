@@ -2,6 +2,7 @@ import { parseReference } from '../../../rules/bills.js'
 import { AIRTIME_LIMIT_CENTS } from '../../../rules/limits.js'
 import { allocatePayment, loanPosition, splitPayment } from '../../../rules/loans.js'
 import { shortName } from '../../../rules/names.js'
+import { formatPhone } from '../../../rules/phone.js'
 import { BANK_ACCOUNTS } from '../../ledger/books.js'
 import { found, Refusal, ruleRefusal, unlessRefused, valueOf } from '../../platform/refusal.js'
 import { isActiveSavings } from '../accounts/open.js'
@@ -10,10 +11,13 @@ import { unknownBiller, unknownCarrier } from '../catalog/store.js'
 import { repayLoan } from '../loans/repay.js'
 import { needsBank, recognitionOf } from '../payees/view.js'
 
+const labelOf = ({ recipient, details }) =>
+	details?.phone ? `${formatPhone(details.phone)} · ${recipient.name}` : recipient.name
+
 /** The ledger entry for an operation's money leaving her account. */
 export const entryFor = operation => ({
 	kind: operation.type,
-	debitLabel: operation.recipient.name,
+	debitLabel: labelOf(operation),
 	concept: operation.concept,
 	reference: operation.reference,
 	operationId: operation.id,

@@ -73,3 +73,9 @@ test('a refusal says what she can pay, or when the daily limit starts again', as
 	assert.deepEqual([leftCents, resetsAt], [0, `${addDays(bankDate(createdAt), 1)}T06:00:00.000Z`])
 	assert.match(message, /starts again at midnight/)
 })
+
+test('an airtime movement names the number that was topped up', async () => {
+	const customer = await sandbox.customer()
+	bodyOf(await customer.pay({ type: 'airtime', phone: '5555500171', carrier: 'azul' }))
+	assert.equal((await customer.movements())[0].description, '55 5550 0171 · Móvil Azul')
+})
