@@ -13,7 +13,7 @@ const DOUBLE_TAP_MS = 500
  * The button that sends an intent, by way of the PIN boxes where its type needs them. A denial
  * is shown here. `children` are the other actions on offer.
  */
-export const ConfirmPayment = ({ intent, label, children }) => {
+export const ConfirmPayment = ({ intent, label, prompt, children }) => {
 	const { t } = useTranslation()
 	const payer = usePayer()
 	const open = useOpenPayment()
@@ -44,7 +44,12 @@ export const ConfirmPayment = ({ intent, label, children }) => {
 		<>
 			<ErrorNotice error={!takesPin && open.intent?.key === intent.key && open.denial} />
 			{askingPin ? (
-				<PinEntry onSubmit={sendWithPin} busyLabel={t('review.sending')} editable={online && isReady} />
+				<PinEntry
+					onSubmit={sendWithPin}
+					prompt={prompt}
+					busyLabel={t('review.sending')}
+					editable={online && isReady}
+				/>
 			) : (
 				<WriteButton
 					label={label}

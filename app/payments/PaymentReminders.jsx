@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../rules/money'
 import { homeQuery } from '../api/home'
+import { operationQuery } from '../api/operations'
 import { ROUTES } from '../routes'
 import { Row, RowGroup } from '../ui'
 import { recipientOf, STATUS_LOOKS } from './labels'
@@ -18,7 +19,6 @@ const operationRow = (t, operation) => ({
 })
 
 const openPaymentRow = (t, { state, intent, outcome }) => {
-	if (outcome?.operation) return operationRow(t, outcome.operation)
 	if (!intent) return { ...WARNING, title: t('unreadable.title'), detail: t('unconfirmed.reminder') }
 	const titled = words => `${words}: ${formatPesos(intent.payment.amountCents)}`
 	if (outcome)
@@ -28,20 +28,28 @@ const openPaymentRow = (t, { state, intent, outcome }) => {
 	return { ...STATUS_LOOKS.pending, title: titled(t('onItsWay.title')), detail: intent.to?.name }
 }
 
+// Its answer came after she had left, and it may have moved on since.
+const UnseenOperation = ({ operation, onPress }) => {
+	const { t } = useTranslation()
+	const { data = operation } = useQuery({ ...operationQuery(operation.id), refetchInterval: false })
+	return <Row {...operationRow(t, data)} onPress={onPress} />
+}
+
 /** Leads to the payment that this phone still holds, and to each that the bank says needs her attention. */
 export const PaymentReminders = () => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const open = useOpenPayment()
 	const { attention = [] } = useQuery(homeQuery).data ?? {}
-	const waiting = attention.filter(({ id }) => id !== open.outcome?.operation?.id)
+	const unseen = open.outcome?.operation
+	const showOpen = () => navigation.navigate(ROUTES.UNCONFIRMED)
+	const waiting = attention.filter(({ id }) => id !== unseen?.id)
 	if (!needsHer(open.state) && !waiting.length) return null
 
 	return (
 		<RowGroup>
-			{needsHer(open.state) && (
-				<Row {...openPaymentRow(t, open)} onPress={() => navigation.navigate(ROUTES.UNCONFIRMED)} />
-			)}
+			{unseen && <UnseenOperation operation={unseen} onPress={showOpen} />}
+			{!unseen && needsHer(open.state) && <Row {...openPaymentRow(t, open)} onPress={showOpen} />}
 			{waiting.map(operation => (
 				<Row
 					key={operation.id}

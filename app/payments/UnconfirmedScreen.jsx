@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
+import { formatPesos } from '../../rules/money'
 import { ROUTES } from '../routes'
 import { signOut } from '../session/session'
 import { Page, useIsInSight, WriteButton } from '../shell'
@@ -24,7 +25,11 @@ const RetryOrCancel = ({ intent, state }) => {
 	return (
 		<>
 			<FieldError message={hasTried && state === 'unconfirmed' && !denial && t('unconfirmed.stillUnknown')} />
-			<ConfirmPayment intent={intent} label={t('unconfirmed.retry')}>
+			<ConfirmPayment
+				intent={intent}
+				label={t('unconfirmed.retry')}
+				prompt={t('unconfirmed.pinPrompt', { amount: formatPesos(intent.payment.amountCents) })}
+			>
 				<WriteButton
 					kind="plain"
 					label={t('unconfirmed.cancel')}

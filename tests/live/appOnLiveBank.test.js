@@ -111,8 +111,12 @@ test('a bill that its biller shows as owed until it settles is not paid twice', 
 		await app.fill('Reference', reference)
 		await app.tap('Continue')
 	}
-	await lookUpBill()
-	await app.tap('Continue')
+	const reviewBill = async () => {
+		await lookUpBill()
+		await expect(app.fact('Your bill is', '$250.00')).toBeVisible()
+		await app.tap('Continue')
+	}
+	await reviewBill()
 	await app.confirm()
 	await app.tap('Done')
 
@@ -122,8 +126,7 @@ test('a bill that its biller shows as owed until it settles is not paid twice', 
 		.set({ createdAt: new Date(Date.now() - 11 * 60_000) })
 		.where('customerId', '=', customer.id)
 		.execute()
-	await lookUpBill()
-	await app.tap('Continue')
+	await reviewBill()
 	await expect(app.button('Change the payment')).toBeVisible()
 	await expect(app.page.getByRole('alert')).toContainText(/pending/)
 

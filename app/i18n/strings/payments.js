@@ -91,6 +91,7 @@ export default {
 			'Reintentar es seguro: nunca se te cobrará dos veces. Si ya llegó, verás tu comprobante.',
 			'Retrying is safe: you will never be charged twice. If it already arrived, you will get your receipt.',
 		],
+		pinPrompt: ['Escribe tu NIP para reintentar {{amount}}', 'Enter your PIN to retry {{amount}}'],
 		retry: ['Reintentar', 'Retry'],
 		cancel: ['Cancelar pago', 'Cancel payment'],
 		cancelled: ['Pago cancelado. No se te cobró nada', 'Payment cancelled. Nothing was charged'],
