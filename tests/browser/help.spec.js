@@ -37,6 +37,7 @@ test('acceptance check 11: two taps open a request due in 30 minutes, and a thir
 	app,
 	sandbox,
 }) => {
+	await app.page.clock.setSystemTime(await sandbox.advanceClock(0))
 	const customer = await app.signIn(await sandbox.enrol())
 	await app.tab('Help')
 	await app.tap('Request callback')
@@ -85,7 +86,7 @@ test('customer and advisor side by side: request, claim, no answer, late, contac
 	const [{ reference }] = await requestsOf(customer)
 	await desk.open(reference)
 	await expect(desk.pane).toContainText('From her app')
-	await expect(desk.pane).toContainText(/a loan/i)
+	await expect(desk.pane).toContainText('Her loan')
 	await desk.press('Claim')
 	await desk.press('No answer')
 	await soon(app.text(/^We tried at/).last()).toBeVisible()

@@ -42,8 +42,8 @@ export const FinderScreen = () => {
 	const header = (
 		<>
 			{place === null && <Notice icon="location-dot" message={t('finder.noLocation')} />}
-			{onlySaved && points.length > 0 && <Notice icon="wifi" message={t('finder.onlySaved')} />}
 			<SearchField label={t('finder.city')} {...field} />
+			{onlySaved && points.length > 0 && <Notice icon="wifi" message={t('finder.onlySaved')} />}
 			{framed.length > 0 && (
 				<PointsMap label={t('finder.map')} points={framed} place={nearby ? place : undefined} />
 			)}
