@@ -12,7 +12,7 @@ const HOUSEKEEPING_MS = 10 * 60_000
  * only in what they hand in here.
  *
  * - `db`: Kysely on PostgreSQL
- * - `reportDb`: the same database, for reads that may take minutes
+ * - `reportDb`: the same database, for work that may take minutes
  * - `clock`: `{now()}`, the only source of time
  * - `config`: `{bankCode, keyPrefix, bankName, foundationName, pinPepper, advisorLine?}`
  * - `network`: the payment networks; see `operations/settlement.js`
@@ -35,6 +35,8 @@ export const startSweeps = context => {
 	context.background.every('sweep of pending operations', SWEEP_MS, () => sweepPending(context))
 	context.background.every('sweep of unsent codes', SWEEP_MS, () => sweepUrgentTexts(context))
 	context.background.every('sweep of unsent texts', SWEEP_MS, () => sweepTexts(context))
-	context.background.every('sweep of old codes', HOUSEKEEPING_MS, () => forgetOldCodes(context))
-	context.background.every('sweep of old texts', HOUSEKEEPING_MS, () => forgetOldTexts(context))
+	// After a flood there is more to delete than a request's time allows.
+	const unhurried = { ...context, db: context.reportDb }
+	context.background.every('sweep of old codes', HOUSEKEEPING_MS, () => forgetOldCodes(unhurried))
+	context.background.every('sweep of old texts', HOUSEKEEPING_MS, () => forgetOldTexts(unhurried))
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import range from 'lodash/range.js'
 import { createBatcher } from './batcher.js'
+import { DatabaseAway } from './db/outages.js'
 
 test('items that wait together run together, and each gets its own result', async () => {
 	const sizes = []
@@ -11,4 +12,28 @@ test('items that wait together run together, and each gets its own result', asyn
 	})
 	assert.deepEqual(await Promise.all(range(250).map(double)), range(0, 500, 2))
 	assert.deepEqual(sizes, [200, 50])
+})
+
+const outcomesOf = async promises =>
+	(await Promise.allSettled(promises)).map(({ value, reason }) => value ?? reason.body?.code ?? reason.name)
+
+test('when the database is away, all that wait fail at once, and later items run', async () => {
+	let runs = 0
+	const echo = createBatcher(async items => {
+		if (++runs === 1) throw new DatabaseAway()
+		return items
+	})
+	assert.deepEqual(await outcomesOf(range(250).map(echo)), Array(250).fill('DatabaseAway'))
+	assert.deepEqual([await echo('later'), runs], ['later', 2])
+})
+
+test('an item that has waited over 5 s for its turn is refused, and never runs', async t => {
+	let now = 0
+	t.mock.method(performance, 'now', () => now)
+	const echo = createBatcher(async items => {
+		now += 5001
+		return items
+	})
+	assert.deepEqual(await outcomesOf(range(202).map(echo)), [...range(200), 'busy', 'busy'])
+	assert.equal(now, 5001)
 })

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { bodyOf, eventually, verdict } from '../../../tests/support/client.js'
 import { startTestSandbox } from '../../../tests/support/sandbox.js'
+import { applyReports } from './settlement.js'
 
 const sandbox = await startTestSandbox()
 
@@ -92,4 +93,20 @@ test('an order that never reached the network stays pending, and is sent again a
 		async () => (await customer.get(`/operations/${operation.id}`)).body.status === 'completed',
 	)
 	assert.equal(submit.mock.calls.at(-1).arguments[0].concept, 'Pinata!')
+})
+
+test('reports that are settled together each see those before them, repeats included', async () => {
+	const [first, second] = [await transfer('hold'), await transfer('hold', 50_00)]
+	const reports = [
+		[first, 'completed'],
+		[second, 'rejected'],
+		[first, 'completed'],
+		[first, 'returned'],
+	].map(([{ operation }, status]) => ({ id: operation.id, status }))
+	const operations = await applyReports(sandbox.context, reports)
+	assert.deepEqual(
+		operations.map(({ id, status }) => ({ id, status })),
+		reports,
+	)
+	assert.deepEqual([(await first.moved()).sort(), await second.moved()], [[-100_00, 100_00], []])
 })

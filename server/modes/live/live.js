@@ -60,7 +60,7 @@ const guardWith = (context, settings) => app => {
 export const buildLive = async ({ db, reportDb, migrationDb = db, log, settings, tls }) => {
 	await migrate(migrationDb, 'live')
 	const context = liveContext({ db, reportDb, log, settings })
-	await holdLastingSettings(context)
+	await holdLastingSettings({ ...context, db: migrationDb })
 
 	const app = await buildApp(context, {
 		guard: guardWith(context, settings),

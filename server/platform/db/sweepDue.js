@@ -41,13 +41,16 @@ export const sweepDue = async ({ db, clock, background }, queue, attempt) => {
 		running.add(attempted)
 	}
 
-	while (!background.isStopping() && failuresInARow < queue.atOnce) {
-		const most = queue.atOnce - running.size
-		const rows = await claim(db, queue, { dueBy, retryAt: queue.retryAt(clock.now()), most })
-		rows.forEach(start)
-		if (rows.length < most) break
-		// A claim is a commit, so it waits until there is room for several rows.
-		while (running.size > queue.atOnce * 0.75) await Promise.race(running)
+	try {
+		while (!background.isStopping() && failuresInARow < queue.atOnce) {
+			const most = queue.atOnce - running.size
+			const rows = await claim(db, queue, { dueBy, retryAt: queue.retryAt(clock.now()), most })
+			rows.forEach(start)
+			if (rows.length < most) break
+			// A claim is a commit, so it waits until there is room for several rows.
+			while (running.size > queue.atOnce * 0.75) await Promise.race(running)
+		}
+	} finally {
+		await Promise.all(running)
 	}
-	await Promise.all(running)
 }
