@@ -131,7 +131,7 @@ export default [
 		languageOptions: { globals: globals.browser },
 	},
 	{
-		files: ['app/**/*.test.{js,jsx}', 'app/testing/**/*.{js,jsx}'],
+		files: ['{app,desk}/**/*.test.{js,jsx}', 'app/testing/**/*.{js,jsx}'],
 		languageOptions: { globals: { ...globals.jest, ...globals.node } },
 	},
 	...appRules,

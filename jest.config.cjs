@@ -1,6 +1,6 @@
 module.exports = {
 	preset: '@react-native/jest-preset',
-	roots: ['<rootDir>/app'],
+	roots: ['<rootDir>/app', '<rootDir>/desk'],
 	resolver: 'react-native-reanimated/jest/resolver',
 	setupFiles: ['react-native-gesture-handler/jestSetup'],
 	setupFilesAfterEnv: ['<rootDir>/app/testing/setup.js'],

@@ -13,13 +13,13 @@ export const CustomerPage = ({ id }) => {
 			{customer => (
 				<div className="columns">
 					<section className="column" aria-label={t('customer.label')} tabIndex={0}>
-						<CustomerFile customer={customer} />
-					</section>
-					<section className="column aside" aria-label={t('notes.title')} tabIndex={0}>
 						<Notice tone="warning" icon="shield-halved">
 							<p>{t('customer.whoCalls')}</p>
 							<p>{t('request.neverAsk')}</p>
 						</Notice>
+						<CustomerFile customer={customer} />
+					</section>
+					<section className="column aside" aria-label={t('notes.title')} tabIndex={0}>
 						{customer.requests
 							.filter(({ status }) => status === 'open')
 							.map(({ id, reference }) => (

@@ -72,7 +72,12 @@ export const PromisePage = () => {
 	const report = usePromise(days, isRange)
 
 	return (
-		<section className="column promise" aria-label={t('bar.promise')} tabIndex={0}>
+		<section
+			className="column promise"
+			aria-busy={isRange && report.isPlaceholderData}
+			aria-label={t('bar.promise')}
+			tabIndex={0}
+		>
 			<div>
 				<h2>{t('promise.title')}</h2>
 				<small>{t('promise.method')}</small>

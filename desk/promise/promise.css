@@ -5,6 +5,10 @@
 		align-items: end;
 		gap: 8px;
 	}
+	/* The figures of the days chosen before stay until the new ones come. */
+	&[aria-busy='true'] :is(.totals, .section) {
+		opacity: 0.4;
+	}
 	.totals .figure {
 		flex: 1 1 10rem;
 		padding: 12px var(--gap);
@@ -96,7 +100,8 @@
 		background: var(--line);
 	}
 	&.worst {
-		background: color-mix(in srgb, var(--action) 35%, var(--ground));
+		background: var(--accentTint);
+		box-shadow: inset 0 1.5px var(--accent);
 	}
 }
 
@@ -106,7 +111,6 @@
 		width: 100%;
 		border-collapse: collapse;
 		font-size: 0.875rem;
-		font-variant-numeric: tabular-nums;
 		white-space: nowrap;
 	}
 	:is(th, td) {

@@ -81,7 +81,10 @@
 	}
 	.bar .advisor {
 		flex: 1;
+		overflow: hidden;
 		text-align: end;
+		text-overflow: ellipsis;
+		white-space: nowrap;
 	}
 	.bar .keys {
 		display: none;

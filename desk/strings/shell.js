@@ -103,6 +103,7 @@ export default {
 		already_claimed: ['Otro asesor ya tiene esta solicitud.', 'Another advisor has this request.'],
 		already_identified: ['Esta solicitud ya es de un cliente.', "This request is already a customer's."],
 		not_claimed: ['Primero toma esta solicitud.', 'Claim this request first.'],
+		not_a_callback: ['Una eliminación solo se puede cerrar.', 'A deletion request can only be closed.'],
 		not_found: [
 			'No encontramos ese registro. Prueba con la búsqueda.',
 			'There is no such record. Try the search.',

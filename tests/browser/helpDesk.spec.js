@@ -207,6 +207,7 @@ test('a deletion request has its own list, and shows what stands in its way', as
 })
 
 test('the promise shows as figures and a table, and saves as CSV', async ({ sandbox, desk }) => {
+	await sandbox.advanceClock(13 * 3600)
 	await advanceToMorning(sandbox)
 	await desk.signIn()
 	const [api, request] = [
@@ -218,7 +219,7 @@ test('the promise shows as figures and a table, and saves as CSV', async ({ sand
 	await sandbox.advanceClock(44.5 * 60)
 	await desk.page.getByRole('link', { name: 'The promise' }).click()
 	await desk.press('Today')
-	await desk.pane.getByText('Show as a table').click()
+	await desk.pane.getByText('Show as a table').last().click()
 	await expect(desk.pane.getByRole('row').last()).toHaveText(/^9:002.*50% \(1 of 2\)23 min45 min$/)
 
 	const [download] = await Promise.all([desk.page.waitForEvent('download'), desk.press('CSV of requests')])

@@ -26,10 +26,11 @@ const hasWords = (typed, ending) => sql`array_to_tsvector(name_words(name)) @@ (
 	select string_agg(word || ${ending}, ' & ')::tsquery from unnest((name_words(${typed}))[:${sql.lit(MOST_WORDS)}]) word)`
 
 // Whole words first, so that many an Anabel cannot hide an Ana.
-const byName = async (db, typed) => [
-	...sortByName(await customersWhere(db, hasWords(typed, '')), 'name'),
-	...sortByName(await customersWhere(db, hasWords(typed, ':*')), 'name'),
-]
+const byName = async (db, typed) => {
+	const whole = await customersWhere(db, hasWords(typed, ''))
+	const begun = whole.length > MOST_FOUND ? [] : await customersWhere(db, hasWords(typed, ':*'))
+	return [whole, begun].flatMap(customers => sortByName(customers, 'name'))
+}
 
 const byNumber = (db, { code, phone, accountNumber, requests }) =>
 	customersWhere(
