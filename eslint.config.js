@@ -64,6 +64,8 @@ const serverRules = [
 	serverRule('modes', [NO_SANDBOX]),
 	serverRule('api'),
 	...['banking', 'ledger', 'platform'].map(folder => serverRule(folder, [NO_HTTP])),
+	// A connector calls out over HTTP, and serves none.
+	serverRule('platform', [{ ...NO_HTTP, regex: '^(fastify|@fastify/)' }], 'server/platform/connectors/**'),
 	{
 		files: ['server/api/**'],
 		ignores: TESTS,
