@@ -65,7 +65,7 @@ export const operationTitle = ({ type, direction, closesPocket }) =>
 
 /** An operation's amount for a list. A pocket move is signed as its pocket sees it. */
 export const operationAmount = ({ amountCents, direction }) =>
-	`${{ in: '+', out: '−' }[direction] ?? ''}${formatPesos(amountCents)}`
+	`${{ in: '+', out: '-' }[direction] ?? ''}${formatPesos(amountCents)}`
 
 /** Some consecutive installments by number, and the day that they are due, if given. */
 export const installmentsOn = (numbers, dueDate) =>

@@ -7,12 +7,12 @@ test('movements are filtered by direction and date, and each opens its receipt',
 	await app.signIn(customer)
 	await app.tap(/Savings account/)
 	const movements = app.button(/[+-]\$/)
-	await expect(movements).toHaveText([/Fundación.*-\$100.00/, /Deposit\+\$1,000.00/])
+	await expect(movements).toHaveText([/Fundación.*-\$100.00/, /Opening balance\+\$1,000.00/])
 
 	await app.choose('Money in')
 	await expect(movements).toHaveText([/\+\$1,000.00/])
 	await movements.click()
-	await expect(app.fact('Deposit', '$1,000.00')).toBeVisible()
+	await expect(app.fact('Opening balance', '$1,000.00')).toBeVisible()
 	await app.tap('Done')
 
 	await app.choose('Choose dates')

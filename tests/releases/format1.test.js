@@ -88,6 +88,16 @@ test("an advisor's sign-in works, and the open callback is in the queue", async 
 	assert.ok(callbacks.items.some(({ id }) => id === known.openCallbackId))
 })
 
+test('the open callback keeps each of her texts, its payment, and that it came from her app', async () => {
+	const desk = httpClient(sandbox.url, known.deskToken)
+	const { texts, payments, fromApp } = bodyOf(await desk.get(`/desk/api/requests/${known.openCallbackId}`))
+	assert.deepEqual(
+		texts.map(({ text }) => text),
+		['AYUDA pague el agua y me la cortaron', 'AYUDA llamen por la tarde'],
+	)
+	assert.deepEqual([payments.map(({ type }) => type), fromApp], [['bill'], true])
+})
+
 test("a pending transfer's order gains its payer and its bank's code", async () => {
 	const { context } = sandbox
 	const order = await orderFor(await findById(context.db, 'operations', known.pendingOperationId), context)
