@@ -7,6 +7,7 @@ import { INVARIANTS } from './invariants.js'
 export const createDiary = () => {
 	const entries = new Map()
 	const lastEntries = new Map()
+	const postings = new Map()
 	const breaches = []
 	let moment = 0
 
@@ -80,6 +81,11 @@ export const createDiary = () => {
 		/** The API shows an operation, as her receipt does when it follows one. */
 		shown: ({ concept, id, status, amountCents, feeCents }) =>
 			entries.get(concept).shown.push({ id, status, amountCents, feeCents }),
+
+		/** The back office has moved her money. */
+		posted: (person, posting) => postings.set(person, [...diary.postingsOf(person), posting]),
+
+		postingsOf: person => postings.get(person) ?? [],
 
 		statusOf: label => entries.get(label).shown.at(-1)?.status,
 

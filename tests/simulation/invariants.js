@@ -21,11 +21,17 @@ export const INVARIANTS = {
 	savedFirst: 'a payment is saved, without its PIN, before it is sent',
 	neverResends: 'the app never resends by itself',
 	movements: 'each operation makes exactly its own movements',
+	bankOnce: 'each call of the back office, and each reversal, acts once',
+	principal: 'no new schedule or reversal changes what was lent',
+	blocked: 'a blocked account neither pays nor receives',
 	audit: 'the audit passes',
 }
 
 const LIMIT_CENTS = 50_000_00
-const LATER_STATUSES = { pending: ['completed', 'rejected', 'returned'], completed: ['returned'] }
+const LATER_STATUSES = {
+	pending: ['completed', 'rejected', 'returned', 'reversed'],
+	completed: ['returned', 'reversed'],
+}
 
 const mexicoCity = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Mexico_City' })
 const dayOf = instant => mexicoCity.format(new Date(instant))
@@ -70,12 +76,16 @@ const checkIntents = (diary, { person, operations }) => {
 	})
 }
 
-const checkBalances = (expectSame, { operations, savings, pocket, loan, person }, incoming) => {
-	const completed = inStatus(operations, 'completed')
-	const postedCents = person.savingsCents + total(incoming) - total(leaving(completed))
+const checkBalances = (expectSame, { operations, savings, pocket, loan, person, postings }, incoming) => {
+	// A reversed operation did take her money. One of the postings gave it back.
+	const completed = inStatus(operations, 'completed', 'reversed')
+	const postedCents =
+		person.savingsCents + total(incoming) - total(leaving(completed)) + sumBy(postings, 'savingsCents')
 	expectSame(INVARIANTS.conserved, 'savings', savings.balanceCents, postedCents)
 	const repaidCents = sumBy(loan.installments, 'paidCents')
-	expectSame(INVARIANTS.conserved, 'loan', repaidCents, total(ofType(completed, 'credit_payment')))
+	const paidInCents = total(ofType(completed, 'credit_payment')) + sumBy(postings, 'repaidCents')
+	expectSame(INVARIANTS.conserved, 'loan', repaidCents, paidInCents)
+	expectSame(INVARIANTS.principal, 'lent', loan.originalCents, person.lentCents)
 
 	const moves = groupBy(ofType(completed, 'pocket_move'), 'direction')
 	const pocketedCents = total(moves.in) - total(moves.out)
@@ -94,17 +104,31 @@ const checkLimit = (expectSame, { operations, today, leftCents }) => {
 		expectSame(INVARIANTS.limit, 'left today', leftCents, LIMIT_CENTS - total(days[dayOf(today)]))
 }
 
-const checkMovements = ({ expect }, { person, operations, movements }, incoming) => {
+const checkMovements = ({ expect }, { person, operations, movements, postings }, incoming) => {
 	const line = (label, cents) => `${label ?? 'opening'} ${cents}`
 	const due = [
 		line(undefined, person.savingsCents),
+		...postings
+			.filter(({ savingsCents }) => savingsCents)
+			.map(({ id, savingsCents }) => line(id, savingsCents)),
 		...[...incoming, ...inStatus(operations, 'returned')].map(paid => line(paid.concept, paid.amountCents)),
-		...leaving(inStatus(operations, 'completed', 'returned')).map(paid =>
+		...leaving(inStatus(operations, 'completed', 'returned', 'reversed')).map(paid =>
 			line(paid.concept, -paid.amountCents),
 		),
 	]
-	const posted = movements.map(({ concept, amountCents }) => line(concept, amountCents))
+	const postingIds = new Set(postings.map(({ id }) => id))
+	const posted = movements.map(({ id, concept, amountCents }) =>
+		line(postingIds.has(id) ? id : concept, amountCents),
+	)
 	expect(isEqual(posted.sort(), due.sort()), INVARIANTS.movements, `customer ${person.number}`)
+}
+
+const checkReversals = ({ entries, expect }, { person, operations, postings }) => {
+	const reversed = postings.flatMap(({ reverses }) => reverses ?? [])
+	expect(new Set(reversed).size === reversed.length, INVARIANTS.bankOnce, `customer ${person.number}`)
+	const shownReversed = inStatus(operations, 'reversed').map(({ concept }) => concept)
+	const isSame = isEqual(shownReversed.sort(), reversed.filter(label => entries.has(label)).sort())
+	expect(isSame, INVARIANTS.trueReceipt, `the reversals of customer ${person.number}`)
 }
 
 const checkHome = ({ entries, expect }, { operations, attention }) => {
@@ -152,13 +176,15 @@ export const checkInvariants = (diary, { statements, problems }, { isFinal }) =>
 		'to',
 	)
 
-	for (const statement of statements) {
+	for (const shown of statements) {
+		const statement = { ...shown, postings: diary.postingsOf(shown.person) }
 		const { id, number } = statement.person
 		const expectSame = (invariant, what, shown, due) =>
 			diary.expect(shown === due, invariant, `customer ${number}, ${what}: ${shown} in place of ${due}`)
 		checkIntents(diary, statement)
 		checkBalances(expectSame, statement, transfersTo[id] ?? [])
 		checkLimit(expectSame, statement)
+		checkReversals(diary, statement)
 		checkHome(diary, statement)
 		checkMovements(diary, statement, transfersTo[id] ?? [])
 	}

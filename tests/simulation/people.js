@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js'
 import times from 'lodash/times.js'
 import { addDays, bankDate } from '../../rules/calendar.js'
 import { OPERATION_TYPES } from '../../rules/operationTypes.js'
@@ -19,9 +20,14 @@ const weeklyLoan = today => ({
 /** Enrols fictional customers, signed in, each with a loan, a pocket and payees. Some are short of money. */
 export const enrolPeople = async (api, count) => {
 	const loan = weeklyLoan(bankDate(await api.advanceClock(0)))
+	const lentCents = sumBy(loan.installments, ({ amountCents, interestCents }) => amountCents - interestCents)
 	const people = await inGroups(times(count), async number => {
 		const savingsCents = number % 8 === 3 ? SAVINGS_CENTS.short : SAVINGS_CENTS.usual
-		return { ...(await api.customer({ phone: `55${70_000_000 + number}`, savingsCents, loan })), number }
+		return {
+			...(await api.customer({ phone: `55${70_000_000 + number}`, savingsCents, loan })),
+			number,
+			lentCents,
+		}
 	})
 
 	await inGroups(people, async person => {

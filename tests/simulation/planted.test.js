@@ -75,6 +75,14 @@ test('a payment that is dropped without a word is caught', async t => {
 	)
 })
 
+test('a withdrawal that is taken again when it is repeated is caught', () => {
+	const server = app =>
+		app.addHook('preHandler', async ({ routeOptions, body }) => {
+			if (routeOptions.url.endsWith('/withdrawals')) body.idempotencyKey = crypto.randomUUID()
+		})
+	return assertCaught({ server }, INVARIANTS.conserved, INVARIANTS.movements)
+})
+
 test('a fee is caught', () => {
 	const server = (app, context) =>
 		sql`

@@ -22,6 +22,9 @@ const MUST_MEET = [
 	'completed reported on pending', 'rejected reported on pending', 'returned reported on pending',
 	'returned reported on completed', 'returned reported on returned', 'completed reported on completed',
 	'rejected reported on completed',
+	...['deposit', 'withdrawal', 'repayment', 'payment'].map(what => `bank reversed ${what}`),
+	'bank rescheduled', 'bank blocked', 'bank sent copies', 'bank sent a late copy', 'Home showed reversed',
+	'bank refused insufficient_funds', 'bank refused already_reversed', 'refusal account_cannot_pay',
 	'voided', 'notSaved', 'refusal insufficient_funds', 'refusal daily_limit',
 	'refusal airtime_limit', 'refusal key_voided', 'invariants checked',
 ]

@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk.js'
+import { runBackOffice } from './backOffice.js'
 import { liveAsCustomer, signIn } from './customer.js'
 import { inGroups } from './inGroups.js'
 import { checkInvariants } from './invariants.js'
@@ -6,6 +8,7 @@ import { enrolPeople } from './people.js'
 import { readRecords } from './statements.js'
 import { MINUTE } from './timeline.js'
 
+const CUSTOMERS_PER_BRANCH = 10
 const MOST_WAITS_FOR_SWEEPS = 1000
 
 const pendingOperations = db =>
@@ -30,7 +33,7 @@ const letNetworksFinish = async world => {
 }
 
 /**
- * The plot of both the short run and the soak. Customers pay for as long as `storm(people)` lasts.
+ * The plot of both the short run and the soak. Customers pay, and the back office works, for as long as `storm(people)` lasts.
  * Then the faults stop, everything settles, and the invariants are checked. Gives the operations.
  *
  * `world.server` is `{db, use(work), receive(request, copies)}`: see `exchange.js`.
@@ -42,6 +45,7 @@ export const playStory = (world, { customers, storm }) =>
 
 		let areAllDone = false
 		world.follow(changeTheWeather(world, () => areAllDone))
+		for (const branch of chunk(people, CUSTOMERS_PER_BRANCH)) world.follow(runBackOffice(world, branch))
 		const calm = storm(people).then(() => (world.isCalm = true))
 		await Promise.all([calm, ...people.map(person => liveAsCustomer(world, person))])
 		areAllDone = true
