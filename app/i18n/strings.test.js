@@ -49,7 +49,12 @@ test('every refusal that a customer can meet is translated', () => {
 	)
 	const codes = captures(forCustomers, /(?:Refusal\(\s*\d+,|refuse\()\s*'(\w+)'/g)
 	expect(codes.length).toBeGreaterThan(20)
-	const onlyForTheCoreSystem = ['interbank_key_taken', 'key_outside_prefix', 'payroll_request_settled']
+	const onlyForTheCoreSystem = [
+		'interbank_key_taken',
+		'key_outside_prefix',
+		'payroll_request_settled',
+		'unknown_cursor',
+	]
 	expect(codes.filter(code => !STRINGS.errors[code]).sort()).toEqual(onlyForTheCoreSystem)
 })
 

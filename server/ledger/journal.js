@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+import { columnList, prepared } from '../platform/db/prepared.js'
 import { Refusal } from '../platform/refusal.js'
 
 // Entries commit out of the order of any number that they could be given when they are written, so a
@@ -42,22 +43,28 @@ const placeUpTo = async (db, position) => {
 	}
 }
 
-// Each is a look-up by key, whatever the planner believes of a table that is growing fast.
-const readPositions = (db, first, last) =>
-	sql`
-		select j.position, e.*,
-			(select tracking_key from operations where id = e.operation_id) as tracking_key,
-			case when e.kind = 'reversal' then (
-				select json_build_object('of', reversed_id, 'reason', reason, 'by', username)
-				from reversals join staff on staff.id = staff_id where reversal_id = e.id
-			) end as reversal
-		from journal j, lateral (
-			select id, kind, coalesce(debit_account_id::text, bank_account) as debit_account,
-				coalesce(credit_account_id::text, bank_account) as credit_account,
-				debit_account_id, credit_account_id, bank_account, amount_cents, reference, operation_id, posted_at
-			from entries where id = j.entry_id limit 1
-		) e
-		where j.position between ${first} and ${last} order by j.position`.execute(db)
+// prettier-ignore
+const ENTRY_FIELDS = [
+	'id', 'kind', 'debitAccountId', 'creditAccountId', 'bankAccount', 'amountCents', 'reference', 'operationId', 'postedAt',
+]
+
+// The `limit` keeps each entry a look-up by key, whatever the planner believes of a journal that is growing fast.
+const readPositions = prepared(`
+	select position, e.*,
+		case when kind in ('transfer_interbank', 'return') then
+			(select tracking_key from operations where id = e."operationId") end as "trackingKey",
+		case when kind = 'reversal' then (
+			select json_build_object('of', reversed_id, 'reason', reason, 'by', username)
+			from reversals join staff on staff.id = staff_id where reversal_id = e.id
+		) end as reversal
+	from journal, lateral (select ${columnList(ENTRY_FIELDS)} from entries where id = entry_id limit 1) e
+	where position between $1 and $2 order by position`)
+
+const withSides = entry => ({
+	...entry,
+	debitAccount: entry.debitAccountId ?? entry.bankAccount,
+	creditAccount: entry.creditAccountId ?? entry.bankAccount,
+})
 
 const cursorOf = ({ position, id }) => `${position}_${id}`
 
@@ -65,11 +72,11 @@ const cursorOf = ({ position, id }) => `${position}_${id}`
 export const readJournal = async (db, { after = START, limit }) => {
 	const position = parseInt(after)
 	await placeUpTo(db, position + limit)
-	const { rows } = await readPositions(db, position, position + limit)
+	const rows = await readPositions(db, position, position + limit)
 	if (after !== START && (!rows.length || cursorOf(rows.shift()) !== after)) {
 		const message =
 			'This cursor is not in the journal. After a restore of an older backup, read it again from the start'
 		throw new Refusal(422, 'unknown_cursor', message, { field: 'after' })
 	}
-	return { items: rows, cursor: rows.length ? cursorOf(rows.at(-1)) : after }
+	return { items: rows.map(withSides), cursor: rows.length ? cursorOf(rows.at(-1)) : after }
 }

@@ -70,6 +70,7 @@ const useScreens = async (world, person, { payer, started, client, signOut, outl
 		readOutcome(world, intent, outcome)
 		payer.see()
 	}
+	world.note(`payer ${open().state}`)
 	payer.store.subscribe(({ state }) => world.note(`payer ${state}`))
 	payer.store.subscribe(look)
 
