@@ -44,7 +44,7 @@ export const createPayer = ({ calls, vault, after = startTimer }) => {
 		// A record that stays behind is only looked up once more.
 		if (state === 'idle' && event !== 'findNone') inTurn(vault.remove).catch(() => {})
 		store.setState(state === 'idle' ? { state } : { state, intent, ...more }, true)
-		if (state === 'unconfirmed' || state === 'abandoned') keepChecking()
+		if (['unconfirmed', 'abandoned', 'unreadable'].includes(state)) keepChecking()
 		return true
 	}
 

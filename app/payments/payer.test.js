@@ -249,11 +249,12 @@ describe('a record that cannot be read', () => {
 		expect(open().outcome).toEqual(MADE)
 	})
 
-	test('is taken up if it can be read later', async () => {
+	test('is taken up by itself if it can be read later', async () => {
 		await failWith(TIMEOUT)
-		vault.read.mockRejectedValueOnce(new Error('Keystore unavailable'))
+		vault.read.mockRejectedValueOnce(new Error('Busy')).mockRejectedValueOnce(new Error('Busy'))
 		await restart()
-		await payer.check()
+		expect(open().state).toBe('unreadable')
+		await settle(2000)
 		expectUnconfirmed()
 	})
 })

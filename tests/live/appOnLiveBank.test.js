@@ -111,12 +111,9 @@ test('a bill that its biller shows as owed until it settles is not paid twice', 
 		await app.fill('Reference', reference)
 		await app.tap('Continue')
 	}
-	const reviewBill = async () => {
-		await lookUpBill()
-		await expect(app.fact('Your bill is', '$250.00')).toBeVisible()
-		await app.tap('Continue')
-	}
-	await reviewBill()
+	await lookUpBill()
+	await expect(app.fact('Your bill is', '$250.00')).toBeVisible()
+	await app.tap('Continue')
 	await app.confirm()
 	await app.tap('Done')
 
@@ -126,9 +123,9 @@ test('a bill that its biller shows as owed until it settles is not paid twice', 
 		.set({ createdAt: new Date(Date.now() - 11 * 60_000) })
 		.where('customerId', '=', customer.id)
 		.execute()
-	await reviewBill()
-	await expect(app.button('Change the payment')).toBeVisible()
-	await expect(app.page.getByRole('alert')).toContainText(/pending/)
+	await lookUpBill()
+	await expect(app.text('A payment for this bill is still pending')).toBeVisible()
+	await expect(app.button('Continue')).toBeHidden()
 
 	await report('completed')
 	paymentSwitch.bills.set(`luz:${reference}`, 0)

@@ -28,7 +28,8 @@ export const usePinFields = (form, names, first) => {
 		onChange: pin => type(name, pin),
 		onFocus: () => setActive(name),
 	})
-	return { active, field, leave: () => setActive(undefined) }
+	const areFull = names.every(name => form.values[name].length === PIN_LENGTH)
+	return { active, areFull, field, leave: () => setActive(undefined) }
 }
 
 /** A form field for a PIN. Spread `field(name)` from `usePinFields` on it. */
@@ -58,12 +59,18 @@ export const NewPinFields = ({ pins }) => {
 	)
 }
 
-/** The keypad while a PIN field is active, and otherwise the button that saves. */
+const FieldKeypad = ({ value, onChange }) => (
+	// A digit typed into a full field starts it again, as she would after a mistake.
+	<Keypad value={value.length === PIN_LENGTH ? '' : value} onChange={onChange} />
+)
+
+/** The keypad while a PIN field is active. The button that saves makes room for it until they are all full. */
 export const NewPinFooter = ({ form, pins }) => {
 	const { t } = useTranslation()
-	if (!pins.active) return <FormFooter form={form} label={t('newPin.save')} />
-	const { value, onChange } = pins.field(pins.active)
-	// A digit typed into a full field starts it again, as she would after a mistake.
-	const isFull = value.length === PIN_LENGTH
-	return <Keypad value={isFull ? '' : value} onChange={onChange} />
+	return (
+		<>
+			{pins.active && <FieldKeypad {...pins.field(pins.active)} />}
+			{(!pins.active || pins.areFull) && <FormFooter form={form} label={t('newPin.save')} />}
+		</>
+	)
 }

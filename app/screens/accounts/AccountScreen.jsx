@@ -18,12 +18,14 @@ const MovementRow = ({ movement }) => {
 	const navigation = useNavigation()
 	const { kind, counterparty, concept, amountCents, operationId } = movement
 	const incoming = amountCents > 0
+	// With no counterparty the kind is the title.
+	const kindBelow = counterparty && t(`types.${kind}`)
 	return (
 		<Row
 			icon={incoming && kind !== 'return' ? TYPE_ICONS.deposit : TYPE_ICONS[kind]}
 			tone={incoming ? 'success' : 'accent'}
 			title={counterparty ? productName(counterparty) : t(`types.${kind}`)}
-			detail={kind === 'return' ? details(t('types.return'), concept) : (concept ?? t(`types.${kind}`))}
+			detail={kind === 'return' ? details(kindBelow, concept) : (concept ?? kindBelow)}
 			value={`${incoming ? '+' : ''}${formatPesos(amountCents)}`}
 			valueTone={incoming ? 'success' : 'text'}
 			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId, movement })}
