@@ -1,4 +1,4 @@
-import { plainText } from './text.js'
+import { visibleText } from './text.js'
 
 /** The fee on every operation. The database refuses any other. */
 export const FEE_CENTS = 0
@@ -15,7 +15,7 @@ const EXTRA_DECIMALS = /^\d*\.\d{3,}$/
 
 /** Reads an amount in pesos as integer cents, without floating point. */
 export const parseAmount = text => {
-	const amount = plainText(text).replace(CURRENCY, '')
+	const amount = visibleText(text).replace(CURRENCY, '')
 	if (!amount) return { problem: 'amount_required' }
 	if (/^[-−]/.test(amount)) return { problem: 'amount_not_positive' }
 	if (EXTRA_DECIMALS.test(amount)) return { problem: 'amount_ambiguous' }

@@ -10,10 +10,10 @@ const SEPARATORS = /[\s.()\-\u2010-\u2015\u2212]/g
 export const tidyText = text => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
 
 /** Text in which only what shows counts, for reading numbers from. */
-export const plainText = text => tidyText(text.replace(EMOJI_PARTS, '')).normalize('NFKC')
+export const visibleText = text => tidyText(text.replace(EMOJI_PARTS, '')).normalize('NFKC')
 
 /** A number as typed or pasted, without the spaces, dots, dashes and brackets that group it. */
-export const withoutSeparators = text => plainText(text).replace(SEPARATORS, '')
+export const withoutSeparators = text => visibleText(text).replace(SEPARATORS, '')
 
 /** Text for searching and comparing: lower case, no accents. */
 export const foldText = text => deburr(tidyText(text)).toLowerCase()

@@ -9,7 +9,7 @@ import { Button, Divider, Fact, Row, RowCard, Stack, useCardStyle } from '../../
 import { useAccountStatus } from '../accounts/useAccountStatus'
 import { isFinished, LoanStanding } from '../credit/LoanStanding'
 
-const SavingsCard = ({ account, ...row }) => {
+const SavingsAccountCard = ({ account, ...row }) => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const receive = () => navigation.navigate(ROUTES.RECEIVE, { accountId: account.id })
@@ -49,7 +49,7 @@ const InsuranceCard = ({ title, detail, onPress }) => (
 )
 
 const TYPES = {
-	savings: { Card: SavingsCard, route: ROUTES.ACCOUNT },
+	savings: { Card: SavingsAccountCard, route: ROUTES.ACCOUNT },
 	credit: { Card: LoanCard, route: ROUTES.CREDIT },
 	insurance: { Card: InsuranceCard, route: ROUTES.INSURANCE },
 }
