@@ -4,7 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { createRoot } from 'react-dom/client'
 import { addStrings } from '../app/i18n'
 import { PALETTES } from '../app/theme/palettes'
-import { queryClient, useSession } from './api/session'
+import { deskQueries, useSession } from './api/session'
 import { Desk } from './shell/Desk'
 import { followLanguage } from './shell/preferences'
 import { SignIn } from './shell/SignIn'
@@ -19,7 +19,7 @@ followLanguage()
 const Page = () => (useSession(session => session.token) ? <Desk /> : <SignIn />)
 
 createRoot(document.getElementById('desk')).render(
-	<QueryClientProvider client={queryClient}>
+	<QueryClientProvider client={deskQueries}>
 		<Page />
 	</QueryClientProvider>,
 )

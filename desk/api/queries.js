@@ -1,5 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query'
-import { client, queryClient } from './session'
+import { deskApi, deskQueries } from './session'
 
 const POLL_MS = 3000
 const SLOW_POLL_MS = 30_000
@@ -7,7 +7,7 @@ const SLOW_POLL_MS = 30_000
 const useRead = (path, params, options) =>
 	useQuery({
 		queryKey: [path, params],
-		queryFn: () => client.get(path, params),
+		queryFn: () => deskApi.get(path, params),
 		...options,
 	})
 
@@ -37,6 +37,6 @@ export const usePromise = (days, enabled) =>
 /** Posts to `path`. However that ends, it is pending until the screen shows what the bank now holds. */
 export const useWrite = path =>
 	useMutation({
-		mutationFn: body => client.post(path, body),
-		onSettled: () => queryClient.invalidateQueries({ predicate: query => !query.meta?.isAsked }),
+		mutationFn: body => deskApi.post(path, body),
+		onSettled: () => deskQueries.invalidateQueries({ predicate: query => !query.meta?.isAsked }),
 	})

@@ -8,10 +8,10 @@ const SIGN_OUT_TIMEOUT_MS = 3000
 // The token lasts as long as the tab.
 const TOKEN = 'desk-token'
 
-export const client = createClient({ baseURL: '/desk/api', timeout: TIMEOUT_MS })
+export const deskApi = createClient({ baseURL: '/desk/api', timeout: TIMEOUT_MS })
 
 // Polling is the retry. An act that waited for the network could land when it is no longer meant.
-export const queryClient = new QueryClient({
+export const deskQueries = new QueryClient({
 	defaultOptions: {
 		queries: { retry: false, networkMode: 'always', refetchIntervalInBackground: true },
 		mutations: { networkMode: 'always' },
@@ -20,18 +20,18 @@ export const queryClient = new QueryClient({
 
 /** `{token, endedBy}`, where `endedBy` is the error that signed the advisor out, if one did. */
 export const useSession = create(() => ({ token: sessionStorage.getItem(TOKEN), endedBy: null }))
-client.setToken(useSession.getState().token)
+deskApi.setToken(useSession.getState().token)
 
 const setToken = (token, endedBy = null) => {
 	if (token) sessionStorage.setItem(TOKEN, token)
 	else sessionStorage.removeItem(TOKEN)
-	client.setToken(token)
-	queryClient.clear()
+	deskApi.setToken(token)
+	deskQueries.clear()
 	useSession.setState({ token, endedBy })
 }
 
 let clockOffsetMs = 0
-client.observe(({ error, bankTime }) => {
+deskApi.observe(({ error, bankTime }) => {
 	if (bankTime) clockOffsetMs = bankTime - Date.now()
 	if (error?.code === 'unauthorized') setToken(null, error)
 })
@@ -39,11 +39,11 @@ client.observe(({ error, bankTime }) => {
 /** The time by the bank's clock, which the countdowns follow. */
 export const bankNow = () => Date.now() + clockOffsetMs
 
-export const signIn = async credentials => setToken((await client.post('/sign-in', credentials)).token)
+export const signIn = async credentials => setToken((await deskApi.post('/sign-in', credentials)).token)
 
 /** The token is forgotten even if the server cannot be told. Its claims then lapse by themselves. */
 export const signOut = async () => {
-	await client.post('/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {})
+	await deskApi.post('/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {})
 	setToken(null)
 }
 
@@ -54,7 +54,7 @@ export const download = async (path, params, name) => {
 		status === 200 && headers['content-type']?.startsWith('text/csv')
 			? { file: new Blob([bytes], { type: 'text/csv' }) }
 			: JSON.parse(new TextDecoder().decode(bytes))
-	const { file } = await client.get(path, params, { responseType: 'arraybuffer', transformResponse })
+	const { file } = await deskApi.get(path, params, { responseType: 'arraybuffer', transformResponse })
 	const href = URL.createObjectURL(file)
 	Object.assign(document.createElement('a'), { href, download: name }).click()
 	URL.revokeObjectURL(href)

@@ -1,6 +1,7 @@
 import { useRef } from 'react'
 import { v4 as randomId } from 'uuid'
 import { create } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
 import { details } from '../../app/payments/labels'
 import { NOTE_LENGTH, parseNote } from '../../rules/desk'
 import { useWrite } from '../api/queries'
@@ -10,8 +11,10 @@ import { useText } from '../strings'
 import { formatWhen } from '../ui/format'
 import { Button, Field, Problem, Row, Rows, Section } from '../ui/parts'
 
-// Unsaved notes by their path, so that a look at another request loses no words.
-const useDrafts = create(() => ({}))
+// Unsaved notes by their path, so that a reload or a look at another request loses no words.
+const useDrafts = create(
+	persist(() => ({}), { name: 'desk-drafts', storage: createJSONStorage(() => sessionStorage) }),
+)
 useSession.subscribe(() => useDrafts.setState({}, true))
 
 /** Advisors' notes, under a field that posts a new one to `path`. */

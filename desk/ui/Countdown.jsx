@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 import { bankNow } from '../api/session'
-import { formatCountdown } from './format'
+import { formatSeconds } from './format'
 
 // One timer for all, so that they tick together.
 const useTick = create(() => 0)
@@ -12,7 +12,7 @@ export const Countdown = ({ until }) => {
 	const seconds = Math.round((Date.parse(until) - bankNow()) / 1000)
 	return (
 		<time className="countdown" role="timer" dateTime={until}>
-			{`${seconds < 0 ? '+' : ''}${formatCountdown(Math.abs(seconds))}`}
+			{`${seconds < 0 ? '+' : ''}${formatSeconds(Math.abs(seconds))}`}
 		</time>
 	)
 }

@@ -9,7 +9,7 @@ export const formatWhen = instant =>
 const twoDigits = number => String(number).padStart(2, '0')
 
 /** Seconds as `12:05`, `3 h 20` or `19 d`. */
-export const formatCountdown = seconds => {
+export const formatSeconds = seconds => {
 	const [minutes, hours] = [Math.floor(seconds / 60), Math.floor(seconds / 3600)]
 	if (hours >= 48) return `${Math.floor(hours / 24)} d`
 	return hours ? `${hours} h ${twoDigits(minutes % 60)}` : `${minutes}:${twoDigits(seconds % 60)}`
@@ -20,5 +20,5 @@ export const formatWait = seconds => {
 	if (seconds === null) return '–'
 	if (seconds < 60) return `${seconds} s`
 	const minutes = Math.ceil(seconds / 60)
-	return minutes < 60 ? `${minutes} min` : formatCountdown(minutes * 60)
+	return minutes < 60 ? `${minutes} min` : formatSeconds(minutes * 60)
 }

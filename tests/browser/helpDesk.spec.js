@@ -150,12 +150,19 @@ test('a whole call is worked from the keyboard, and typing a note sets off no sh
 	await expect(desk.pane).toContainText('contacto con su nieta')
 })
 
-test('a claim lasts through a long call, and a cancellation is explained', async ({ sandbox, desk }) => {
+test('dialling claims a request for as long as the call lasts, and a cancellation is explained', async ({
+	sandbox,
+	desk,
+}) => {
 	const customer = await sandbox.customer()
 	const { id, reference } = await askInApp(customer)
 	await desk.row(reference).click()
-	await desk.press('Claim')
-	await expect(desk.pane).toContainText('Yours while')
+	// No dialler answers the link here.
+	await desk.page.evaluate(() => addEventListener('click', event => event.preventDefault(), { once: true }))
+	const dial = desk.pane.getByRole('link', { name: /^Dial/ })
+	await expect(dial).toHaveAttribute('href', `tel:+52${customer.phone}`)
+	await dial.click()
+	await expect(desk.pane).toContainText('Dialled · Elena Castro')
 	const api = await deskClient(sandbox.url)
 	const now = await sandbox.advanceClock(9 * 60)
 	const minutesLeft = async () =>
@@ -247,6 +254,7 @@ test('an error goes once it is no longer true, and a note whose answer was lost 
 
 	await once('notes', loseAnswer)
 	await desk.pane.getByRole('textbox').fill('Llamar por la tarde')
+	await desk.page.reload()
 	await desk.press('Save note')
 	await expect(alert).toBeVisible()
 	await desk.press('Save note')
