@@ -33,7 +33,8 @@ const readEverything = async holder => {
 	const answers = []
 	for (const route of customerRoutes.filter(({ method }) => method === 'GET')) {
 		const { params } = await validCall(route, route.shapes[0], holder)
-		answers.push(await send(sandbox.url, route, await tokenOf(holder, 'customer'), { params, query: {} }))
+		const answer = await send(sandbox.url, route, await tokenOf(holder, 'customer'), { params, query: {} })
+		answers.push(omit(answer, 'body.asOf'))
 	}
 	return answers
 }

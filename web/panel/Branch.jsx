@@ -1,10 +1,13 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { formatPesos, parseAmount } from '../../rules/money'
 import { parsePhone } from '../../rules/phone'
 import { PROBLEMS } from '../../rules/problems'
 import { asCoreSystem, findByPhone } from './sandboxApi'
 
 const MOST_SHOWN = 5
+
+// The list outlives a reload, which is how a browser refreshes the app.
+const KEPT = 'branch:movements'
 
 const SERVICES = [
 	{
@@ -33,15 +36,17 @@ const read = ({ value, problem }) => {
 export const Branch = ({ examples }) => {
 	const [phone, setPhone] = useState(examples[0].phone)
 	const [amount, setAmount] = useState('100')
-	const [movements, setMovements] = useState([])
+	const [movements, setMovements] = useState(() => JSON.parse(sessionStorage.getItem(KEPT)) ?? [])
 	const [note, setNote] = useState()
 	const [isBusy, setBusy] = useState(false)
+
+	useEffect(() => sessionStorage.setItem(KEPT, JSON.stringify(movements)), [movements])
 
 	const act = work => {
 		setBusy(true)
 		work()
 			.then(
-				() => setNote('Done. Refresh the app to see it.'),
+				() => setNote('Done. Reload the page to see it in the app.'),
 				error => setNote(error.message),
 			)
 			.finally(() => setBusy(false))

@@ -35,6 +35,7 @@ export const Movement = z.object({
 	operationId: id.nullable(),
 	kind: text.describe(`One of ${Object.keys(MOVEMENT_KINDS).join(', ')}`),
 	reversalOf: id.nullish().describe('On a reversal, the movement that it undoes'),
+	reversedAt: instant.nullish().describe('When a reversal undid this one'),
 	counterparty: text.nullable(),
 	concept: text.nullable(),
 	reference: text.nullable(),

@@ -7,6 +7,10 @@ const SIDES = { in: 'creditAccountId', out: 'debitAccountId' }
 const REVERSAL_OF = sql`case when kind = 'reversal' then
 	(select reversed_id from reversals where reversal_id = entries.id) end`.as('reversalOf')
 
+const REVERSED_AT =
+	sql`(select undoing.posted_at from reversals join entries undoing on undoing.id = reversal_id
+	where reversed_id = entries.id)`.as('reversedAt')
+
 const movementView = accountId => entry => {
 	const incoming = entry.creditAccountId === accountId
 	const counterparty = incoming ? entry.creditLabel : entry.debitLabel
@@ -24,7 +28,11 @@ const movementView = accountId => entry => {
 /** One page of an account's movements. Each direction has its own index; together they are merged. */
 export const listMovements = async (db, accountId, { from, to, direction, ...page }) => {
 	const side = column => {
-		const query = db.selectFrom('entries').selectAll().select(REVERSAL_OF).where(column, '=', accountId)
+		const query = db
+			.selectFrom('entries')
+			.selectAll()
+			.select([REVERSAL_OF, REVERSED_AT])
+			.where(column, '=', accountId)
 		return newestFirst(withinDates(query, 'postedAt', { from, to }), 'postedAt', page)
 	}
 	const both = () => {

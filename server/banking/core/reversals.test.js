@@ -43,7 +43,7 @@ test('a mistaken deposit is reversed once, and she sees both movements', async (
 		[reversal.kind, reversal.amountCents, reversal.reversalOf],
 		['reversal', -5000_00, mistake.id],
 	)
-	assert.equal(original.id, mistake.id)
+	assert.deepEqual([original.id, original.reversedAt], [mistake.id, reversal.postedAt])
 	assert.ok(!JSON.stringify(reversal).includes('Error de captura'))
 	assert.equal(verdict(await reverse(reversal)), '422 not_reversible')
 	assert.equal(await balanceOf(her), 1000_00)

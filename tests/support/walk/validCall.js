@@ -46,6 +46,7 @@ const PAYEE_FOR_TYPE = {
 const CONSTANTS = {
 	accountNumber: '12345678901',
 	after: '0',
+	bankCode: '012',
 	billerId: 'agua',
 	carrier: 'azul',
 	destination: OUTSIDE_KEY,
