@@ -5,7 +5,7 @@ import { homeQuery } from './home'
 // prettier-ignore
 const keptMovement = fields(
 	'id', 'accountId', 'postedAt', 'amountCents', 'description', 'operationId', 'kind', 'counterparty',
-	'concept', 'reference',
+	'concept', 'reference', 'reversedAt',
 )
 
 keepOnPhone(['movements', 'all'], firstPageOf(keptMovement))

@@ -31,7 +31,10 @@ export const Receipt = ({ ref, receipt }) => {
 			<HeroAmount label={operationTitle(receipt)} cents={amountCents}>
 				<Badge {...STATUS_LOOKS[status]} label={t(`receipt.status.${status}`)} />
 			</HeroAmount>
-			{status !== 'completed' && <Outcome status={status} reason={receipt.reason} />}
+			{/* Its words are about a payment of hers: a reversed deposit gives nothing back. */}
+			{status !== 'completed' && receipt.sourceAccountId && (
+				<Outcome status={status} reason={receipt.reason} />
+			)}
 			<Card>
 				<Fact label={t('receipt.payer')} value={payerName} />
 				<Fact label={t('receipt.group')} value={receipt.recipient?.groupName} />

@@ -25,9 +25,13 @@ const fromOperation = (operation, account) => ({
 	...between(account, recipientOf(operation), operation.direction === 'out'),
 })
 
-const fromMovement = ({ kind, amountCents, counterparty, postedAt, concept, reference }, account) => ({
+const fromMovement = (
+	{ kind, amountCents, counterparty, postedAt, concept, reference, reversedAt },
+	account,
+) => ({
 	type: kind,
-	status: 'completed',
+	status: reversedAt ? 'reversed' : 'completed',
+	settledAt: reversedAt,
 	amountCents: Math.abs(amountCents),
 	feeCents: FEE_CENTS,
 	createdAt: postedAt,

@@ -102,6 +102,8 @@ export default {
 		nothingDue: ['No tienes pagos de crédito pendientes', 'You have no loan payment due'],
 	},
 	movements: {
+		ofLoan: ['Movimientos del crédito', 'Loan movements'],
+		reversed: ['Anulado', 'Reversed'],
 		empty: ['No hay movimientos en este periodo', 'No movements in this period'],
 		noReceipts: ['Aquí aparecerán tus comprobantes', 'Your receipts will appear here'],
 		more: ['Ver más', 'Show more'],

@@ -16,16 +16,20 @@ import { usePages } from './usePages'
 const MovementRow = ({ movement }) => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { kind, counterparty, concept, amountCents, operationId } = movement
+	const { kind, counterparty, concept, amountCents, operationId, reversedAt } = movement
 	const incoming = amountCents > 0
 	// With no counterparty the kind is the title.
 	const kindBelow = counterparty && t(`types.${kind}`)
+	const isUndoing = ['return', 'reversal'].includes(kind)
 	return (
 		<Row
-			icon={incoming && kind !== 'return' ? TYPE_ICONS.deposit : TYPE_ICONS[kind]}
+			icon={incoming && !isUndoing ? TYPE_ICONS.deposit : TYPE_ICONS[kind]}
 			tone={incoming ? 'success' : 'accent'}
 			title={counterparty ? productName(counterparty) : t(`types.${kind}`)}
-			detail={kind === 'return' ? details(kindBelow, concept) : (concept ?? kindBelow)}
+			detail={details(
+				isUndoing ? details(kindBelow, concept) : (concept ?? kindBelow),
+				reversedAt && t('movements.reversed'),
+			)}
 			value={`${incoming ? '+' : ''}${formatPesos(amountCents)}`}
 			valueTone={incoming ? 'success' : 'text'}
 			onPress={() => navigation.navigate(ROUTES.RECEIPT, { operationId, movement })}
@@ -58,7 +62,7 @@ export const AccountScreen = ({ route }) => {
 				emptyTitle={t('movements.empty')}
 				header={
 					<>
-						{account && <AccountSummary account={account} />}
+						{account?.type === 'savings' && <AccountSummary account={account} />}
 						<MovementFilters filters={filters} onChange={setFilters} />
 					</>
 				}

@@ -4,17 +4,28 @@ import { loanQuery } from '../../api/accounts'
 import { useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
-import { List } from '../../ui'
+import { Button, List } from '../../ui'
 import { InstallmentRow } from './InstallmentRow'
 import { LoanSummary } from './LoanSummary'
 
-export const CreditScreen = ({ route }) => {
+export const CreditScreen = ({ navigation, route }) => {
 	const { t } = useTranslation()
 	const { accountId } = route.params
 	const query = useQuery(loanQuery(accountId))
 	const { disabled, start } = useMoneyActions()
 	const loan = query.data
 	const row = installment => <InstallmentRow installment={installment} />
+	const summary = () => (
+		<>
+			<LoanSummary loan={loan} />
+			<Button
+				kind="plain"
+				icon="receipt"
+				label={t('movements.ofLoan')}
+				onPress={() => navigation.navigate(ROUTES.ACCOUNT, { accountId })}
+			/>
+		</>
+	)
 
 	return (
 		<Page
@@ -34,7 +45,7 @@ export const CreditScreen = ({ route }) => {
 		>
 			<List
 				refresh={usePullToRefresh(query)}
-				header={<Loaded query={query}>{() => <LoanSummary loan={loan} />}</Loaded>}
+				header={<Loaded query={query}>{summary}</Loaded>}
 				sections={[{ title: t('credit.schedule'), items: loan?.installments ?? [], row }]}
 			/>
 		</Page>
