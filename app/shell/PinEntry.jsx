@@ -5,7 +5,7 @@ import { PIN_LENGTH } from '../../rules/pin'
 import { buzz } from '../device/haptics'
 import { errorMessage } from '../i18n/errors'
 import { useColors } from '../theme'
-import { FieldError, Inline, Keypad, PinBoxes, Stack, Text } from '../ui'
+import { FieldError, Inline, PinKeys, PinBoxes, Stack, Text } from '../ui'
 import { ErrorNotice } from './writes'
 
 /**
@@ -56,7 +56,7 @@ export const PinEntry = ({ onSubmit, prompt, busyLabel, label, editable = true, 
 				autoFocus={autoFocus}
 			/>
 			{isOwn ? <FieldError message={errorMessage(error)} /> : <ErrorNotice error={error} />}
-			<Keypad value={pin} onChange={type} disabled={busy || !editable} />
+			<PinKeys value={pin} onChange={type} disabled={busy || !editable} />
 		</Stack>
 	)
 }

@@ -46,7 +46,7 @@ export const DigitBoxes = ({ invalid, ...input }) => (
 )
 
 /**
- * Six boxes for a PIN that is typed on a `Keypad`. On a phone they hold no input, so no keyboard app can
+ * Six boxes for a PIN that is typed on `PinKeys`. On a phone they hold no input, so no keyboard app can
  * attach to one. In a browser they do, for a hardware keyboard. A tap on them calls `onFocus`.
  */
 export const PinBoxes = ({ invalid, active, ...input }) => {

@@ -125,7 +125,7 @@ test('a bill that its biller shows as owed until it settles is not paid twice', 
 		.execute()
 	await lookUpBill()
 	await expect(app.text('A payment for this bill is still pending')).toBeVisible()
-	await expect(app.button('Continue')).toBeHidden()
+	await expect(app.text('Your bill is')).toBeHidden()
 
 	await report('completed')
 	paymentSwitch.bills.set(`luz:${reference}`, 0)

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { parseNewPin, parsePin, PIN_LENGTH } from '../../../rules/pin'
 import { FormFooter } from '../../shell'
-import { FieldError, Keypad, PinBoxes, Stack, Text } from '../../ui'
+import { FieldError, PinKeys, PinBoxes, Stack, Text } from '../../ui'
 
 /** The `useForm` fields behind `NewPinFields`. */
 export const NEW_PIN_FIELDS = {
@@ -61,7 +61,7 @@ export const NewPinFields = ({ pins }) => {
 
 const FieldKeypad = ({ value, onChange }) => (
 	// A digit typed into a full field starts it again, as she would after a mistake.
-	<Keypad value={value.length === PIN_LENGTH ? '' : value} onChange={onChange} />
+	<PinKeys value={value.length === PIN_LENGTH ? '' : value} onChange={onChange} />
 )
 
 /** The keypad while a PIN field is active. The button that saves makes room for it until they are all full. */

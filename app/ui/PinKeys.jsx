@@ -20,7 +20,7 @@ const Key = ({ children, ...touchable }) => {
 }
 
 /** The app's own keys for a PIN, so that no system keyboard sees it or covers the screen. */
-export const Keypad = ({ value, onChange, disabled }) => {
+export const PinKeys = ({ value, onChange, disabled }) => {
 	const { t } = useTranslation()
 	useEffect(() => void (Platform.OS !== 'web' && Keyboard.dismiss()), [])
 	return (
