@@ -1,8 +1,10 @@
 import mapValues from 'lodash/mapValues.js'
 import once from 'lodash/once.js'
 import { addDays, bankDate } from '../../../rules/calendar.js'
+import { interbankKeyFor } from '../../../rules/destinations.js'
 import { startSession } from '../../../server/banking/access/session.js'
 import { EXAMPLE_ADVISOR, EXAMPLE_CORE } from '../../../server/modes/sandbox/examples/staff.js'
+import { randomDigits } from '../../../server/platform/secrets.js'
 import { bodyOf, OUTSIDE_KEY, PIN, randomPhone } from '../client.js'
 import { coreClient } from '../core.js'
 
@@ -91,7 +93,7 @@ export const createHolder = sandbox => {
 		},
 		once,
 	)
-	return holder
+	return { ...holder, newInterbankKey: () => interbankKeyFor(context.config.keyPrefix, randomDigits(11)) }
 }
 
 /** A valid token for a route's `role`, or undefined for a route without one. */

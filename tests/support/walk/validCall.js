@@ -1,4 +1,3 @@
-import { interbankKeyFor } from '../../../rules/destinations.js'
 import { EXAMPLE_ADVISOR } from '../../../server/modes/sandbox/examples/staff.js'
 import { randomDigits } from '../../../server/platform/secrets.js'
 import { OUTSIDE_KEY, PIN } from '../client.js'
@@ -81,7 +80,7 @@ const knownValues = (route, holder) => {
 		from: holder.newPhone,
 		id: () => (segment === 'billers' ? CONSTANTS.billerId : crypto.randomUUID()),
 		identifier: async () => (await holder.customer()).phone,
-		interbankKey: () => interbankKeyFor('999', randomDigits(11)),
+		interbankKey: holder.newInterbankKey,
 		key: async () => (await holder.operation()).idempotencyKey,
 		phone: holder.newPhone,
 		to: holder.newPhone,
