@@ -4,7 +4,7 @@ import { parseDigits } from './text.js'
 /** How long a token lasts. */
 export const TOKEN_DAYS = 30
 
-// Neither a code's 6 digits, a customer number's 8 nor a phone's 10, so a mix-up costs her no try.
+// Neither a code's 6 digits nor a phone's 10, so a mix-up costs her no try.
 export const ACTIVATION_CODE_LENGTH = 9
 
 /** Reads the code that the bank hands over in person. */

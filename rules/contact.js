@@ -1,4 +1,4 @@
-import { textParser, tidyText } from './text.js'
+import { textParser, tidyLines, tidyText } from './text.js'
 
 const EMAIL_LENGTH = 254
 const ADDRESS_LENGTH = 200
@@ -16,5 +16,5 @@ export const parseEmail = text => {
 	return EMAIL.test(value) ? { value } : { problem: 'email_invalid' }
 }
 
-/** Reads a home address, as one line. It may be left empty. */
-export const parseAddress = textParser(ADDRESS_LENGTH, { optional: true })
+/** Reads a home address, which keeps its lines. It may be left empty. */
+export const parseAddress = textParser(ADDRESS_LENGTH, { optional: true, tidy: tidyLines })

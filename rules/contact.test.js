@@ -30,6 +30,8 @@ test('a slip in an e-mail is refused, not guessed at', () => {
 })
 
 test('an address becomes one line, and either field may be emptied', () => {
-	assert.deepEqual(parseAddress('Calle 5 #12\nCol. Niño  Jesús'), { value: 'Calle 5 #12 Col. Niño Jesús' })
+	assert.deepEqual(parseAddress(' Calle 5 #12 \r\n\r\nCol. Niño  Jesús\n'), {
+		value: 'Calle 5 #12\nCol. Niño Jesús',
+	})
 	assert.deepEqual([parseEmail(' '), parseAddress('')], [{ value: null }, { value: null }])
 })

@@ -30,6 +30,7 @@ export const PROBLEMS = {
 	pin_weak: 'Choose a PIN without repeated or consecutive digits',
 	date_invalid: 'Write a real date as day/month/year',
 	date_past: 'Choose today or a later date',
+	date_too_far: 'Choose a date within the next year',
 	insufficient_funds: 'Insufficient funds',
 	daily_limit: 'This goes over your daily limit',
 	airtime_limit: 'A single airtime purchase is at most $500.00',

@@ -9,6 +9,14 @@ const SEPARATORS = /[\s.()\-\u2010-\u2015\u2212]/g
 /** Text as it was meant: composed accents, single spaces, nothing invisible. */
 export const tidyText = text => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim()
 
+/** As `tidyText`, line by line, and with no empty line. */
+export const tidyLines = text =>
+	text
+		.split(/[\n\r\u2028\u2029]/)
+		.map(tidyText)
+		.filter(Boolean)
+		.join('\n')
+
 /** Text in which only what shows counts, for reading numbers from. */
 export const visibleText = text => tidyText(text.replace(EMOJI_PARTS, '')).normalize('NFKC')
 
@@ -26,9 +34,9 @@ export const toAscii = text => tidyText(deburr(text).replace(/[^\x20-\x7e]/g, ' 
  * answers `{value}` or `{problem}`, where the problem is a key of `PROBLEMS`.
  */
 export const textParser =
-	(maxLength, { optional = false } = {}) =>
+	(maxLength, { optional = false, tidy = tidyText } = {}) =>
 	text => {
-		const value = tidyText(text)
+		const value = tidy(text)
 		if (!/[^\s\p{Cf}\p{M}]/u.test(value)) return optional ? { value: null } : { problem: 'required' }
 		return [...value].length > maxLength ? { problem: 'too_long', maxLength } : { value }
 	}

@@ -29,6 +29,7 @@ const SPANISH = {
 	pin_weak: 'Elige un NIP sin dígitos repetidos ni consecutivos',
 	date_invalid: 'Escribe una fecha real como día/mes/año',
 	date_past: 'Elige hoy o una fecha posterior',
+	date_too_far: 'Elige una fecha de aquí a un año',
 	insufficient_funds: 'Saldo insuficiente',
 	daily_limit: 'Esto supera tu límite diario',
 	airtime_limit: 'Una recarga puede ser de hasta $500.00',

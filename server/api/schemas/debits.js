@@ -23,9 +23,11 @@ export const NewDirectDebit = z.object({
 	idempotencyKey: id.optional(),
 	accountId: id,
 	creditorName: typed(parseCreditorName),
-	reference: typed(parseDebitReference),
+	reference: typed(parseDebitReference).describe(
+		"It must fit the biller, if the creditor's name is one in GET /billers",
+	),
 	maxCents: amount,
-	startDate: date,
+	startDate: date.describe('From today to 365 days ahead'),
 	pin,
 })
 

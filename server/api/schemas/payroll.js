@@ -21,7 +21,9 @@ export const NewPayrollRequest = z.object({
 	idempotencyKey: id.optional(),
 	accountId: id.optional().describe('Without it, her oldest active savings account'),
 	employerName: typed(parseEmployerName),
-	originBank: typed(parseBankName),
+	originBank: typed(parseBankName)
+		.optional()
+		.describe('Used only if the interbank key is of no bank in GET /banks'),
 	originInterbankKey: typed(parseInterbankKey),
 	consent: z.literal(true, 'We need your consent to ask for your salary'),
 })

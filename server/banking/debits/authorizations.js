@@ -1,8 +1,14 @@
 import { sql } from 'kysely'
-import { parseStartDate, referenceKey } from '../../../rules/directDebits.js'
+import {
+	billerNamed,
+	parseDebitReference,
+	parseStartDate,
+	referenceKey,
+} from '../../../rules/directDebits.js'
 import { nameKey } from '../../../rules/order.js'
 import { Refusal, valueOf } from '../../platform/refusal.js'
 import { payingAccount } from '../accounts/open.js'
+import { readCatalog } from '../catalog/store.js'
 import { findOwn } from '../customers/findOwn.js'
 
 const MOST_STANDING = 50
@@ -32,9 +38,12 @@ const refuseDuplicate = (debits, { creditorKey, referenceKey }) => {
 
 /** The columns of a new direct debit. The caller holds her lock, which covers her direct debits. */
 export const describeDebit = async (books, customer, wanted) => {
-	const { accountId, creditorName, reference, maxCents } = wanted
+	const { accountId, maxCents } = wanted
 	payingAccount(await findOwn(books.db, 'accounts', customer, accountId, 'accountId'), 'accountId')
 	const startDate = valueOf(parseStartDate(wanted.startDate, books.today), 'startDate')
+	const biller = billerNamed(await readCatalog(books.db, 'billers'), wanted.creditorName)
+	const creditorName = biller?.name ?? wanted.creditorName
+	const reference = valueOf(parseDebitReference(wanted.reference, biller), 'reference')
 	const keys = { creditorKey: nameKey(creditorName), referenceKey: referenceKey(reference) }
 
 	const debits = await listDebits(books.db, customer)

@@ -13,7 +13,7 @@ const inDays = async days => addDays(bankDate(await sandbox.advanceClock(0)), da
 const authorize = async (customer, changes) =>
 	customer.post('/direct-debits', {
 		accountId: customer.savings.id,
-		creditorName: 'Gas Anáhuac',
+		creditorName: 'Club Anáhuac',
 		reference: 'AB-1234',
 		maxCents: 400_00,
 		startDate: await inDays(0),
@@ -47,10 +47,25 @@ test('adding takes the PIN, a start date that has not passed, and a savings acco
 	assert.equal(bodyOf(await authorize(rosa, { reference: ' 1234 5678-90 ' })).reference, '1234567890')
 })
 
+test("a catalogue biller's reference is checked, and the start is at most a year ahead", async () => {
+	const rosa = await sandbox.customer()
+	const luz = changes => authorize(rosa, { creditorName: 'luz del  centro', ...changes })
+	const wrong = await luz({ reference: 'abc' })
+	assert.deepEqual([verdict(wrong), wrong.body.field], ['422 reference_invalid', 'reference'])
+	for (const startDate of ['2999-01-01', await inDays(366)])
+		assert.equal(verdict(await luz({ reference: '123456789012', startDate })), '422 date_too_far')
+
+	const made = bodyOf(
+		await luz({ reference: `01123456789012${'0'.repeat(16)}`, startDate: await inDays(365) }),
+	)
+	assert.deepEqual([made.creditorName, made.reference], ['Luz del Centro', '123456789012'])
+	assert.equal(verdict(await luz({ reference: '1234 5678 9012' })), '409 duplicate_direct_debit')
+})
+
 test('only one is active per creditor and reference, however they are written', async () => {
 	const idempotencyKey = crypto.randomUUID()
 	const { customer, act } = await withDebit({ idempotencyKey })
-	const again = { creditorName: ' gas ANAHUAC', reference: 'ab 1234' }
+	const again = { creditorName: ' club ANAHUAC', reference: 'ab 1234' }
 	assert.equal(verdict(await authorize(customer, { idempotencyKey })), '200')
 	assert.equal(verdict(await authorize(customer, again)), '409 duplicate_direct_debit')
 	assert.equal(verdict(await authorize(customer, { reference: 'AB-1235' })), '201')
@@ -91,7 +106,7 @@ test('copies of a charge take its amount once, with no fee', async () => {
 	const [{ id, kind, amountCents, description, reference }] = await customer.movements()
 	assert.deepEqual(
 		[id, kind, amountCents, description, reference],
-		[answers[0].body.movementId, 'direct_debit', -400_00, 'Gas Anáhuac', 'AB-1234'],
+		[answers[0].body.movementId, 'direct_debit', -400_00, 'Club Anáhuac', 'AB-1234'],
 	)
 	assert.deepEqual(await customer.list(`/direct-debits/${debit.id}/charges`), [answers[0].body])
 })

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import times from 'lodash/times.js'
+import { interbankKeyFor } from '../../../rules/destinations.js'
 import { bodyOf, OUTSIDE_KEY, verdict } from '../../../tests/support/client.js'
 import { coreClient } from '../../../tests/support/core.js'
 import { startTestSandbox } from '../../../tests/support/sandbox.js'
@@ -39,6 +40,17 @@ test('a request needs consent, a valid key at another bank, and a savings accoun
 		[made.status, made.originInterbankKey, made.accountId],
 		['submitted', OUTSIDE_KEY, rosa.savings.id],
 	)
+})
+
+test('the bank follows from the interbank key, and is asked for only if its code is unknown', async () => {
+	const bankOf = async changes => bodyOf(await request(await sandbox.customer(), changes)).originBank
+	assert.equal(await bankOf({ originBank: 'BANORTE' }), 'BBVA')
+	assert.equal(await bankOf({ originBank: undefined }), 'BBVA')
+
+	const originInterbankKey = interbankKeyFor('987', '00123456789')
+	const unnamed = await request(await sandbox.customer(), { originInterbankKey, originBank: undefined })
+	assert.deepEqual([verdict(unnamed), unnamed.body.field], ['422 required', 'originBank'])
+	assert.equal(await bankOf({ originInterbankKey, originBank: 'Banco Nuevo' }), 'Banco Nuevo')
 })
 
 test('only one request is open at a time, and a repeat returns it', async () => {

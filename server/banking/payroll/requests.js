@@ -1,8 +1,9 @@
 import { ownAccountNumber } from '../../../rules/destinations.js'
-import { isOpenPayrollRequest } from '../../../rules/payroll.js'
+import { isOpenPayrollRequest, parseBankName } from '../../../rules/payroll.js'
 import { findById } from '../../platform/db/findById.js'
-import { Refusal } from '../../platform/refusal.js'
+import { Refusal, valueOf } from '../../platform/refusal.js'
 import { accountsOf, isActiveSavings, payingAccount } from '../accounts/open.js'
+import { bankOfKey } from '../catalog/banks.js'
 import { findOwn } from '../customers/findOwn.js'
 
 const MOST_LISTED = 20
@@ -27,13 +28,16 @@ const receivingAccount = async (db, customer, accountId) => {
 
 /** The columns of a new request. The caller holds her lock, which covers her requests. */
 export const describePayrollRequest = async (context, books, customer, wanted) => {
-	const { employerName, originBank, originInterbankKey } = wanted
+	const { employerName, originInterbankKey } = wanted
 	const account = await receivingAccount(books.db, customer, wanted.accountId)
 	if (ownAccountNumber(context.config.keyPrefix, originInterbankKey)) {
 		throw new Refusal(422, 'own_bank_key', 'This key is ours. Enter the one where your salary goes now', {
 			field: 'originInterbankKey',
 		})
 	}
+	// Her own word for the bank counts only when the catalogue has yet to learn the key's code.
+	const { name } = await bankOfKey(books.db, originInterbankKey)
+	const originBank = name ?? valueOf(parseBankName(wanted.originBank ?? ''), 'originBank')
 	if ((await listPayrollRequests(books.db, customer)).some(isOpenPayrollRequest))
 		throw new Refusal(409, 'payroll_request_open', 'You already have a request in progress')
 	return {
