@@ -1,5 +1,5 @@
 import { audit } from '../ledger/audit.js'
-import { hasSchema } from '../platform/db/migrate.js'
+import { hasSchema, readAsMigrated } from '../platform/db/migrate.js'
 import { createLog } from '../platform/log.js'
 import { SetupError } from '../platform/setupError.js'
 import { withDatabaseOptions, withExistingDatabase } from './database.js'
@@ -9,7 +9,7 @@ export const addAuditCommand = program =>
 		.description('check the books, and name each fault')
 		.action(async options => {
 			const { ok, problems } = await withExistingDatabase(options, createLog('warn'), async db => {
-				if (await hasSchema(db)) return audit(db)
+				if (await hasSchema(db)) return readAsMigrated(db, audit)
 				throw new SetupError('There is no bank in this database.')
 			})
 			console.log(ok ? 'The books are in order.' : problems.join('\n'))

@@ -44,3 +44,20 @@ export const migrate = async (db, mode) => {
 	// Again: a process in the other mode may have marked it meanwhile.
 	await refuseOtherMode(db, mode)
 }
+
+/**
+ * Runs `read(db)` on today's schema, and changes nothing. An older database, such as a restored backup,
+ * is brought up to date in a transaction that is then undone. Its other users wait meanwhile.
+ */
+export const readAsMigrated = async (db, read) => {
+	const migrations = await new Migrator({ db, provider: { getMigrations } }).getMigrations()
+	const pending = migrations.filter(({ executedAt }) => !executedAt)
+	if (!pending.length) return read(db)
+	const transaction = await db.startTransaction().setIsolationLevel('repeatable read').execute()
+	try {
+		for (const { migration } of pending) await migration.up(transaction)
+		return await read(transaction)
+	} finally {
+		await transaction.rollback().execute()
+	}
+}
