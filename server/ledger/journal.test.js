@@ -9,6 +9,7 @@ import { backOfficeOf } from '../../tests/support/backOffice.js'
 import { bodyOf, verdict } from '../../tests/support/client.js'
 import { createJournalReader } from '../../tests/support/core.js'
 import { startTestSandbox } from '../../tests/support/sandbox.js'
+import { JournalEntry } from '../api/core/books.js'
 
 const sandbox = await startTestSandbox()
 const { core, borrower, dateIn, deposit, withdraw, repay, reverse, writeOff } = backOfficeOf(sandbox)
@@ -29,11 +30,16 @@ test('following the journal yields each entry once, and rebuilds every balance',
 
 	assert.deepEqual(await reader.wrongBalances(sandbox.context.db), [])
 	assert.deepEqual(map(reader.entries, 'position'), range(1, reader.entries.length + 1))
+	for (const entry of reader.entries) {
+		const postedAt = new Date(entry.postedAt)
+		assert.deepEqual(JSON.parse(JSON.stringify(JournalEntry.parse({ ...entry, postedAt }))), entry)
+	}
 	const [sent, , reversal] = reader.entries.slice(-3)
 	assert.deepEqual(
 		[sent.debitAccount, sent.creditAccount, sent.operationId, sent.trackingKey],
 		[her.savings.id, 'settlement', transfer.id, transfer.trackingKey],
 	)
+	assert.equal(reversal.postedAt, (await her.movements())[0].postedAt)
 	assert.deepEqual(reversal.reversal, { of: mistake.id, reason: 'Error de captura', by: 'core' })
 	assert.deepEqual(bodyOf(await core.get(`/journal?after=${reader.cursor}`)), {
 		items: [],

@@ -42,6 +42,8 @@ export const booksRoutes = async (app, { context }) => {
 	app.get(
 		'/journal',
 		{
+			// On the bank's own network, compressing costs more time than it saves.
+			compress: false,
 			schema: {
 				summary: 'Every entry of the ledger, oldest first. Following the cursor yields each exactly once',
 				querystring: z.object({
@@ -51,7 +53,8 @@ export const booksRoutes = async (app, { context }) => {
 				response: { 200: listOf(JournalEntry).extend({ cursor: text }) },
 			},
 		},
-		({ query }) => readJournal(context.reportDb, query),
+		async ({ query }, reply) =>
+			reply.type('application/json').send(await readJournal(context.reportDb, query)),
 	)
 
 	app.get(
