@@ -41,9 +41,9 @@ export const untilListening = server =>
 		server.ended.then(({ output }) => reject(new Error(`The server ended at start-up:\n${output}`)))
 	})
 
-/** Starts `microcredit`, and follows it. */
-export const spawnCli = (args, env) =>
-	follow(spawn(process.execPath, [CLI, ...args], { env: { ...process.env, ...env } }))
+/** Starts `microcredit`, and follows it. `cli` can name another version's. */
+export const spawnCli = (args, env, cli = CLI) =>
+	follow(spawn(process.execPath, [cli, ...args], { env: { ...process.env, ...env } }))
 
 /** Starts a server command, and resolves once it listens. */
-export const spawnServer = (args, env) => untilListening(spawnCli(args, env))
+export const spawnServer = (args, env, cli) => untilListening(spawnCli(args, env, cli))
