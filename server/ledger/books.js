@@ -1,13 +1,12 @@
-import groupBy from 'lodash/groupBy.js'
 import { v7 as timeOrderedId } from 'uuid'
 import { bankDate } from '../../rules/calendar.js'
 import { outgoingCentsOn } from '../../rules/limits.js'
 import { outstandingCents } from '../../rules/loans.js'
 import { MOVEMENT_KINDS } from '../../rules/movementKinds.js'
-import { inTransaction } from '../platform/db/kysely.js'
-import { planWithIndexes } from '../platform/db/prepared.js'
+import { inTransaction, inTransactionOnce } from '../platform/db/kysely.js'
+import { planByKey, planWithIndexes } from '../platform/db/prepared.js'
 import { HeldRows } from './heldRows.js'
-import { CONTENTS, LOCKS } from './locks.js'
+import { LOCKS, LOCKS_IF_FREE, queueForAccount, READS, schedulesById } from './rows.js'
 import { assertWritten, writeChanges, writeSchedule } from './tables.js'
 
 /** The bank's own accounts. They only gain entries, and have no balance row for payments to queue on. */
@@ -36,6 +35,7 @@ const assertCents = cents => {
 class Books {
 	#changes = {}
 	#held = new HeldRows()
+	#taken = new Set()
 
 	constructor(db, clock, afterCommit) {
 		/** Takes a function to call once the transaction has committed, such as one that sends a text. */
@@ -87,13 +87,44 @@ class Books {
 		return this.#lock('customers', undefined, () => LOCKS.signedIn(this.db, tokenHashes, this.now))
 	}
 
-	/** As `lockSignedIn`, reading only what a payment needs. */
-	lockPayers(tokenHashes) {
-		return this.#lock('customers', undefined, () => LOCKS.payers(this.db, tokenHashes, this.now))
-	}
-
 	lockAccounts(ids) {
 		return this.#lock('accounts', ids, () => LOCKS.accounts(this.db, ids))
+	}
+
+	#lockFree({ table, key, lock, find }, keys, ...values) {
+		return this.#lock(table, undefined, async () => {
+			const rows = await lock(this.db, keys, ...values)
+			const missing = new Set(keys)
+			for (const row of rows) missing.delete(row[key])
+			if (missing.size)
+				for (const row of await find(this.db, [...missing], ...values)) this.#taken.add(row[key])
+			return rows
+		})
+	}
+
+	/** For a batch, which waits for nobody: locks those that no other transaction holds. See `isTaken`. */
+	lockFreeCustomers(ids) {
+		return this.#lockFree(LOCKS_IF_FREE.customers, ids)
+	}
+
+	lockFreeSignedIn(tokenHashes) {
+		return this.#lockFree(LOCKS_IF_FREE.signedIn, tokenHashes, this.now)
+	}
+
+	/** As `lockFreeSignedIn`, reading only what a payment needs. */
+	lockFreePayers(tokenHashes) {
+		return this.#lockFree(LOCKS_IF_FREE.payers, tokenHashes, this.now)
+	}
+
+	/** An account that is `wantedByAll` is queued for, briefly, since the batch can do nothing without it. */
+	async lockFreeAccounts(ids, { wantedByAll } = {}) {
+		if (wantedByAll) await queueForAccount(this.db, wantedByAll)
+		return this.#lockFree(LOCKS_IF_FREE.accounts, ids)
+	}
+
+	/** Whether the row with this id or token hash was passed over because another transaction holds it. */
+	isTaken(key) {
+		return this.#taken.has(key)
 	}
 
 	/** Takes in an account that this transaction inserted. No other can see it yet, so it counts as locked. */
@@ -102,20 +133,27 @@ class Books {
 	}
 
 	// One whose account is not locked comes back as a plain row, which can be read but not changed.
-	async #readContents(table, accountField, ids) {
-		if (!ids.length) return []
+	#holdContents(table, rows, accountIdOf) {
 		this.#held.enter('contents')
-		const rows = await CONTENTS[table](this.db, ids)
-		return rows.map(row => (this.#held.has(row[accountField]) ? this.#held.add(table, row) : row))
+		return rows.map(row => (this.#held.has(accountIdOf(row)) ? this.#held.add(table, row) : row))
 	}
 
-	readPockets(ids) {
-		return this.#readContents('pockets', 'accountId', ids)
+	async readPockets(ids) {
+		if (!ids.length) return []
+		return this.#holdContents('pockets', await READS.pockets(this.db, ids), pocket => pocket.accountId)
 	}
 
-	/** The installments of some loans, oldest first, by loan account id. */
-	async readSchedules(loanAccountIds) {
-		return groupBy(await this.#readContents('installments', 'loanAccountId', loanAccountIds), 'loanAccountId')
+	/** Some loans as `{id, groupName, installments}`, with the oldest installment first. */
+	async readLoans(ids) {
+		return (await READS.loans(this.db, ids)).map(loan => ({
+			...loan,
+			installments: this.#holdContents('installments', loan.installments, () => loan.id),
+		}))
+	}
+
+	/** The installments of some loans, by loan account id. */
+	async readSchedules(ids) {
+		return schedulesById(await this.readLoans(ids))
 	}
 
 	/** Changes a customer's PIN counter or her count for the day. */
@@ -228,19 +266,29 @@ const outcomeOf = async (work, books) => {
 // A second set of books in one transaction would hold a second copy of its rows.
 const withOpenBooks = new WeakSet()
 
-/** Runs `work(books)` in a transaction, and writes its changes. Whatever it throws undoes them. */
-export const withBooks = async (context, work) => {
-	const followUps = []
-	const { value, refusal } = await inTransaction(context.db, async db => {
+const keepBooks = async (context, work, { transact, plan }) => {
+	const { value, refusal, followUps } = await transact(context.db, async db => {
 		if (withOpenBooks.has(db)) throw new Error('The books of this transaction are already open')
-		await planWithIndexes(db)
+		await plan(db)
 		withOpenBooks.add(db)
+		const followUps = []
 		const books = new Books(db, context.clock, followUp => followUps.push(followUp))
 		const outcome = await outcomeOf(work, books).finally(() => withOpenBooks.delete(db))
 		await books.close()
-		return outcome
+		return { followUps, ...outcome }
 	})
 	for (const followUp of followUps) followUp()
 	if (refusal) throw refusal
 	return value
 }
+
+/**
+ * Runs `work(books)` in a transaction, and writes its changes. Whatever it throws undoes them. If its rows are
+ * taken, it steps aside and runs again.
+ */
+export const withBooks = (context, work) =>
+	keepBooks(context, work, { transact: inTransaction, plan: planWithIndexes })
+
+/** `withBooks` for a batch, which finds all its rows by key, and runs once: it is its items that step aside. */
+export const withBatchBooks = (context, work) =>
+	keepBooks(context, work, { transact: inTransactionOnce, plan: planByKey })

@@ -63,6 +63,8 @@ const WRITERS = {
 	}),
 }
 
+export const OPERATION_FIELDS = Object.keys(WRITERS.operations.columns)
+
 /** Writes each kind of change that the books gather. */
 export const writeChanges = writeTogether(WRITERS)
 

@@ -1,6 +1,7 @@
 import { channel } from 'node:diagnostics_channel'
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { DatabaseAway } from './db/outages.js'
+import { DatabaseAway, RowsTaken } from './db/outages.js'
+import { stepAsideIfTaken } from './db/stepAside.js'
 import { bankBusy } from './refusal.js'
 
 const MOST_PER_BATCH = 200
@@ -15,7 +16,8 @@ export const batchStarts = channel('microcredit:batch')
 const answer = async (jobs, results) => {
 	for (const [at, job] of jobs.entries()) {
 		if (at % ANSWERS_PER_TURN === 0) await nextTurn()
-		job.resolve(results[at])
+		if (results[at] instanceof Error) job.reject(results[at])
+		else job.resolve(results[at])
 	}
 }
 
@@ -23,11 +25,12 @@ const waitedMs = job => performance.now() - job.since
 
 /**
  * Turns `runBatch(items) → results` into a function of one item. A batch is whatever is waiting when
- * the last one ends, so a lone item never waits for company. `runBatch` must be safe to repeat: if
- * it fails, its items run again one by one, so that a bad one cannot fail its neighbours.
+ * the last one ends, so a lone item never waits for company. A result that is an error is thrown to its
+ * caller. `runBatch` must be safe to repeat: if it fails, its items run again one by one, so that a bad one
+ * cannot fail its neighbours.
  *
- * An item that has waited too long for its turn is refused as busy, and never runs. When the database is
- * away, all that are waiting fail together.
+ * An item whose result is `RowsTaken` steps aside, and joins a later batch. One that has waited too long for
+ * its turn is refused as busy, and never runs. When the database is away, all that are waiting fail together.
  */
 export const createBatcher = runBatch => {
 	const waiting = []
@@ -38,9 +41,10 @@ export const createBatcher = runBatch => {
 			void answer(jobs, await runBatch(jobs.map(job => job.item)))
 		} catch (error) {
 			if (error instanceof DatabaseAway) throw error
-			if (jobs.length === 1) return jobs[0].reject(error)
+			// One by one, each would wait for the lock in turn.
+			const failsAll = jobs.length === 1 || error instanceof RowsTaken
 			for (const job of jobs) {
-				if (waitedMs(job) > LONGEST_WAIT_MS) job.reject(error)
+				if (failsAll || waitedMs(job) > LONGEST_WAIT_MS) job.reject(error)
 				else await run([job]).catch(away => job.reject(away))
 			}
 		}
@@ -63,7 +67,7 @@ export const createBatcher = runBatch => {
 		isDraining = false
 	}
 
-	return item =>
+	const join = item =>
 		new Promise((resolve, reject) => {
 			if (waiting.length >= MOST_WAITING) throw bankBusy()
 			waiting.push({ item, resolve, reject, since: performance.now() })
@@ -71,4 +75,19 @@ export const createBatcher = runBatch => {
 			isDraining = true
 			setImmediate(drain)
 		})
+
+	return item => stepAsideIfTaken(() => join(item))
+}
+
+/** Turns `runBatch(context, items)` into `(context, item) → result`, with one batcher for each context. */
+export const gathered = runBatch => {
+	const batchers = new WeakMap()
+	return (context, item) => {
+		if (!batchers.has(context))
+			batchers.set(
+				context,
+				createBatcher(items => runBatch(context, items)),
+			)
+		return batchers.get(context)(item)
+	}
 }

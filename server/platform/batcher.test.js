@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import range from 'lodash/range.js'
 import { createBatcher } from './batcher.js'
-import { DatabaseAway } from './db/outages.js'
+import { DatabaseAway, RowsTaken } from './db/outages.js'
 
 test('items that wait together run together, and each gets its own result', async () => {
 	const sizes = []
@@ -36,4 +36,25 @@ test('an item that has waited over 5 s for its turn is refused, and never runs',
 	})
 	assert.deepEqual(await outcomesOf(range(202).map(echo)), [...range(200), 'busy', 'busy'])
 	assert.equal(now, 5001)
+})
+
+test('an item whose rows are taken steps aside for its neighbours, and runs in a later batch', async () => {
+	const batches = []
+	const echo = createBatcher(async items => {
+		batches.push(items)
+		return items.map(item => (item === 'held' && batches.length < 3 ? new RowsTaken() : item))
+	})
+	const answered = []
+	await Promise.all(['held', 'free'].map(async item => answered.push(await echo(item))))
+	assert.deepEqual(answered, ['free', 'held'])
+	assert.deepEqual(batches, [['held', 'free'], ['held'], ['held']])
+})
+
+test('at most 1,000 step aside at once, and none for over 6 s', async t => {
+	let now = 0
+	t.mock.method(performance, 'now', () => now)
+	const outcomes = range(1001).map(createBatcher(async items => items.map(() => new RowsTaken())))
+	await assert.rejects(Promise.race(outcomes), RowsTaken)
+	now = 6001
+	for (const outcome of await outcomesOf(outcomes)) assert.match(outcome, /RowsTaken|busy/)
 })

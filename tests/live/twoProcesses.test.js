@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { bodyOf, eventually, verdict } from '../support/client.js'
+import { sql } from 'kysely'
+import { bodyOf, eventually, verdict, WRONG_PIN } from '../support/client.js'
 import { startDeployment } from './deployment.js'
 import { startTraffic } from './traffic.js'
 
@@ -32,6 +33,55 @@ test('two processes on one database', async t => {
 		}
 		await eventually(async () => (await clients[1].account()).balanceCents === 800_00)
 		assert.equal(deployment.paymentSwitch.orders.size, 20)
+	})
+
+	await t.test('of two customers who pay one stated bill in the same instant, one is refused', async () => {
+		const { db, paymentSwitch } = deployment
+		const biller = {
+			name: 'Luz',
+			category: 'electricity',
+			referenceRegex: '^[0-9]+$',
+			amountMode: 'fixed_from_biller',
+		}
+		await db
+			.insertInto('billers')
+			.values({ id: 'luz', ...biller })
+			.execute()
+		paymentSwitch.bills.set('luz:77', 200_00)
+		paymentSwitch.outcome = { status: 'pending' }
+		// The first to decide is slow to commit, so the second decides meanwhile.
+		await sql`create function dawdle() returns trigger language plpgsql as 'begin perform pg_sleep(0.5); return new; end';
+			create trigger dawdle before insert on operations for each row when (new.type = 'bill') execute function dawdle()`.execute(
+			db,
+		)
+
+		const payers = [(await customerOfBoth())[0], (await customerOfBoth())[1]]
+		const bill = { type: 'bill', billerId: 'luz', reference: '77', amountCents: 200_00 }
+		const answers = await together(2, payers, payer => payer.pay(bill))
+		paymentSwitch.outcome = { status: 'completed' }
+		assert.deepEqual(answers.map(verdict).sort(), ['201', '422 bill_pending'])
+	})
+
+	await t.test('forty who pay one account through both are all paid in', async () => {
+		const [shop] = await customerOfBoth()
+		const payTenTimes = async at => {
+			const payer = (await customerOfBoth())[at % 2]
+			const payee = await payer.addPayee({ destination: shop.savings.interbankKey })
+			for (let count = 0; count < 10; count++)
+				bodyOf(await payer.pay({ type: 'transfer_internal', payeeId: payee.id, amountCents: 1_00 }))
+		}
+		await Promise.all(Array.from({ length: 40 }, (_, at) => payTenTimes(at)))
+		assert.equal((await shop.account()).balanceCents, 1400_00)
+	})
+
+	await t.test('wrong PINs that race between them are counted one by one', async () => {
+		const answers = await together(30, await customerOfBoth(), client =>
+			client.post('/auth/unlock', { pin: WRONG_PIN }),
+		)
+		assert.deepEqual(answers.map(verdict).sort(), [
+			...Array(4).fill('403 wrong_pin'),
+			...Array(26).fill('423 locked'),
+		])
 	})
 
 	await t.test('different keys that race cannot spend the same money', async () => {

@@ -1,9 +1,8 @@
 import { z } from 'zod'
-import { authenticate } from '../../banking/access/session.js'
 import { findOwn } from '../../banking/customers/findOwn.js'
 import { findByKey, voidKey } from '../../banking/operations/keys.js'
 import { previewOperation } from '../../banking/operations/preview.js'
-import { createSubmit } from '../../banking/operations/submit.js'
+import { submitOperation } from '../../banking/operations/submit.js'
 import { operationView } from '../../banking/operations/view.js'
 import { pageQuery, readPage } from '../../platform/db/paging.js'
 import { id } from '../../platform/identifiers.js'
@@ -13,26 +12,18 @@ import { NewOperation, Operation, Payment, Preview } from '../schemas/operations
 const keyParams = z.object({ key: id })
 
 export const operationRoutes = async (app, { context }) => {
-	const submit = createSubmit(context)
-
 	app.post(
 		'/operations',
 		{
 			config: { checksOwnToken: true },
-			attachValidation: true,
 			schema: {
 				summary: 'Pay. The same key and payment always returns the same operation',
 				body: NewOperation,
 				response: createdOrRepeated(Operation),
 			},
 		},
-		async ({ token, body, validationError }, reply) => {
-			if (validationError) {
-				// As on every other route, a bad token is refused before a bad body.
-				await authenticate(context, token)
-				throw validationError
-			}
-			const { operation, created } = await submit(token, body)
+		async ({ token, body }, reply) => {
+			const { operation, created } = await submitOperation(context, token, body)
 			return sendCreated(reply, { record: operationView(operation), created })
 		},
 	)

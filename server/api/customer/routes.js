@@ -36,6 +36,13 @@ const dropBody = async request => {
 	request.body = undefined
 }
 
+// As on every other route, a bad token is refused before a bad body.
+const refuseBadBody = context => async request => {
+	if (!request.validationError) return
+	await authenticate(context, request.token)
+	throw request.validationError
+}
+
 /** Every route that needs a customer's token. Each gets `request.token` and `request.customer`. */
 const signedInRoutes = async (app, { context }) => {
 	app.decorateRequest('token')
@@ -43,10 +50,12 @@ const signedInRoutes = async (app, { context }) => {
 	app.addHook('onRoute', route => {
 		route.schema.security = [{ customer: [] }]
 		if (!route.schema.body) route.preValidation = [route.preValidation ?? [], dropBody].flat()
+		if (route.config?.checksOwnToken)
+			Object.assign(route, { attachValidation: true, preHandler: refuseBadBody(context) })
 	})
 	app.addHook('onRequest', async request => {
 		request.token = bearerToken(request)
-		// A payment's token is checked in its batch, under the lock, which saves it a query.
+		// The token of a payment or an unlock is checked in its batch, under the lock, which saves it a query.
 		if (!request.routeOptions.config.checksOwnToken)
 			request.customer = await authenticate(context, request.token)
 	})

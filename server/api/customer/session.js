@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { changePin } from '../../banking/access/changePin.js'
 import { endSession } from '../../banking/access/session.js'
-import { writeAsCustomer } from '../../banking/access/writeAsCustomer.js'
+import { unlock } from '../../banking/access/unlock.js'
 import { readHome } from '../../banking/home/home.js'
 import { callerOf } from '../http/caller.js'
 import { newPin, pin } from '../http/fields.js'
@@ -12,6 +12,7 @@ export const sessionRoutes = async (app, { context }) => {
 	app.post(
 		'/auth/unlock',
 		{
+			config: { checksOwnToken: true },
 			schema: {
 				summary: 'Check the PIN for this token. The answer has what Home shows, which saves a round trip',
 				body: z.object({ pin }),
@@ -19,7 +20,7 @@ export const sessionRoutes = async (app, { context }) => {
 			},
 		},
 		async request => {
-			const user = await writeAsCustomer(context, callerOf(request), (books, customer) => customer)
+			const user = await unlock(context, callerOf(request))
 			return { user, ...homeView(await readHome(context, user.id), user) }
 		},
 	)

@@ -13,10 +13,12 @@ export const Home = z.object({
 			'Pending operations, and rejected, returned or reversed ones that she has not seen. Newest first',
 		),
 	callback: SupportRequest.nullable().describe('Her open callback'),
+	deletion: SupportRequest.nullable().describe('Her open request for deletion'),
 })
 
 /** Home as its customer sees it. */
-export const homeView = ({ callback, ...home }, customer) => ({
+export const homeView = ({ callback, deletion, ...home }, customer) => ({
 	...home,
 	callback: callback && requestView(callback, customer),
+	deletion: deletion && requestView(deletion, customer),
 })

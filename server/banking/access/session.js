@@ -1,5 +1,8 @@
 import { TOKEN_DAYS } from '../../../rules/access.js'
 import { DAY_MS } from '../../../rules/calendar.js'
+import { READS } from '../../ledger/rows.js'
+import { gathered } from '../../platform/batcher.js'
+import { RowsTaken } from '../../platform/db/outages.js'
 import { notFound, unauthorized } from '../../platform/refusal.js'
 import { digest, pinCheckFor, randomSecret } from '../../platform/secrets.js'
 
@@ -22,27 +25,26 @@ export const startSession = async (context, db, customerId, pin) => {
 	return token
 }
 
-/** The customer who holds a token. Throws a 401 if nobody does. */
-export const authenticate = (context, token) =>
-	context.db
-		.selectFrom('customers')
-		.selectAll()
-		.where('tokenHash', '=', digest(token))
-		.where('tokenExpiresAt', '>', context.clock.now())
-		.executeTakeFirstOrThrow(unauthorized)
-
-/** For each token, whether anybody holds it. */
-export const whichAreSignedIn = async (context, tokens) => {
+/**
+ * `(context, token) →` the customer who holds it, or undefined. Gathered, so that a flood of made-up tokens
+ * takes one connection at most.
+ */
+export const findTokenHolder = gathered(async ({ db, clock }, tokens) => {
 	const hashes = tokens.map(digest)
-	const holders = await context.db
-		.selectFrom('customers')
-		.select('tokenHash')
-		.where('tokenHash', 'in', hashes)
-		.where('tokenExpiresAt', '>', context.clock.now())
-		.execute()
-	const held = new Set(holders.map(({ tokenHash }) => tokenHash))
-	return hashes.map(hash => held.has(hash))
+	const holders = new Map((await READS.signedIn(db, hashes, clock.now())).map(row => [row.tokenHash, row]))
+	return hashes.map(hash => holders.get(hash))
+})
+
+/** The customer who holds a token. Throws a 401 if nobody does. */
+export const authenticate = async (context, token) => {
+	const customer = await findTokenHolder(context, token)
+	if (!customer) throw unauthorized()
+	return customer
 }
+
+/** A batch's result for a token whose holder it did not lock. */
+export const whyNotLocked = (books, tokenHash) =>
+	books.isTaken(tokenHash) ? new RowsTaken() : unauthorized()
 
 /** Ends a token, if anybody still holds it. */
 export const endSession = (context, token) =>

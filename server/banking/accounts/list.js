@@ -1,41 +1,45 @@
+import groupBy from 'lodash/groupBy.js'
 import { bankDate } from '../../../rules/calendar.js'
 import { maskNumber } from '../../../rules/destinations.js'
 import { availableCents } from '../../../rules/limits.js'
 import { loanPosition } from '../../../rules/loans.js'
-import { schedulesOf } from '../loans/schedules.js'
+import { ACCOUNT_FIELDS, packedSchedule, unpackSchedule } from '../../ledger/rows.js'
+import { gathered } from '../../platform/batcher.js'
+import { columnList, prepared } from '../../platform/db/prepared.js'
 
 const TYPE_ORDER = ['savings', 'credit', 'insurance']
 
 /** An account as the API shows it. */
 export const accountView = account => ({
-	...account,
 	userId: account.customerId,
 	maskedNumber: maskNumber(account.accountNumber),
 	currency: 'MXN',
 	availableCents: account.type === 'savings' ? availableCents(account) : 0,
+	...account,
 })
 
-/** Her accounts, each loan with where it stands, so that Home takes one call. */
-export const listAccounts = async (context, customerId) => {
-	const accounts = await context.db
-		.selectFrom('accounts')
-		.leftJoin('loans', 'loans.accountId', 'accounts.id')
-		.selectAll('accounts')
-		.select(['loans.kind', 'loans.groupName'])
-		.where('customerId', '=', customerId)
-		.orderBy('openedAt')
-		.orderBy('id')
-		.execute()
-	const schedules = await schedulesOf(
-		context.db,
-		accounts.filter(({ kind }) => kind).map(({ id }) => id),
-	)
-	const today = bankDate(context.clock.now())
+/** SQL for the accounts that meet a condition, oldest first, each with its loan. */
+export const accountsWhere = condition => `
+	select ${columnList([...ACCOUNT_FIELDS, 'interbankKey', 'insurance', 'openedAt'])},
+		(select json_build_array(kind, group_name, ${packedSchedule('a.id')}) from loans where a.type = 'credit' and account_id = a.id) as loan
+	from accounts a where ${condition} order by opened_at, id`
 
-	return accounts
-		.sort((a, b) => TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type))
-		.map(({ kind, groupName, ...account }) => ({
-			...accountView(account),
-			loan: kind && { kind, groupName, ...loanPosition(schedules[account.id], today) },
-		}))
-}
+const loanView = ({ id, loan: [kind, groupName, schedule] }, today) => ({
+	kind,
+	groupName,
+	...loanPosition(unpackSchedule(id, schedule), today),
+})
+
+/** One customer's rows of `accountsWhere` as the API lists them, each loan with where it stands. */
+export const accountList = (rows, now) =>
+	rows
+		.toSorted((a, b) => TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type))
+		.map(row => Object.assign(accountView(row), { loan: row.loan && loanView(row, bankDate(now)) }))
+
+const readAccounts = prepared(accountsWhere('customer_id = any($1)'))
+
+/** `(context, customerId) →` her accounts. */
+export const listAccounts = gathered(async ({ db, clock }, customerIds) => {
+	const rows = groupBy(await readAccounts(db, customerIds), 'customerId')
+	return customerIds.map(id => accountList(rows[id] ?? [], clock.now()))
+})

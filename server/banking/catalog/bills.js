@@ -1,4 +1,6 @@
-import { sql } from 'kysely'
+import map from 'lodash/map.js'
+import { gathered } from '../../platform/batcher.js'
+import { prepared } from '../../platform/db/prepared.js'
 import { operationUnavailable, Refusal, ruleRefusal } from '../../platform/refusal.js'
 
 /** The `destination` of every payment for one bill. */
@@ -12,20 +14,42 @@ export const billPending = () =>
 		field: 'reference',
 	})
 
+const findTakenBills = prepared(`
+	select destination from unnest($1::text[]) destination
+	where not pg_try_advisory_xact_lock(hashtextextended('bill ' || destination, 0))`)
+
+/**
+ * Locks the bills of these quotes until the transaction ends, and returns the destinations of those that
+ * another holds. Two who pay one bill share no row, so only this keeps them from both finding it unpaid.
+ */
+export const lockBills = async (db, quotes) =>
+	new Set(quotes.length ? map(await findTakenBills(db, map(quotes, 'destination')), 'destination') : [])
+
+const readPaymentsSince = prepared(`
+	select destination, status
+	from unnest($1::text[], $2::timestamptz[]) as quote(bill, asked_at), lateral (
+		select destination, status, settled_at from operations where type = 'bill' and destination = bill offset 0
+	) o
+	where status = 'pending' or status = 'completed' and settled_at > asked_at`)
+
 /**
  * The payments that a biller may not have counted when it was asked, whoever made them: those still
  * pending, and those completed since. Given `{destination, askedAt}`s, it maps each such bill to that status.
  */
 export const paymentsSince = async (db, quotes) => {
 	if (!quotes.length) return new Map()
-	const { rows } = await sql`
-		select o.destination, o.status
-		from unnest(${quotes.map(quote => quote.destination)}::text[], ${quotes.map(quote => quote.askedAt.toISOString())}::timestamptz[])
-			as quote(destination, asked_at)
-		join operations o on o.type = 'bill' and o.destination = quote.destination
-		where o.status = 'pending' or o.status = 'completed' and o.settled_at > quote.asked_at`.execute(db)
+	const times = quotes.map(({ askedAt }) => askedAt.toISOString())
+	const rows = await readPaymentsSince(db, map(quotes, 'destination'), times)
 	return new Map(rows.map(({ destination, status }) => [destination, status]))
 }
+
+const isBeingPaid = gathered(async ({ db, clock }, destinations) => {
+	const paid = await paymentsSince(
+		db,
+		destinations.map(destination => ({ destination, askedAt: clock.now() })),
+	)
+	return destinations.map(destination => paid.get(destination) === 'pending')
+})
 
 /**
  * Asks the biller what a reference owes. The answer is `{amountCents}`, with null where the customer
@@ -35,9 +59,7 @@ export const quoteBill = async (context, biller, reference) => {
 	if (!context.network.types.includes('bill')) return operationUnavailable()
 	if (biller.amountMode === 'user_entered') return { amountCents: null }
 	// A biller shows a bill as owed until its payment settles.
-	const destination = billDestination(biller, reference)
-	const paid = await paymentsSince(context.db, [{ destination, askedAt: context.clock.now() }])
-	if (paid.get(destination) === 'pending') return billPending()
+	if (await isBeingPaid(context, billDestination(biller, reference))) return billPending()
 	try {
 		const bill = await context.network.lookUpBill({ billerId: biller.id, reference })
 		if (!bill)

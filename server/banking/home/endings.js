@@ -1,6 +1,7 @@
 import { bankDate } from '../../../rules/calendar.js'
 import { formatPesos } from '../../../rules/money.js'
 import { OPERATIONS } from '../../../rules/operationTypes.js'
+import { prepared } from '../../platform/db/prepared.js'
 import { queueText } from '../sms/outbox.js'
 
 const TEXT_RETRY_MINUTES = 24 * 60
@@ -18,6 +19,11 @@ const wordsFor = ({ type, status, amountCents, createdAt }) => {
 	return BAD_ENDINGS[status].replace('{what}', () => what)
 }
 
+const storeEnding = prepared(
+	'update operations set status = $2, reason = $3, settled_at = $4, unseen = $5, next_attempt_at = null where id = $1',
+	{ isUnread: true },
+)
+
 /**
  * Stores an operation's new `status`, under its customer's lock. A rejection, a return or a reversal also
  * goes onto her Home and queues one text, unless `isAwaited`: her payment's own answer will tell her.
@@ -26,7 +32,7 @@ const wordsFor = ({ type, status, amountCents, createdAt }) => {
 export const recordEnding = async ({ config }, { db, now }, customer, before, ending) => {
 	const { status, reason = null, isAwaited } = ending
 	const changes = { status, reason, settledAt: now, nextAttemptAt: null, unseen: status in BAD_ENDINGS }
-	await db.updateTable('operations').set(changes).where('id', '=', before.id).execute()
+	await storeEnding(db, before.id, status, reason, now, changes.unseen)
 	const operation = { ...before, ...changes }
 	if (!operation.unseen || isAwaited || !customer.phone) return { operation }
 

@@ -29,7 +29,12 @@ test("Home is her accounts and her open callback at the bank's time, and unlocki
 	const now = await sandbox.advanceClock(3600)
 	const { asOf, ...home } = await homeOf(customer)
 	assert.ok(Math.abs(Date.parse(asOf) - now) < 60_000)
-	assert.deepEqual(home, { accounts: await customer.list('/accounts'), attention: [], callback: null })
+	assert.deepEqual(home, {
+		accounts: await customer.list('/accounts'),
+		attention: [],
+		callback: null,
+		deletion: null,
+	})
 
 	const callback = bodyOf(await customer.post('/support-requests', { kind: 'callback', channel: 'app' }))
 	const { user, asOf: later, ...unlocked } = bodyOf(await customer.post('/auth/unlock', { pin: PIN }))
@@ -73,4 +78,15 @@ test('a held transfer that completes leaves Home, with no text', async () => {
 test('a rejection that answers her payment sends no text, but waits on Home in case that answer was lost', async () => {
 	const { customer, texts } = await transfer('reject')
 	assert.deepEqual([await attentionOf(customer), await texts()], [['rejected'], []])
+})
+
+test('an open request for deletion is on Home after a new sign-in, until she withdraws it', async () => {
+	const first = await sandbox.customer()
+	const deletion = bodyOf(await first.post('/support-requests', { kind: 'data_deletion' }))
+	const customer = await sandbox.signIn(first)
+	const home = await homeOf(customer)
+	assert.deepEqual([home.deletion, home.callback], [deletion, null])
+
+	await customer.post(`/support-requests/${deletion.id}/cancel`)
+	assert.equal((await homeOf(customer)).deletion, null)
 })

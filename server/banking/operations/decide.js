@@ -1,12 +1,14 @@
 import { v7 as timeOrderedId } from 'uuid'
 import { FEE_CENTS } from '../../../rules/money.js'
 import { needsPin } from '../../../rules/operationTypes.js'
-import { withBooks } from '../../ledger/books.js'
-import { Refusal, unauthorized } from '../../platform/refusal.js'
+import { withBatchBooks } from '../../ledger/books.js'
+import { RowsTaken } from '../../platform/db/outages.js'
+import { Refusal } from '../../platform/refusal.js'
 import { digest, randomDigits } from '../../platform/secrets.js'
 import { accessRefusal, offeredPin } from '../access/pinCheck.js'
+import { whyNotLocked } from '../access/session.js'
 import { fingerprintOf } from './fingerprint.js'
-import { loadRequests } from './load.js'
+import { lockRequests } from './load.js'
 import { nextAttempt } from './pending.js'
 import { planOperation } from './plan.js'
 
@@ -91,6 +93,7 @@ const decide = (context, books, request, { fingerprint, offered }, endedInBatch)
 		return new Refusal(422, 'key_reused', 'This key belongs to another payment', { field: 'idempotencyKey' })
 	}
 
+	if (request.isTaken) return new RowsTaken()
 	const denied = accessRefusal(books, customer, offered)
 	if (denied) return denied
 
@@ -108,22 +111,23 @@ const hashesOf = (config, { token, payment }) => ({
 
 /**
  * The write path: load, decide and write a batch of `{token, payment, quote?}` in one transaction.
- * Answers, in order and after the commit, `{operation, created}` or a refusal for each.
+ * Answers, in order and after the commit, `{operation, created}`, a refusal or `RowsTaken` for each.
  */
-export const decideBatch = (context, submissions) =>
-	withBooks(context, async books => {
-		const hashes = submissions.map(submission => hashesOf(context.config, submission))
-		const tokenHashes = hashes.map(({ tokenHash }) => tokenHash)
-		const payers = new Map((await books.lockPayers(tokenHashes)).map(payer => [payer.tokenHash, payer]))
+export const decideBatch = (context, submissions) => {
+	const hashes = submissions.map(submission => hashesOf(context.config, submission))
+	const tokenHashes = hashes.map(({ tokenHash }) => tokenHash)
+	return withBatchBooks(context, async books => {
+		const payers = new Map((await books.lockFreePayers(tokenHashes)).map(payer => [payer.tokenHash, payer]))
 		const signedIn = submissions
 			.map(({ payment, quote }, at) => ({ at, payment, quote, customer: payers.get(tokenHashes[at]) }))
 			.filter(({ customer }) => customer)
-		const requests = await loadRequests(books, signedIn)
+		const requests = signedIn.length ? await lockRequests(books, signedIn) : []
 
 		const answers = []
 		const endedInBatch = new Map()
 		signedIn.forEach(({ at }, position) => {
 			answers[at] = decide(context, books, requests[position], hashes[at], endedInBatch)
 		})
-		return submissions.map((submission, at) => answers[at] ?? unauthorized())
+		return tokenHashes.map((tokenHash, at) => answers[at] ?? whyNotLocked(books, tokenHash))
 	})
+}

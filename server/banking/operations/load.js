@@ -1,17 +1,15 @@
-import { sql } from 'kysely'
-import { columnList, prepared } from '../../platform/db/prepared.js'
-import { paymentsSince } from '../catalog/bills.js'
+import intersection from 'lodash/intersection.js'
+import { READS } from '../../ledger/rows.js'
+import { OPERATION_FIELDS } from '../../ledger/tables.js'
+import { columnList, prepared, readerById } from '../../platform/db/prepared.js'
+import { lockBills, paymentsSince } from '../catalog/bills.js'
 
-const byId = (rows, key = 'id') => new Map(rows.map(row => [row[key], row]))
+const byId = rows => new Map(rows.map(row => [row.id, row]))
 
-const rowsById = async (db, table, ids, key = 'id') => {
-	const wanted = ids.filter(Boolean)
-	if (!wanted.length) return new Map()
-	return byId(
-		(await sql`select * from ${sql.table(table)} where ${sql.ref(key)} = any(${wanted})`.execute(db)).rows,
-		key,
-	)
-}
+export const readBillers = readerById('billers', ['id', 'name', 'referenceRegex', 'amountMode'])
+const readCarriers = readerById('carriers', ['id', 'name', 'amountsCents'])
+
+export const readOperations = readerById('operations', [...OPERATION_FIELDS, 'unseen'])
 
 // prettier-ignore
 const PAYEE_FIELDS = ['id', 'revision', 'kind', 'alias', 'destination', 'identity', 'bankName', 'bankCode', 'accountId', 'holderFullName', 'billerId', 'carrier']
@@ -32,44 +30,51 @@ const readKeysAndPayees = prepared(`
 
 /** For each request: the operation or refusal that its key ended in, and its payee. */
 export const loadKeysAndPayees = async (db, requests) => {
+	if (!requests.some(({ payment }) => payment.idempotencyKey || payment.payeeId))
+		return requests.map(() => ({}))
 	const rows = await readKeysAndPayees(
 		db,
 		requests.map(({ customer }) => customer.id),
 		requests.map(({ payment }) => payment.idempotencyKey ?? null),
 		requests.map(({ payment }) => payment.payeeId ?? null),
 	)
-	const operationIds = rows.map(row => row.operationId)
-	const operations = await rowsById(db, 'operations', operationIds)
+	const operationIds = rows.map(row => row.operationId).filter(Boolean)
+	const operations = byId(await readOperations(db, operationIds))
 	return rows.map(({ operationId, closed, payee }) => {
 		const operation = operations.get(operationId)
 		return { payee, ending: operation ? { fingerprint: operation.fingerprint, operation } : closed }
 	})
 }
 
-/**
- * Locks and reads all that these requests' decisions need, in a few queries however many there
- * are. Each request is `{customer, payment, quote?}` with the customer already locked. The records
- * are shared between the results, so what one decision changes, the next one sees.
- */
-export const loadRequests = async (books, requests) => {
-	const { db } = books
-	const known = await loadKeysAndPayees(db, requests)
+const accountIdsOf = ({ payment, payee }) =>
+	[payment.sourceAccountId, payment.loanAccountId, payee?.accountId].filter(Boolean)
+
+// Anybody may pay a bill, and one whose amount is stated must be paid once.
+const statedQuotes = requests =>
+	requests.flatMap(({ quote }) => (quote && quote.answer.amountCents !== null ? quote : []))
+
+/** The records are shared between the results, so what one decision changes, the next one sees. */
+const load = async (db, asked, read) => {
+	const known = await loadKeysAndPayees(db, asked)
+	const requests = asked.map(({ customer, payment, quote }, at) => ({
+		customer,
+		payment,
+		quote,
+		...known[at],
+	}))
 	const inPayments = field => requests.map(({ payment }) => payment[field]).filter(Boolean)
 	const inPayees = field => known.map(({ payee }) => payee?.[field]).filter(Boolean)
 
-	const loanIds = inPayments('loanAccountId')
-	const accountIds = [...inPayments('sourceAccountId'), ...inPayees('accountId'), ...loanIds]
-	const accounts = byId(await books.lockAccounts(accountIds))
-	const schedules = await books.readSchedules(loanIds)
-	const pockets = byId(await books.readPockets(inPayments('pocketId')))
-	const billers = await rowsById(db, 'billers', [...inPayments('billerId'), ...inPayees('billerId')])
-	const carriers = await rowsById(db, 'carriers', [...inPayments('carrier'), ...inPayees('carrier')])
-	const loans = await rowsById(db, 'loans', loanIds, 'accountId')
-	const billPayments = await paymentsSince(db, requests.map(({ quote }) => quote).filter(Boolean))
+	const accounts = byId(await read.accounts(requests.map(accountIdsOf)))
+	const loans = byId(await read.loans(inPayments('loanAccountId')))
+	const pockets = byId(await read.pockets(inPayments('pocketId')))
+	const billers = byId(await readBillers(db, [...inPayments('billerId'), ...inPayees('billerId')]))
+	const carriers = byId(await readCarriers(db, [...inPayments('carrier'), ...inPayees('carrier')]))
+	const billPayments = await paymentsSince(db, statedQuotes(requests))
 
-	return requests.map(({ customer, payment, quote }, at) => {
-		const { payee, ending } = known[at]
+	return requests.map(({ customer, payment, quote, payee, ending }) => {
 		const own = record => (record?.customerId === customer.id ? record : undefined)
+		const loan = loans.get(payment.loanAccountId)
 		return {
 			customer,
 			payment,
@@ -79,12 +84,43 @@ export const loadRequests = async (books, requests) => {
 			source: own(accounts.get(payment.sourceAccountId)),
 			payeeAccount: accounts.get(payee?.accountId),
 			loanAccount: own(accounts.get(payment.loanAccountId)),
-			loan: loans.get(payment.loanAccountId),
+			loan,
 			billPayments,
-			installments: schedules[payment.loanAccountId],
+			installments: loan?.installments,
 			pocket: own(pockets.get(payment.pocketId)),
 			biller: billers.get(payee?.billerId ?? payment.billerId),
 			carrier: carriers.get(payment.carrier ?? payee?.carrier),
 		}
 	})
+}
+
+/**
+ * Reads all that these requests' plans need, in a few statements however many there are, and locks nothing.
+ * Each request is `{customer, payment, quote?}`.
+ */
+export const readRequests = (db, requests) =>
+	load(db, requests, {
+		accounts: idsOfEach => READS.accounts(db, idsOfEach.flat()),
+		loans: ids => READS.loans(db, ids),
+		pockets: ids => READS.pockets(db, ids),
+	})
+
+/**
+ * As `readRequests`, for customers who are locked, and under the locks of their accounts and bills. A request
+ * that needs one which another transaction holds comes back with `isTaken`, and must not be decided.
+ */
+export const lockRequests = async (books, requests) => {
+	const takenBills = await lockBills(books.db, statedQuotes(requests))
+	const loaded = await load(books.db, requests, {
+		accounts: idsOfEach => {
+			const [wantedByAll] = idsOfEach.length > 1 ? intersection(...idsOfEach) : []
+			return books.lockFreeAccounts(idsOfEach.flat(), { wantedByAll })
+		},
+		loans: ids => books.readLoans(ids),
+		pockets: ids => books.readPockets(ids),
+	})
+	for (const request of loaded)
+		request.isTaken =
+			takenBills.has(request.quote?.destination) || accountIdsOf(request).some(id => books.isTaken(id))
+	return loaded
 }

@@ -1,4 +1,6 @@
 import { toAscii } from '../../../rules/text.js'
+import { gathered } from '../../platform/batcher.js'
+import { prepared } from '../../platform/db/prepared.js'
 
 const TEXT_LENGTH = 40
 
@@ -19,14 +21,18 @@ const transferFields = ({ trackingKey, destination, recipient, concept }) => ({
 	concept: networkText(concept, 'Transferencia'),
 })
 
+const readPayers = prepared(`
+	select id, interbank_key as "interbankKey", (select name from customers where id = customer_id) as name
+	from accounts where id = any($1)`)
+
+const payerOf = gathered(async ({ db }, accountIds) => {
+	const payers = new Map((await readPayers(db, accountIds)).map(payer => [payer.id, payer]))
+	return accountIds.map(id => payers.get(id))
+})
+
 /** An operation as its network is told of it. */
-export const orderFor = async (operation, { db }) => {
-	const payer = await db
-		.selectFrom('accounts')
-		.innerJoin('customers', 'customers.id', 'accounts.customerId')
-		.select(['name', 'interbankKey'])
-		.where('accounts.id', '=', operation.sourceAccountId)
-		.executeTakeFirstOrThrow()
+export const orderFor = async (operation, context) => {
+	const payer = await payerOf(context, operation.sourceAccountId)
 	return {
 		id: operation.id,
 		type: operation.type,

@@ -1,7 +1,6 @@
-import { createBatcher } from '../../platform/batcher.js'
 import { sweepDue } from '../../platform/db/sweepDue.js'
 import { orderFor } from './orders.js'
-import { applyReport, applyReports } from './settlement.js'
+import { applyReport } from './settlement.js'
 
 // `context.network` is the outside world:
 //
@@ -20,25 +19,23 @@ export const nextAttempt = now => new Date(+now + ASK_AGAIN_MS)
 
 const submitOrder = async (context, operation) => context.network.submit(await orderFor(operation, context))
 
-const follow = (context, operation, report, apply) =>
+const follow = (context, operation, report, about) =>
 	context.background.run(
 		'asking the network',
-		report.then(answer => (answer.status === 'pending' ? operation : apply(answer))),
+		report.then(answer =>
+			answer.status === 'pending' ? operation : applyReport(context, operation.id, { ...answer, ...about }),
+		),
 	)
 
 /** Sends a new operation to its network. Resolves to the operation as it then stands, if the network answers. */
 export const sendToNetwork = (context, operation) =>
-	follow(context, operation, submitOrder(context, operation), report =>
-		applyReport(context, operation.id, { ...report, isFirstAnswer: true }),
-	)
+	follow(context, operation, submitOrder(context, operation), { isFirstAnswer: true })
 
 /** Asks about the pending operations that are due, and sends any that the network never received. */
 export const sweepPending = context => {
 	const ask = async operation =>
 		(await context.network.status(operation.id)) ?? submitOrder(context, operation)
-	// Gathered, so that a backlog takes few commits, and one connection.
-	const apply = createBatcher(reports => applyReports(context, reports))
 	return sweepDue(context, { table: 'operations', retryAt: nextAttempt, atOnce: CALLS_AT_ONCE }, operation =>
-		follow(context, operation, ask(operation), report => apply({ ...report, id: operation.id })),
+		follow(context, operation, ask(operation)),
 	)
 }

@@ -1,43 +1,52 @@
-import { sql } from 'kysely'
-import { addMinutes } from '../../../rules/calendar.js'
+import { addMinutes, bankDate } from '../../../rules/calendar.js'
 import { availableCents, dailyLeftCents, REPEAT_WARNING_MINUTES } from '../../../rules/limits.js'
 import { FEE_CENTS } from '../../../rules/money.js'
 import { availableAfter } from '../../../rules/operations.js'
-import { withBooks } from '../../ledger/books.js'
-import { loadRequests } from './load.js'
+import { gathered } from '../../platform/batcher.js'
+import { prepared } from '../../platform/db/prepared.js'
+import { readRequests } from './load.js'
 import { planOperation } from './plan.js'
-import { quoteFor } from './submit.js'
+import { quoteFor } from './quote.js'
+
+// `offset 0` makes each a look-up among her rows. Otherwise `max` may walk all operations by their time.
+const readSlips = prepared(`
+	select
+		(select max(created_at) from (
+			select * from operations where customer_id = r.customer_id and created_at > $4 offset 0
+		) lately where (destination, amount_cents) = (r.destination, r.amount_cents) and status in ('pending', 'completed')) as "repeatedAt",
+		(select max(created_at) from (
+			select created_at from operations
+			where (customer_id, destination) = (r.customer_id, r.destination) and status = 'pending' offset 0
+		) pending) as "pendingAt"
+	from unnest($1::uuid[], $2::text[], $3::bigint[]) with ordinality as r(customer_id, destination, amount_cents, position)
+	order by position`)
 
 /** When she last made this same payment, if lately, and since when any payment to its recipient is pending. */
-const slipWarnings = async (books, customer, { destination, amountCents }) => {
-	const { rows } = await sql`
-		select
-			(select max(created_at) from operations
-				where (customer_id, destination, amount_cents) = (${customer.id}, ${destination}, ${amountCents})
-					and created_at > ${addMinutes(books.now, -REPEAT_WARNING_MINUTES)}
-					and status in ('pending', 'completed')) as repeated_at,
-			(select max(created_at) from operations
-				where (customer_id, destination, status) = (${customer.id}, ${destination}, 'pending')) as pending_at
-	`.execute(books.db)
-	return rows[0]
-}
+const slipWarnings = gathered(({ db, clock }, payments) =>
+	readSlips(
+		db,
+		...['customerId', 'destination', 'amountCents'].map(field => payments.map(payment => payment[field])),
+		addMinutes(clock.now(), -REPEAT_WARNING_MINUTES),
+	),
+)
 
-/** What a payment would do, from the same plan that a submit follows. Nothing is stored. */
+const readRequest = gathered(({ db }, requests) => readRequests(db, requests))
+
+/** What a payment would do, from the same plan that a submit follows. Nothing is locked or stored. */
 export const previewOperation = async (context, { token, customer, payment }) => {
-	const quote = await quoteFor(context, token, payment)
-	return withBooks(context, async books => {
-		const [request] = await loadRequests(books, [{ customer, payment, quote }])
-		const plan = planOperation(context, books.today, request)
-		return {
-			amountCents: plan.amountCents,
-			feeCents: FEE_CENTS,
-			availableAfterCents: availableAfter(availableCents(request.source), {
-				...payment,
-				amountCents: plan.amountCents,
-			}),
-			dailyLeftCents: dailyLeftCents(customer, books.today),
-			split: plan.details?.split,
-			...(await slipWarnings(books, customer, plan)),
-		}
+	const request = await readRequest(context, {
+		customer,
+		payment,
+		quote: await quoteFor(context, token, payment),
 	})
+	const today = bankDate(context.clock.now())
+	const { amountCents, destination, details } = planOperation(context, today, request)
+	return {
+		amountCents,
+		feeCents: FEE_CENTS,
+		availableAfterCents: availableAfter(availableCents(request.source), { ...payment, amountCents }),
+		dailyLeftCents: dailyLeftCents(customer, today),
+		split: details?.split,
+		...(await slipWarnings(context, { customerId: customer.id, destination, amountCents })),
+	}
 }

@@ -1,10 +1,14 @@
 import keyBy from 'lodash/keyBy.js'
 import map from 'lodash/map.js'
 import { stepsTo } from '../../../rules/operations.js'
-import { BANK_ACCOUNTS, withBooks } from '../../ledger/books.js'
-import { found } from '../../platform/refusal.js'
+import { BANK_ACCOUNTS, withBatchBooks } from '../../ledger/books.js'
+import { gathered } from '../../platform/batcher.js'
+import { RowsTaken } from '../../platform/db/outages.js'
+import { readerById } from '../../platform/db/prepared.js'
+import { notFound } from '../../platform/refusal.js'
 import { recordEnding } from '../home/endings.js'
 import { deliverText } from '../sms/outbox.js'
+import { readOperations } from './load.js'
 import { entryFor } from './plans.js'
 
 /** How long a payment waits for its network before it answers `pending`. */
@@ -50,37 +54,35 @@ const settle = (context, books, operation, rows, { status, reason, isFirstAnswer
 	return recordEnding(context, books, rows.customer, operation, { status, reason, isAwaited })
 }
 
-const settleTogether = (context, reports) =>
-	withBooks(context, async books => {
-		const ofOperations = books.db.selectFrom('operations').where('id', 'in', map(reports, 'id'))
-		const owners = await ofOperations.select(['customerId', 'sourceAccountId']).execute()
-		const customers = keyBy(await books.lockCustomers(map(owners, 'customerId')), 'id')
-		const accounts = keyBy(await books.lockAccounts(map(owners, 'sourceAccountId')), 'id')
-		// Read under the locks: another report may have held them first.
-		const operations = keyBy(await ofOperations.selectAll().execute(), 'id')
+const readOwners = readerById('operations', ['customerId', 'sourceAccountId'])
 
-		const outcomes = []
-		for (const report of reports) {
-			const operation = found(operations[report.id])
+const settleTogether = (context, reports) =>
+	withBatchBooks(context, async books => {
+		const ids = map(reports, 'id')
+		const owners = await readOwners(books.db, ids)
+		const customers = keyBy(await books.lockFreeCustomers(map(owners, 'customerId')), 'id')
+		const accounts = keyBy(await books.lockFreeAccounts(map(owners, 'sourceAccountId')), 'id')
+		// Read under the locks: another report may have held them first.
+		const operations = keyBy(await readOperations(books.db, ids), 'id')
+
+		const apply = async report => {
+			const operation = operations[report.id]
+			if (!operation) return notFound()
 			const rows = { customer: customers[operation.customerId], account: accounts[operation.sourceAccountId] }
-			const outcome = await settle(context, books, operation, rows, report)
-			operations[report.id] = outcome.operation
-			outcomes.push(outcome)
+			if (!rows.customer || !rows.account) return new RowsTaken()
+			const { operation: settled, text } = await settle(context, books, operation, rows, report)
+			if (text) books.afterCommit(() => deliverText(context, text))
+			return (operations[report.id] = settled)
 		}
-		return outcomes
+		const results = []
+		for (const report of reports) results.push(await apply(report))
+		return results
 	})
 
-/**
- * Applies what networks say of operations, `{id, status, reason?, isFirstAnswer?}` each, in one transaction,
- * and returns the operations. Reports may repeat or come late. `isFirstAnswer` marks one that answers its
- * order's first sending.
- */
-export const applyReports = async (context, reports) => {
-	const outcomes = await settleTogether(context, reports)
-	for (const { text } of outcomes) if (text) deliverText(context, text)
-	return map(outcomes, 'operation')
-}
+const settleInBatch = gathered(settleTogether)
 
-/** `applyReports` for one operation. */
-export const applyReport = async (context, id, report) =>
-	(await applyReports(context, [{ ...report, id }]))[0]
+/**
+ * Applies what a network says of an operation, `{status, reason?, isFirstAnswer?}`, and returns the operation.
+ * Reports may repeat or come late. `isFirstAnswer` marks one that answers its order's first sending.
+ */
+export const applyReport = (context, id, report) => settleInBatch(context, { ...report, id })

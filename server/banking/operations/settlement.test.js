@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { bodyOf, eventually, verdict } from '../../../tests/support/client.js'
 import { startTestSandbox } from '../../../tests/support/sandbox.js'
-import { applyReports } from './settlement.js'
+import { applyReport } from './settlement.js'
 
 const sandbox = await startTestSandbox()
 
@@ -103,7 +103,9 @@ test('reports that are settled together each see those before them, repeats incl
 		[first, 'completed'],
 		[first, 'returned'],
 	].map(([{ operation }, status]) => ({ id: operation.id, status }))
-	const operations = await applyReports(sandbox.context, reports)
+	const operations = await Promise.all(
+		reports.map(({ id, status }) => applyReport(sandbox.context, id, { status })),
+	)
 	assert.deepEqual(
 		operations.map(({ id, status }) => ({ id, status })),
 		reports,

@@ -2,8 +2,7 @@ import rateLimit from '@fastify/rate-limit'
 import { bearerToken } from '../../api/http/caller.js'
 import { rateLimited } from '../../api/http/errors.js'
 import { readDeviceToken } from '../../banking/access/devices.js'
-import { whichAreSignedIn } from '../../banking/access/session.js'
-import { createBatcher } from '../../platform/batcher.js'
+import { findTokenHolder } from '../../banking/access/session.js'
 import { digest } from '../../platform/secrets.js'
 
 const MINUTE_MS = 60_000
@@ -39,15 +38,13 @@ export const addRateLimits = async (app, context, { perAddress, perCustomer, sig
 	const byToken = limitOf(perCustomer, {
 		keyGenerator: request => `${isHelp(request.routeOptions)}:${digest(bearerToken(request))}`,
 	})
-	// Gathered, so that a flood of made-up tokens takes one connection at most.
-	const isSignedIn = createBatcher(tokens => whichAreSignedIn(context, tokens))
 
 	const customersWait = async request => {
 		// Her own limit first, so that one runaway phone does not use up the address that she shares.
 		const ownWait = await byToken(request)
 		if (ownWait) return ownWait
 		const addressWait = await byAddress(request)
-		return addressWait && (await isSignedIn(bearerToken(request))) ? 0 : addressWait
+		return addressWait && (await findTokenHolder(context, bearerToken(request))) ? 0 : addressWait
 	}
 
 	const signInWait = async request => {

@@ -1,4 +1,5 @@
 import { CamelCasePlugin, Kysely } from 'kysely'
+import { stepAsideWithConnection } from './stepAside.js'
 
 const [INT8, DATE, NUMERIC] = [20, 1082, 1700]
 
@@ -13,4 +14,11 @@ export const kyselyOn = dialect =>
 	})
 
 /** Runs `work` in a transaction: the caller's, if `db` already is one. */
-export const inTransaction = (db, work) => (db.isTransaction ? work(db) : db.transaction().execute(work))
+export const inTransactionOnce = (db, work) => (db.isTransaction ? work(db) : db.transaction().execute(work))
+
+/**
+ * As `inTransactionOnce`, but work whose rows are taken is undone, steps aside and runs again,
+ * so it must change nothing but the database.
+ */
+export const inTransaction = (db, work) =>
+	db.isTransaction ? work(db) : stepAsideWithConnection(() => inTransactionOnce(db, work))

@@ -3,6 +3,11 @@ export class DatabaseBusy extends Error {
 	name = 'DatabaseBusy'
 }
 
+/** Another transaction holds rows that this one needs. Nothing was done. */
+export class RowsTaken extends DatabaseBusy {
+	name = 'RowsTaken'
+}
+
 /** The database cannot be reached, or cannot write. A commit that was under way may have been made. */
 export class DatabaseAway extends Error {
 	name = 'DatabaseAway'
@@ -11,8 +16,8 @@ export class DatabaseAway extends Error {
 export const DISK_FULL = '53100'
 
 // https://www.postgresql.org/docs/current/errcodes-appendix.html
-// A lock timeout or a statement timeout.
-const BUSY = /^(55P03|57014)$/
+const LOCK_TIMEOUT = '55P03'
+const STATEMENT_TIMEOUT = '57014'
 // A lost connection, a lack of disk or memory, a shutdown, a standby, or a transaction left idle.
 const AWAY = /^(08(?!P01)|53|57P|25006|25P03)/
 
@@ -24,6 +29,7 @@ export const connectionFailure = cause => wrap(DatabaseAway, cause)
 
 /** A statement's error as `DatabaseBusy` or `DatabaseAway` if it is one, and otherwise as it is. */
 export const statementFailure = error => {
-	if (BUSY.test(error.code)) return wrap(DatabaseBusy, error)
+	if (error.code === LOCK_TIMEOUT) return wrap(RowsTaken, error)
+	if (error.code === STATEMENT_TIMEOUT) return wrap(DatabaseBusy, error)
 	return AWAY.test(error.code) ? wrap(DatabaseAway, error) : error
 }

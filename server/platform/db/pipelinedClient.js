@@ -1,8 +1,5 @@
-import { CompiledQuery, PostgresDialect, PostgresDriver } from 'kysely'
 import pg from 'pg'
-import { findPrepared, keepStatement } from './prepared.js'
-
-const BEGIN = keepStatement('begin', { isUnread: true })
+import { findPrepared } from './prepared.js'
 
 /**
  * A connection that spares round trips. It keeps prepared statements by name. It also holds back the
@@ -16,17 +13,11 @@ export class PipelinedClient extends pg.Client {
 		const { name, isUnread } = findPrepared(text) ?? {}
 		this.#unsent.push([name ? { name, text } : text, values])
 		if (isUnread) return { rows: [] }
-		return (await Promise.all(this.#unsent.splice(0).map(statement => super.query(...statement)))).at(-1)
+
+		const { stream } = this.connection
+		stream.cork()
+		const answers = this.#unsent.splice(0).map(statement => super.query(...statement))
+		stream.uncork()
+		return (await Promise.all(answers)).at(-1)
 	}
 }
-
-class PipelinedDriver extends PostgresDriver {
-	async beginTransaction(connection, settings) {
-		if (settings.isolationLevel || settings.accessMode) await super.beginTransaction(connection, settings)
-		else await connection.executeQuery(CompiledQuery.raw(BEGIN))
-	}
-}
-
-/** Kysely's dialect for a pool of `PipelinedClient`s: a plain transaction begins with its first statement. */
-export const pipelinedDialect = pool =>
-	Object.assign(new PostgresDialect({ pool }), { createDriver: () => new PipelinedDriver({ pool }) })
