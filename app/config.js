@@ -14,4 +14,7 @@ export const config = {
 	advisorLine: '8005550100',
 	smsShortCode: '55010',
 	helpKeyword: 'AYUDA',
+	// Profile links to each of these that is set. The second may be a page, a `tel:` or a `mailto:`.
+	privacyNoticeUrl: '',
+	complaintsUrl: '',
 }

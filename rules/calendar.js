@@ -27,6 +27,9 @@ export const addMinutes = (instant, minutes) => new Date(+instant + minutes * MI
 export const isCalendarDate = date =>
 	/^(19|2\d)\d\d-\d\d-\d\d$/.test(date) && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date
 
+/** A calendar date as she would type it: `31/12/2027` */
+export const typedDate = date => date.split('-').reverse().join('/')
+
 /** Reads a date typed day first (`31/12/2027`, `1-2-27`, `31122027`) or as `YYYY-MM-DD`. */
 export const parseDate = text => {
 	const typed = text.trim()

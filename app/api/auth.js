@@ -1,12 +1,17 @@
 import { client } from './client'
 
-export const requestCode = identifier => client.query('/auth/code', { identifier })
+export const requestCode = ({ identifier, deviceToken }) =>
+	client.query('/auth/code', { identifier, deviceToken })
 
-export const verifyCode = ({ challengeId, code, pin }) =>
-	client.query('/auth/verify', { challengeId, code, pin })
+/** Rejects if the bank can tell that the code is wrong. A right one is not spent. */
+export const checkCode = ({ challengeId, code, deviceToken }) =>
+	client.query('/auth/code/check', { challengeId, code, deviceToken })
 
-export const redeemActivationCode = ({ challengeId, code, activationCode, pin }) =>
-	client.post('/auth/activate', { challengeId, code, activationCode, pin })
+export const verifyCode = ({ challengeId, code, pin, deviceToken }) =>
+	client.query('/auth/verify', { challengeId, code, pin, deviceToken })
+
+export const redeemActivationCode = ({ challengeId, code, activationCode, pin, deviceToken }) =>
+	client.post('/auth/activate', { challengeId, code, activationCode, pin, deviceToken })
 
 /** Resolves to `{user, ...home}` if the PIN is hers. */
 export const verifyPin = pin => client.query('/auth/unlock', { pin })

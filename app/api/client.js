@@ -1,3 +1,4 @@
+import { bankDate } from '../../rules/calendar'
 import { config } from '../config'
 import { createClient } from './createClient'
 
@@ -16,3 +17,6 @@ export const assumeBankClockOffset = savedMs => void (offsetMs ??= savedMs)
 
 /** The time by the bank's clock, as of its last answer. */
 export const bankNow = () => Date.now() + bankClockOffset()
+
+/** Today's calendar date at the bank. */
+export const bankToday = () => bankDate(bankNow())

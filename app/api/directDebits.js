@@ -1,5 +1,6 @@
 import { fields, firstPageOf, keepOnPhone, listQuery, pagedQuery, updateList, withRecord } from './cache'
 import { client } from './client'
+import { refreshHomeIfBefore } from './home'
 
 export const directDebitsQuery = listQuery(
 	'directDebits',
@@ -12,8 +13,15 @@ keepOnPhone(
 	firstPageOf(fields('id', 'amountCents', 'status', 'reason', 'movementId', 'createdAt')),
 )
 
-/** What a creditor has charged, or tried to. */
-export const chargesQuery = id => pagedQuery(['charges', id], `/direct-debits/${id}/charges`)
+/** What a creditor has charged, or tried to. A charge comes unasked, so they are always read anew, and Home keeps up. */
+export const chargesQuery = id => {
+	const { queryFn, ...paged } = pagedQuery(['charges', id], `/direct-debits/${id}/charges`)
+	const withHomeInStep = page => {
+		refreshHomeIfBefore(page.items.find(({ status }) => status === 'completed')?.createdAt)
+		return page
+	}
+	return { ...paged, staleTime: 0, queryFn: context => queryFn(context).then(withHomeInStep) }
+}
 
 const remember = debit => {
 	updateList('directDebits', withRecord(debit))

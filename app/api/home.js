@@ -5,7 +5,7 @@ import { client } from './client'
 const FOLLOW_MS = 10_000
 
 // All that shows the same money as Home does.
-const DETAILS = ['movements', 'loan', 'pockets', 'operations', 'operation', 'bill']
+const DETAILS = ['movements', 'loan', 'pockets', 'operations', 'operation', 'bill', 'charges']
 
 // prettier-ignore
 const keptAccount = fields(
@@ -57,6 +57,15 @@ export const followedHomeQuery = {
 	...homeQuery,
 	refetchInterval: ({ state: { data, error } }) =>
 		Boolean(error || data?.attention.some(({ status }) => status === 'pending')) && FOLLOW_MS,
+}
+
+/** Reads Home again, unless the bank has just given it or is about to. */
+export const refreshHomeIfStale = () =>
+	void queryClient.refetchQueries({ queryKey: homeQuery.queryKey, stale: true }, { cancelRefetch: false })
+
+/** Reads Home again if money moved at `instant`, after the bank gave it. */
+export const refreshHomeIfBefore = instant => {
+	if (queryClient.getQueryData(homeQuery.queryKey)?.asOf < instant) refresh('home')
 }
 
 /** Takes in the Home that came with an unlock. */

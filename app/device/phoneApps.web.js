@@ -11,6 +11,11 @@ const open = opened => {
 	return true
 }
 
+export const openLink = async url => {
+	window.open(url, '_blank', 'noopener')
+	return true
+}
+
 export const dial = async number => open({ app: 'dialler', number })
 
 export const canText = async () => useSimulatedPhone.getState().sms !== 'no_app'

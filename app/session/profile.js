@@ -1,16 +1,31 @@
 import { replacePin } from '../api/auth'
+import { keepOnPhone, queryClient } from '../api/cache'
 import { confirmPhone, readProfile, requestDeletion, updateProfile } from '../api/profile'
 import { hashPin } from './pinHash'
 import { amendSignIn, heldSignIn, noteOnSignIn, signOut } from './session'
 
 const keepUser = user => noteOnSignIn({ user })
 
-/** Keeps the user that a write answers with. If that answer is lost, she is read again. */
-const keepAnswer = write =>
-	write.then(keepUser, error => {
-		if (error.mayHaveHappened) readProfile().then(keepUser, () => {})
-		throw error
-	})
+// Her details are in the keychain, so the cache keeps only when the bank last gave them.
+keepOnPhone(['profile'], () => ({}))
+
+/** Keeps the session's `user` true. Like any kept query, it is read again in each visit and after a lost answer. */
+export const profileQuery = {
+	queryKey: ['profile'],
+	queryFn: async ({ signal }) => {
+		const user = await readProfile()
+		if (!signal.aborted) keepUser(user)
+		return {}
+	},
+}
+
+const keepAnswer = async write => {
+	const user = await write
+	// A read that set out before this answer would otherwise replace it.
+	await queryClient.cancelQueries({ queryKey: profileQuery.queryKey })
+	keepUser(user)
+	queryClient.setQueryData(profileQuery.queryKey, {})
+}
 
 /** Saves those of `{email, address}` that it is given. */
 export const saveContactDetails = details => keepAnswer(updateProfile(details))

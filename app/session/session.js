@@ -2,13 +2,13 @@ import pick from 'lodash/pick'
 import { create } from 'zustand'
 import { TOKEN_DAYS } from '../../rules/access'
 import { DAY_MS, MINUTE_MS } from '../../rules/calendar'
-import { endToken, redeemActivationCode, verifyCode } from '../api/auth'
+import { endToken } from '../api/auth'
 import { KEPT_QUERIES, queryClient } from '../api/cache'
 import { bankNow, client } from '../api/client'
 import { takeHome } from '../api/home'
 import { openCache, wipeCache } from '../api/savedCache'
 import { isConfirmed, startVisit } from '../api/visit'
-import { hashPin } from './pinHash'
+import { keepDeviceToken } from './deviceTokens'
 import { savedSignIn } from './savedSignIn'
 
 const NOBODY = {
@@ -42,6 +42,7 @@ export const heldSignIn = () => held
 /** Changes the sign-in at once, and resolves when the keychain has it. Signed out, it does nothing. */
 export const amendSignIn = async changes => {
 	if (!held) return
+	if (changes.user && changes.user.phone !== held.user.phone) keepDeviceToken(changes.user)
 	held = { ...held, ...changes }
 	useSession.setState(shownOf(held))
 	await savedSignIn.write(held)
@@ -104,20 +105,14 @@ export const restoreSession = async () => {
 	useSession.setState({ ...NOBODY, status: saved ? 'locked' : 'signedOut', ...shownOf(saved) })
 }
 
-const signInWith = call => async credentials => {
-	const [{ token, user }, pinHash] = await Promise.all([call(credentials), hashPin(credentials.pin)])
-	const signIn = { token, expiresAt: bankNow() + TOKEN_DAYS * DAY_MS, user, pinHash, misses: 0 }
+/** Saves a new sign-in, `{token, user, pinHash}`, and lets her in. */
+export const beginSignIn = async given => {
+	const signIn = { ...given, expiresAt: bankNow() + TOKEN_DAYS * DAY_MS, misses: 0 }
 	await savedSignIn.write(signIn)
 	hold(signIn)
 	useSession.setState({ isNewSignIn: true })
 	await openSession()
 }
-
-/** Signs in with `{challengeId, code, pin}`. */
-export const signIn = signInWith(verifyCode)
-
-/** Chooses a first or a forgotten PIN with `{challengeId, code, activationCode, pin}`, and signs in. */
-export const activate = signInWith(redeemActivationCode)
 
 /** Ends the sign-in. It works offline, where the token is only forgotten. */
 export const signOut = (farewell = null) => {

@@ -32,7 +32,13 @@ const openWithServerAnswer = async (pin, { user, ...home }) => {
 	if (!signIn.pinHash) noteOnSignIn({ pinHash: await hashPin(pin) })
 }
 
-const openWithSavedPinHash = async pin => {
+/** The bank's verdict on a PIN that it has counted: its answer, or a rejection. Otherwise undefined. */
+const ifCounted = answer =>
+	answer.catch(error => {
+		if (error.code === 'wrong_pin' || error.status === 423) throw error
+	})
+
+const openWithSavedPinHash = async (pin, answer) => {
 	const signIn = heldSignIn()
 	if (!signIn) return
 	const misses = signIn.misses + 1
@@ -43,6 +49,16 @@ const openWithSavedPinHash = async pin => {
 		noteOnSignIn({ misses: 0 })
 		return openSession()
 	}
+
+	// A slow link is not a missing one. A miss that the bank counts is the bank's, and leads to its lock-out.
+	const counted = ifCounted(answer).catch(error => {
+		noteOnSignIn({ misses: Math.max(0, (heldSignIn()?.misses ?? 0) - 1) })
+		throw error
+	})
+	const verdict = await (misses < PIN_TRIES && !connectivity.getState().online
+		? withTimeout(counted, 0)
+		: counted)
+	if (verdict) return openWithServerAnswer(pin, verdict)
 	if (misses >= PIN_TRIES) return signOut({ reason: 'misses' })
 	throw new CallError(403, { code: 'wrong_pin_offline', field: 'pin', attemptsLeft: PIN_TRIES - misses })
 }
@@ -53,7 +69,7 @@ const takeLateHome = answer => {
 
 /**
  * Unlocks with the PIN, or rejects with the reason. The bank judges it and sends Home along.
- * If the bank is silent the phone's own hash does, except during a lock-out.
+ * If the bank is silent the phone's own hash lets her in, except during a lock-out.
  */
 export const unlockWithPin = async pin => {
 	const { pinHash, lockout } = heldSignIn()
@@ -64,7 +80,7 @@ export const unlockWithPin = async pin => {
 	// The bank's word is final, however late it comes.
 	answer.then(takeLateHome, error => error.status === 423 && lockSession())
 	noteSilence()
-	await openWithSavedPinHash(pin)
+	await openWithSavedPinHash(pin, answer)
 }
 
 /** Unlocks if `recognise()` resolves to true, she has chosen biometrics, and she is not locked out. */

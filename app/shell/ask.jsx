@@ -4,7 +4,10 @@ import { Button, Dialog, Stack } from '../ui'
 
 const useQuestion = create(() => null)
 
-/** Asks `{title, message?, yes, no?, danger?}` in a dialog, and resolves to whether she said yes. */
+/**
+ * Asks `{title, message?, yes, no?, danger?, detour?}` in a dialog, and resolves to whether she said yes.
+ * A `detour` is a third button, `{label, icon, onPress}`, which also answers no.
+ */
 export const ask = question =>
 	new Promise(resolve => {
 		dismissQuestion()
@@ -24,14 +27,19 @@ export const QuestionDialog = () => {
 	const { t } = useTranslation()
 	const question = useQuestion()
 	if (!question) return null
+	const takeDetour = () => {
+		dismissQuestion()
+		question.detour.onPress()
+	}
 	return (
 		<Dialog title={question.title} message={question.message} onClose={dismissQuestion}>
-			<Stack gap="xs">
+			<Stack gap="sm">
 				<Button
 					kind={question.danger ? 'danger' : 'primary'}
 					label={question.yes}
 					onPress={() => answer(true)}
 				/>
+				{question.detour && <Button kind="secondary" {...question.detour} onPress={takeDetour} />}
 				<Button kind="plain" label={question.no ?? t('common.cancel')} onPress={dismissQuestion} />
 			</Stack>
 		</Dialog>

@@ -1,5 +1,6 @@
 export { ask } from './ask'
 export { BalanceHero, HideBalancesButton, useBalanceFormat } from './balances'
+export { DateField } from './DateField'
 export { useFreshness } from './freshness'
 export { Loaded } from './Loaded'
 export { useIsInSight, useOpenHelp } from './navigation'

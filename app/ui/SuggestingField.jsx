@@ -2,21 +2,20 @@ import { foldText } from '../../rules/text'
 import { Chips } from './Choices'
 import { Stack, TextField } from './primitives'
 
-const MOST_SUGGESTED = 3
+const MOST_SUGGESTED = 4
 
-/** A field for any name. Beneath it are a few of `names` that match what she has typed, to tap. */
+/** A field for any name. Beneath it are a few of `names` that match what she has typed so far, to tap. */
 export const SuggestingField = ({ names, suggestionsLabel, ...field }) => {
 	const typed = foldText(field.value)
 	const options = names
 		.filter(name => foldText(name).includes(typed))
 		.slice(0, MOST_SUGGESTED)
 		.map(name => ({ value: name, label: name }))
-	const worthShowing = options.some(({ value }) => value !== field.value) && (typed || names.length === 1)
 
 	return (
 		<Stack gap="sm">
 			<TextField autoCapitalize="words" {...field} />
-			{Boolean(worthShowing) && (
+			{options.length > 0 && (
 				<Chips
 					hideLabel
 					label={suggestionsLabel}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next'
 import { Icon, Text, TextField } from './primitives'
 
 /** A field for pesos. Read it with `parseAmount`. */
@@ -27,9 +26,4 @@ export const SearchField = ({ label, ...props }) => (
 		before={<Icon name="magnifying-glass" tone="muted" size={16} />}
 		{...props}
 	/>
-)
-
-/** A field for a calendar date. Read it with `parseDate`. The phone keypad has a dash, and none is needed. */
-export const DateField = props => (
-	<TextField inputMode="tel" placeholder={useTranslation().t('common.datePlaceholder')} {...props} />
 )

@@ -4,7 +4,9 @@ import { expect, test } from './support/test.js'
 const NEW_PIN = '905372'
 
 const balance = (app, amount = '$1,000.00') => app.fact('Available balance', amount)
-const stored = page => page.evaluate(() => JSON.stringify(localStorage))
+// All but the device tokens, which name their customers by id and outlive a sign-out.
+const stored = page =>
+	page.evaluate(() => JSON.stringify({ ...localStorage, 'keychain:device-tokens': null }))
 
 // The page itself still loads, as an installed app would.
 const cutData = page =>
@@ -14,6 +16,28 @@ const missPin = async (app, attemptsLeft) => {
 	await app.typePin(WRONG_PIN)
 	await expect(app.text(`Wrong PIN. Tries left: ${attemptsLeft}`)).toBeVisible()
 }
+
+test('a wrong code is told at once, and the first of two codes is accepted', async ({
+	app,
+	sandbox,
+	page,
+}) => {
+	const customer = await sandbox.enrol()
+	await page.goto(sandbox.url)
+	await app.fill('Phone or customer number', customer.phone)
+	const first = await sandbox.codeAfter(customer.phone, () => app.tap('Continue'))
+	const second = await sandbox.codeAfter(customer.phone, () => app.tap('Ask for the code again'))
+	await expect(app.text('If no new text comes, use the latest code')).toBeVisible()
+
+	await app.fill(
+		'Code',
+		['000000', '000001', '000002'].find(code => code !== first && code !== second),
+	)
+	await expect(app.text('That code is wrong or has expired. Tries left: 4')).toBeVisible()
+	await app.fill('Code', first)
+	await app.typePin(customer.pin)
+	await expect(balance(app)).toBeVisible()
+})
 
 test('a cold start shows nothing before the PIN, and then fresh balances in one round trip', async ({
 	app,
@@ -190,9 +214,12 @@ test.describe('choosing a PIN', () => {
 		await expect(app.text('Choose a PIN without repeated or consecutive digits')).toBeVisible()
 		await expect(app.text('The two PINs do not match')).toBeVisible()
 		await choosePin(app, NEW_PIN)
-		await expect(app.text(/^That activation code is wrong/)).toBeVisible()
+		await expect(app.text(/^That activation code no longer works/)).toBeVisible()
 
-		await app.fill('Activation code', await activationCodeFor(sandbox, customer))
+		const activationCode = await activationCodeFor(sandbox, customer)
+		await app.tap('Save PIN')
+		await expect(app.text('Tries left before it stops working: 4')).toBeVisible()
+		await app.fill('Activation code', activationCode)
 		await app.tap('Save PIN')
 		await expect(balance(app)).toBeVisible()
 		await app.reopen({ pin: NEW_PIN })
@@ -213,7 +240,7 @@ test.describe('choosing a PIN', () => {
 		await choosePin(app, NEW_PIN)
 
 		await expect(app.text('That code is wrong or has expired')).toBeVisible()
-		await app.fill('Code', await sandbox.codeAfter(customer.phone, () => app.tap('Send a new code')))
+		await app.fill('Code', await sandbox.codeAfter(customer.phone, () => app.tap('Ask for the code again')))
 		await choosePin(app, NEW_PIN)
 		await expect(app.heading('Hello, Nueva')).toBeVisible()
 	})

@@ -1,4 +1,4 @@
-import { bankDate } from '../../rules/calendar.js'
+import { addDays, bankDate, typedDate } from '../../rules/calendar.js'
 import { bodyOf, WRONG_PIN } from '../support/client.js'
 import { coreClient } from '../support/core.js'
 import { expect, test } from './support/test.js'
@@ -45,6 +45,20 @@ test('a direct debit is added with the PIN, suspended, resumed and cancelled', a
 	expect(await statuses()).toEqual(['cancelled'])
 })
 
+test('the start date can be picked from the calendar', async ({ app, sandbox, page }) => {
+	const customer = await openDebits(app, sandbox)
+	const startDate = addDays(bankDate(await sandbox.advanceClock(0)), 40)
+	await fillDebit(app)
+	await app.tap('Open calendar')
+	// The browser draws its calendar outside the page, and reports to this input.
+	await page.locator('#app input[type=date]').fill(startDate, { force: true })
+	await expect(app.field('Start date')).toHaveValue(typedDate(startDate))
+	await app.tap('Authorize')
+	await app.typePin()
+	await expect(app.button('Suspend')).toBeVisible()
+	expect(await customer.list('/direct-debits')).toMatchObject([{ startDate }])
+})
+
 test('a past date and a duplicate are refused, and what she typed stays', async ({ app, sandbox }) => {
 	await openDebits(app, sandbox)
 	await fillDebit(app)
@@ -61,7 +75,7 @@ test('a past date and a duplicate are refused, and what she typed stays', async 
 	await expect(app.field('Reference')).toHaveValue('1234 5678')
 })
 
-test('she sees what was charged and why a charge was rejected, and can change nothing offline', async ({
+test('a charge shows on the direct debit and on Home, a rejected one says why, and she can change nothing offline', async ({
 	app,
 	sandbox,
 	context,
@@ -77,18 +91,29 @@ test('she sees what was charged and why a charge was rejected, and can change no
 			pin: customer.pin,
 		}),
 	)
-	for (const amountCents of [250_00, 400_01])
-		bodyOf(await coreClient(sandbox.url).create(`/direct-debits/${id}/charges`, { amountCents }))
-
 	await app.signIn(customer)
-	await expect(app.fact('Available balance', '$750.00')).toBeVisible()
+	await expect(app.fact('Available balance', '$1,000.00')).toBeVisible()
 	await app.tab('Payments')
 	await app.tap('Direct debit')
 	await app.tap(/Gimnasio/)
+	await expect(app.text('No charges yet')).toBeVisible()
+	await app.tap('Back')
+
+	for (const amountCents of [250_00, 400_01])
+		bodyOf(await coreClient(sandbox.url).create(`/direct-debits/${id}/charges`, { amountCents }))
+	await app.tap(/Gimnasio/)
 	await expect(app.text('-$250.00')).toBeVisible()
 	await expect(app.text('Above your maximum')).toBeVisible()
+	await app.tap('Back')
+	await app.tap('Back')
+	await app.tab('Home')
+	await expect(app.fact('Available balance', '$750.00')).toBeVisible()
 
+	await app.tab('Payments')
+	await app.tap('Direct debit')
+	await app.tap(/Gimnasio/)
 	await context.setOffline(true)
 	await expect(app.text('No connection; try again when online')).toBeVisible()
+	await expect(app.text(/^Last updated/)).toBeVisible()
 	await expect(app.button('Suspend')).toBeDisabled()
 })

@@ -17,7 +17,7 @@ test('a payroll request needs consent, shows its status, and can be followed by 
 	await openPayroll()
 	await app.fill('Employer', 'Textiles del Sur')
 	await app.fill('Interbank key', OUTSIDE_KEY)
-	await app.choose('BBVA')
+	await expect(app.fact('Current bank', 'BBVA')).toBeVisible()
 	await app.tap('Send request')
 	await expect(app.text('We need your consent')).toBeInViewport()
 	await tick(app, 'I agree')

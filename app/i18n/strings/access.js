@@ -8,11 +8,16 @@ export default {
 		codeTitle: ['Escribe tu código', 'Enter your code'],
 		code: ['Código', 'Code'],
 		codeHint: [
-			'Si {{identifier}} está registrado, recibirás un SMS con 6 dígitos. Vence en 5 minutos.',
-			'If {{identifier}} is registered, a text with 6 digits is on its way. It lasts 5 minutes.',
+			'Si el celular {{phone}} está registrado, escribe los 6 dígitos de nuestro SMS más reciente. Duran 5 minutos.',
+			'If the phone {{phone}} is registered, enter the 6 digits from our latest text. They last 5 minutes.',
 		],
-		resend: ['Enviar otro código', 'Send a new code'],
-		resent: ['Pedimos otro código', 'We asked for a new code'],
+		codeHintByNumber: [
+			'Si tu número de cliente es {{number}}, escribe los 6 dígitos de nuestro SMS más reciente. Duran 5 minutos.',
+			'If your customer number is {{number}}, enter the 6 digits from our latest text. They last 5 minutes.',
+		],
+		checking: ['Revisando el código…', 'Checking the code…'],
+		resend: ['Pedir el código de nuevo', 'Ask for the code again'],
+		resent: ['Si no llega otro SMS, usa el último código', 'If no new text comes, use the latest code'],
 		pinTitle: ['Escribe tu NIP', 'Enter your PIN'],
 		pinHint: ['Nadie del banco te lo pedirá.', 'Nobody from the bank will ever ask for it.'],
 		noPin: ['No tengo NIP o lo olvidé', 'I have no PIN, or I forgot it'],
@@ -116,10 +121,26 @@ export default {
 		],
 		pin_mismatch: ['Los dos NIP no coinciden', 'The two PINs do not match'],
 		wrong_activation_code: [
-			'El código de activación es incorrecto, ya se usó o venció. Si ya elegiste un NIP con él, entra con ese NIP',
-			'That activation code is wrong, used or expired. If you already chose a PIN with it, sign in with that PIN',
+			'Ese código de activación ya no sirve: pide otro en una sucursal. Si ya elegiste un NIP con él, entra con ese NIP',
+			'That activation code no longer works: ask a branch for another. If you already chose a PIN with it, sign in with that PIN',
+		],
+		wrong_activation_code_counted: [
+			'Código de activación incorrecto. Intentos antes de que deje de servir: {{attemptsLeft}}',
+			'Wrong activation code. Tries left before it stops working: {{attemptsLeft}}',
 		],
 		wrong_code: ['El código es incorrecto o ya venció', 'That code is wrong or has expired'],
+		wrong_code_counted: [
+			'El código es incorrecto o ya venció. Intentos restantes: {{attemptsLeft}}',
+			'That code is wrong or has expired. Tries left: {{attemptsLeft}}',
+		],
+		wrong_code_spent: [
+			'El código es incorrecto o ya venció. Pídelo de nuevo para continuar',
+			'That code is wrong or has expired. Ask for it again to go on',
+		],
+		wrong_code_unchecked: [
+			'El código del SMS, o el NIP o código que escribiste después, es incorrecto. Pide el código de nuevo y revisa los dos',
+			'Either the texted code, or the PIN or code that you entered next, is wrong. Ask for the code again and check both',
+		],
 		too_many_codes: [
 			'Pediste demasiados códigos. Inténtalo en 15 minutos',
 			'Too many codes. Try again in 15 minutes',

@@ -14,6 +14,7 @@ export default {
 		noMatches: ['Nada coincide con tu búsqueda', 'Nothing matches your search'],
 		tenDigits: ['10 dígitos', '10 digits'],
 		datePlaceholder: ['dd/mm/aaaa', 'dd/mm/yyyy'],
+		pickDate: ['Abrir calendario: {{field}}', 'Open calendar: {{field}}'],
 		getHelp: ['Pedir ayuda', 'Get help'],
 		pin: ['NIP', 'PIN'],
 		enterPin: ['Escribe tu NIP para confirmar', 'Enter your PIN to confirm'],

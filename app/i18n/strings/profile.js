@@ -20,6 +20,10 @@ export default {
 		finder: ['Sucursales y cajeros', 'Branch/ATM finder'],
 		openAccount: ['Abrir cuenta de ahorro', 'Open savings account'],
 		deletion: ['Solicitar eliminación de datos', 'Request data deletion'],
+		rights: ['Tus derechos', 'Your rights'],
+		privacy: ['Aviso de privacidad', 'Privacy notice'],
+		complaints: ['Quejas y aclaraciones', 'Complaints'],
+		cannotOpen: ['Este teléfono no puede abrir ese enlace', 'This phone cannot open that link'],
 	},
 	changePin: {
 		current: ['NIP actual', 'Current PIN'],
@@ -38,8 +42,8 @@ export default {
 		label: ['Celular nuevo', 'New mobile number'],
 		send: ['Enviar código', 'Send code'],
 		codeHint: [
-			'Recibirás un SMS con 6 dígitos en el {{phone}}. Vence en 5 minutos.',
-			'A text with 6 digits is on its way to {{phone}}. It lasts 5 minutes.',
+			'Escribe los 6 dígitos de nuestro SMS más reciente al {{phone}}. Duran 5 minutos.',
+			'Enter the 6 digits from our latest text to {{phone}}. They last 5 minutes.',
 		],
 		review: [
 			'Tus códigos y las llamadas de tu asesor llegarán al {{phone}}. Avisaremos a tu número anterior.',
@@ -53,10 +57,24 @@ export default {
 			'Puedes pedirnos que eliminemos tus datos personales. Una persona del banco revisará tu solicitud y te responderá en un máximo de 20 días.',
 			'You can ask us to delete your personal data. A person at the bank will review your request and answer within 20 days.',
 		],
-		loanRule: [
-			'No podemos recibirla mientras debas algo de un crédito.',
-			'We cannot take it while you owe anything on a loan.',
+		loanLeft: [
+			'Aún debes {{amount}} de un crédito. No podemos eliminar tus datos hasta que termines de pagarlo.',
+			'You still owe {{amount}} on a loan. We cannot delete your data until it is repaid.',
 		],
+		debitsLeft_one: [
+			'Tienes una domiciliación activa. Sus cargos siguen hasta que la canceles o se cierre tu cuenta.',
+			'You have an active direct debit. Its charges go on until you cancel it or your account is closed.',
+		],
+		debitsLeft_other: [
+			'Tienes {{count}} domiciliaciones activas. Sus cargos siguen hasta que las canceles o se cierre tu cuenta.',
+			'You have {{count}} active direct debits. Their charges go on until you cancel them or your account is closed.',
+		],
+		seeDebits: ['Ver domiciliaciones', 'See direct debits'],
+		open: ['Tienes una solicitud en curso', 'You have a request in progress'],
+		reminder: ['Pediste eliminar tus datos', 'You asked us to delete your data'],
+		dueBy: ['Fecha límite para responderte: {{date}}', 'Our answer is due by {{date}}'],
+		withdraw: ['Retirar mi solicitud', 'Withdraw my request'],
+		withdrawn: ['Tu solicitud ya no está en curso', 'Your request is no longer in progress'],
 		signsOut: ['Al enviarla se cerrará tu sesión.', 'Sending it signs you out.'],
 		savingsLeft: [
 			'Aún tienes {{amount}} en ahorros. Te conviene transferirlos o retirarlos antes.',

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { parseActivationCode } from '../../../rules/access'
-import { activate } from '../../session/session'
+import { ROUTES } from '../../routes'
+import { activate } from '../../session/signIn'
 import { Page, useForm, useLeaveGuard, useOpenHelp } from '../../shell'
-import { Button, Text, TextField } from '../../ui'
+import { Button, Stack, Text, TextField } from '../../ui'
 import { offerBiometrics } from './biometrics'
 import { backIfWrongCode } from './CodeScreen'
 import { NEW_PIN_FIELDS, NewPinFields, NewPinFooter, usePinFields } from './NewPinFields'
@@ -29,7 +30,15 @@ export const ActivateScreen = ({ navigation, route }) => {
 			scrollToEndOn={pins.active}
 			footer={<NewPinFooter form={form} pins={pins} />}
 		>
-			<Text tone="muted">{t('activate.intro')}</Text>
+			<Stack gap="none">
+				<Text tone="muted">{t('activate.intro')}</Text>
+				<Button
+					kind="plain"
+					icon="location-dot"
+					label={t('help.findBranch')}
+					onPress={() => navigation.navigate(ROUTES.FINDER)}
+				/>
+			</Stack>
 			<TextField
 				label={t('activate.code')}
 				inputMode="numeric"

@@ -8,20 +8,32 @@ import { ErrorNotice, Page, useOpenHelp, WriteButton } from '../../shell'
 import { Button, DigitBoxes, FieldError, Stack, Text } from '../../ui'
 
 /**
- * Asks for a texted code, and calls `onCode` on its sixth digit. `problem` is what was wrong with the
- * last one, and shows until she types again. `onResend` asks for a new code, and may throw.
+ * Asks for a texted code, and calls `onCode` on its sixth digit. What that throws, or else the `problem` that a
+ * later step found, shows until she types again. `onResend` asks for the code again, and may throw.
  */
 export const CodePage = ({ hint, problem, onCode, onResend, ...page }) => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
 	const [code, setCode] = useState('')
-	const resend = useMutation({ mutationFn: () => onResend(), onSuccess: () => toast(t('signIn.resent')) })
-	const message = problem && !code ? errorMessage(problem) : undefined
+	const check = useMutation({
+		mutationFn: async digits => onCode(digits),
+		onSettled: () => setCode(''),
+		gcTime: 0,
+	})
+	const resend = useMutation({
+		mutationFn: () => onResend(),
+		onSuccess: () => {
+			check.reset()
+			toast(t('signIn.resent'))
+		},
+	})
+	const fault = check.error ?? problem
+	const message = fault && !code ? errorMessage(fault) : undefined
 
 	const type = digits => {
-		const { value } = parseCode(digits)
-		setCode(value ? '' : digits)
-		if (value) onCode(value)
+		if (check.isPending) return
+		setCode(digits)
+		if (parseCode(digits).value) check.mutate(digits)
 	}
 
 	const footer = (
@@ -34,6 +46,11 @@ export const CodePage = ({ hint, problem, onCode, onResend, ...page }) => {
 			<Stack gap="sm">
 				<DigitBoxes label={t('signIn.code')} value={code} onChange={type} invalid={Boolean(message)} />
 				<FieldError message={message} />
+				{check.isPending && (
+					<Text variant="small" tone="muted" aria-live="polite">
+						{t('signIn.checking')}
+					</Text>
+				)}
 			</Stack>
 			<ErrorNotice error={resend.error} />
 			<Button

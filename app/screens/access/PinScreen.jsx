@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { ROUTES } from '../../routes'
-import { signIn } from '../../session/session'
+import { signIn } from '../../session/signIn'
 import { Page, PinEntry } from '../../shell'
 import { Button } from '../../ui'
 import { offerBiometrics } from './biometrics'

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { parseIdentifier } from '../../../rules/phone'
-import { requestCode } from '../../api/auth'
 import { formatDate } from '../../i18n/dates'
 import { ROUTES } from '../../routes'
 import { useSession } from '../../session/session'
+import { askForCode } from '../../session/signIn'
 import { FormFooter, Page, useForm, useOpenHelp } from '../../shell'
 import { Button, Notice, Text, TextField } from '../../ui'
 import { Brand } from './Brand'
@@ -28,7 +28,7 @@ export const SignInScreen = ({ navigation }) => {
 	const form = useForm({
 		fields: { identifier: parseIdentifier },
 		onSubmit: async ({ identifier }) =>
-			navigation.navigate(ROUTES.SIGN_IN_CODE, { identifier, ...(await requestCode(identifier)) }),
+			navigation.navigate(ROUTES.SIGN_IN_CODE, { identifier, ...(await askForCode({ identifier })) }),
 	})
 
 	const footer = (
@@ -51,7 +51,6 @@ export const SignInScreen = ({ navigation }) => {
 			)}
 			<TextField
 				label={t('signIn.identifier')}
-
 				inputMode="tel"
 				autoComplete="tel"
 				{...form.text('identifier')}

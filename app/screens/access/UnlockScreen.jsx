@@ -5,6 +5,7 @@ import { BackHandler, Platform, StyleSheet } from 'react-native'
 import { MINUTE_MS } from '../../../rules/calendar'
 import { givenNames } from '../../../rules/names'
 import { errorMessage } from '../../i18n/errors'
+import { ROUTES } from '../../routes'
 import { signOut, useSession } from '../../session/session'
 import { lockoutLeftMs, unlockWithBiometrics, unlockWithPin } from '../../session/unlock'
 import { ask, Page, PinEntry, useOpenHelp } from '../../shell'
@@ -43,7 +44,7 @@ const tryPin = pin =>
 		if (error.status !== 423) throw error
 	})
 
-export const UnlockScreen = () => {
+export const UnlockScreen = ({ navigation }) => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
 	const name = useSession(session => session.user && givenNames(session.user.name))
@@ -58,6 +59,11 @@ export const UnlockScreen = () => {
 			title: t('lock.forgotTitle'),
 			message: t('lock.forgotMessage'),
 			yes: t('lock.forgotYes'),
+			detour: {
+				icon: 'location-dot',
+				label: t('help.findBranch'),
+				onPress: () => navigation.navigate(ROUTES.FINDER),
+			},
 		}
 		if (await ask(question)) signOut({ reason: 'forgotPin' })
 	}

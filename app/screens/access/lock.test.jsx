@@ -82,6 +82,26 @@ test('on patchy data the phone lets her in while the bank is still silent, and t
 	expect(screen.queryByText('Available balance')).toBeNull()
 })
 
+test('five wrong PINs with a 4 s round trip end in the lock-out and its time, not in a sign-out', async () => {
+	await signIn()
+	let attemptsLeft = 5
+	const lockedUntil = new Date(Date.now() + 30 * 60_000).toISOString()
+	standIn.on('POST /auth/unlock', async () => {
+		await new Promise(resolve => setTimeout(resolve, 4000))
+		return --attemptsLeft
+			? [403, { code: 'wrong_pin', message: 'Wrong', field: 'pin', attemptsLeft }]
+			: [423, { code: 'locked', message: 'Locked', lockedUntil }]
+	})
+	await restartApp()
+	for (const left of [4, 3, 2, 1]) {
+		await typePin(WRONG_PIN)
+		await screen.findByText(`Wrong PIN. Tries left: ${left}`)
+	}
+	await typePin(WRONG_PIN)
+	await screen.findByText(/^Too many wrong PINs. You can try again at \d/)
+	await waitFor(async () => expect(await secureStore.read('sign-in')).toMatchObject({ misses: 0 }))
+})
+
 test('offline misses outlive a restart, and a right PIN clears them', async () => {
 	await signIn()
 	standIn.on('POST /auth/unlock', dropConnection)
@@ -115,7 +135,7 @@ test('five offline misses wipe the token and the cache, and keep an unconfirmed 
 
 	await screen.findByText('Five wrong PINs with no connection')
 	await waitFor(async () =>
-		expect(await Keychain.getAllGenericPasswordServices()).toEqual([`payment:${user.id}`]),
+		expect(await Keychain.getAllGenericPasswordServices()).toEqual(['device-tokens', `payment:${user.id}`]),
 	)
 	expect(await storage.read(`cache:${user.id}`)).toBeNull()
 })

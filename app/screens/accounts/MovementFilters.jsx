@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { addDays, bankDate, parseDate } from '../../../rules/calendar'
-import { bankNow } from '../../api/client'
-import { optional, useForm } from '../../shell'
-import { Button, Chips, DateField, Stack } from '../../ui'
+import { addDays, parseDate } from '../../../rules/calendar'
+import { bankToday } from '../../api/client'
+import { DateField, optional, useForm } from '../../shell'
+import { Button, Chips, Stack } from '../../ui'
 
 const DIRECTIONS = ['all', 'in', 'out']
 const PERIODS = { all: null, week: 7, month: 30, custom: null }
@@ -22,8 +22,8 @@ const DateRange = ({ onChange }) => {
 	})
 	return (
 		<Stack gap="sm">
-			<DateField label={t('movements.from')} {...form.text('from')} />
-			<DateField label={t('movements.to')} {...form.text('to')} />
+			<DateField label={t('movements.from')} max={bankToday()} {...form.text('from')} />
+			<DateField label={t('movements.to')} max={bankToday()} {...form.text('to')} />
 			<Button kind="secondary" label={t('movements.apply')} onPress={form.submit} />
 		</Stack>
 	)
@@ -38,7 +38,7 @@ export const MovementFilters = ({ filters, onChange }) => {
 
 	const choosePeriod = chosen => {
 		setPeriod(chosen)
-		setRange({ from: PERIODS[chosen] && addDays(bankDate(bankNow()), 1 - PERIODS[chosen]) })
+		setRange({ from: PERIODS[chosen] && addDays(bankToday(), 1 - PERIODS[chosen]) })
 	}
 
 	return (

@@ -1,7 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../../rules/money'
-import { chargesQuery } from '../../api/directDebits'
 import { formatDate } from '../../i18n/dates'
 import { details } from '../../payments'
 import { Loaded, WriteButton } from '../../shell'
@@ -20,9 +18,8 @@ const ChargeRow = ({ charge: { status, reason, amountCents, createdAt } }) => {
 }
 
 /** What the creditor charged, and what was rejected and why: she may still owe that. */
-export const Charges = ({ debit }) => {
+export const Charges = ({ query }) => {
 	const { t } = useTranslation()
-	const query = useInfiniteQuery(chargesQuery(debit.id))
 	const charges = query.data?.pages.flatMap(page => page.items)
 
 	return (

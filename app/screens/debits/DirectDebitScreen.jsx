@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../../rules/money'
 import { accountsQuery } from '../../api/accounts'
-import { directDebitsQuery } from '../../api/directDebits'
+import { chargesQuery, directDebitsQuery } from '../../api/directDebits'
 import { formatDate } from '../../i18n/dates'
 import { accountParty } from '../../payments'
-import { Loaded, Page } from '../../shell'
+import { Loaded, Page, usePullToRefresh } from '../../shell'
 import { Badge, Card, Fact, Inline, Text } from '../../ui'
 import { Charges } from './Charges'
 import { DebitActions } from './DebitActions'
@@ -36,19 +36,22 @@ export const DirectDebitScreen = ({ route }) => {
 		...directDebitsQuery,
 		select: debits => debits.find(({ id }) => id === route.params.id),
 	})
+	const charges = useInfiniteQuery(chargesQuery(route.params.id))
+	const refresh = usePullToRefresh({ refetch: () => Promise.all([query.refetch(), charges.refetch()]) })
 	const stands = query.data && query.data.status !== 'cancelled'
 
 	return (
 		<Page
 			title={t('actions.directDebit')}
-			query={query}
+			query={[query, charges]}
+			refresh={refresh}
 			footer={stands && <DebitActions debit={query.data} />}
 		>
 			<Loaded query={query}>
 				{debit => (
 					<>
 						<Authorization debit={debit} />
-						<Charges debit={debit} />
+						<Charges query={charges} />
 					</>
 				)}
 			</Loaded>

@@ -1,37 +1,38 @@
 import { useQuery } from '@tanstack/react-query'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
-import { bankDate } from '../../../rules/calendar'
-import { parseCreditorName, parseDebitReference, parseStartDate } from '../../../rules/directDebits'
+import { takesLetters } from '../../../rules/bills'
+import { typedDate } from '../../../rules/calendar'
+import {
+	billerNamed,
+	lastStartDate,
+	parseCreditorName,
+	parseDebitReference,
+	parseStartDate,
+} from '../../../rules/directDebits'
 import { formatPesos, parseAmount } from '../../../rules/money'
 import { billersQuery } from '../../api/catalog'
-import { bankNow } from '../../api/client'
+import { bankToday } from '../../api/client'
 import { addDirectDebit } from '../../api/directDebits'
 import { SourceField, useSource } from '../../payments'
 import { ROUTES } from '../../routes'
-import { Page, PinFormFooter, useLeaveGuard, usePinForm } from '../../shell'
-import { AmountField, DateField, SuggestingField, TextField } from '../../ui'
-
-const today = () => bankDate(bankNow())
-const asTyped = date => date.split('-').reverse().join('-')
-
-const FIELDS = {
-	creditorName: parseCreditorName,
-	reference: parseDebitReference,
-	maxCents: parseAmount,
-	startDate: text => parseStartDate(text, today()),
-}
+import { DateField, Page, PinFormFooter, useLeaveGuard, usePinForm } from '../../shell'
+import { AmountField, SuggestingField, TextField } from '../../ui'
 
 export const NewDirectDebitScreen = ({ navigation }) => {
 	const { t } = useTranslation()
 	const source = useSource()
 	const billers = useQuery(billersQuery).data ?? []
-	const [startDate] = useState(() => asTyped(today()))
+	const today = bankToday()
 
 	const form = usePinForm({
-		fields: FIELDS,
-		initial: { startDate },
+		fields: {
+			creditorName: parseCreditorName,
+			reference: (text, { creditorName }) => parseDebitReference(text, billerNamed(billers, creditorName)),
+			maxCents: parseAmount,
+			startDate: text => parseStartDate(text, bankToday()),
+		},
+		initial: { startDate: typedDate(today) },
 		send: async fields => {
 			const { id } = await addDirectDebit({ ...fields, accountId: source.account.id })
 			toast.success(t('debits.added'))
@@ -39,6 +40,8 @@ export const NewDirectDebitScreen = ({ navigation }) => {
 		},
 	})
 	useLeaveGuard(form)
+	const biller = billerNamed(billers, form.values.creditorName)
+	const isUnlisted = billers.length > 0 && Boolean(form.values.creditorName.trim()) && !biller
 	const prompt = ({ maxCents }) => t('debits.pinPrompt', { amount: formatPesos(maxCents) })
 
 	return (
@@ -51,13 +54,15 @@ export const NewDirectDebitScreen = ({ navigation }) => {
 				<>
 					<SuggestingField
 						label={t('debits.creditor')}
+						placeholder={t('debits.findCreditor')}
 						suggestionsLabel={t('debits.billers')}
 						names={billers.map(({ name }) => name)}
 						{...form.text('creditorName')}
 					/>
 					<TextField
 						label={t('debits.reference')}
-						hint={t('debits.referenceHint')}
+						hint={t(isUnlisted ? 'debits.unlistedHint' : 'debits.referenceHint')}
+						inputMode={biller && !takesLetters(biller) ? 'numeric' : 'text'}
 						autoCapitalize="characters"
 						{...form.text('reference')}
 					/>
@@ -69,6 +74,8 @@ export const NewDirectDebitScreen = ({ navigation }) => {
 					<DateField
 						label={t('debits.startDate')}
 						hint={t('debits.startDateHint')}
+						min={today}
+						max={lastStartDate(today)}
 						{...form.text('startDate')}
 					/>
 				</>

@@ -1,15 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import sumBy from 'lodash/sumBy'
 import { useTranslation } from 'react-i18next'
 import { givenNames } from '../../../rules/names'
 import { payingAccounts } from '../../api/accounts'
-import { followedHomeQuery } from '../../api/home'
+import { followedHomeQuery, refreshHomeIfStale } from '../../api/home'
 import { NoPayingAccount, PaymentReminders, useMoneyActions } from '../../payments'
 import { useOnline } from '../../session/connectivity'
 import { useSession } from '../../session/session'
 import { BalanceHero, HideBalancesButton, Loaded, Page, usePullToRefresh } from '../../shell'
 import { IconButton, Inline, Section, Tiles } from '../../ui'
 import { CallbackReminder } from '../help'
+import { DeletionReminder } from '../profile/DeletionReminder'
 import { AccountCard } from './AccountCard'
 import { QUICK_ACTIONS } from './actions'
 
@@ -21,6 +23,8 @@ export const HomeScreen = () => {
 	const online = useOnline()
 	const query = useQuery({ ...followedHomeQuery, select: openAccountsOf })
 	const refresh = usePullToRefresh(query)
+	// A tab stays mounted, and money can move while she is on another screen.
+	useFocusEffect(refreshHomeIfStale)
 	const { disabled, start } = useMoneyActions()
 	const tiles = QUICK_ACTIONS.map(({ name, icon, route }) => ({
 		icon,
@@ -48,6 +52,7 @@ export const HomeScreen = () => {
 		>
 			<PaymentReminders />
 			<CallbackReminder />
+			<DeletionReminder />
 			<Loaded query={query}>
 				{accounts => (
 					<>

@@ -6,19 +6,12 @@ import { banksQuery } from '../../api/catalog'
 import { requestPayroll } from '../../api/payroll'
 import { SourceField, useSource } from '../../payments'
 import { chosen, FormFooter, Page, useForm, useLeaveGuard } from '../../shell'
-import { Checkbox, SuggestingField, Text, TextField } from '../../ui'
+import { Card, Checkbox, Fact, Text, TextField } from '../../ui'
 
-const FIELDS = {
-	employerName: parseEmployerName,
-	originInterbankKey: parseInterbankKey,
-	originBank: parseBankName,
-	consent: chosen('consent_required'),
-}
-
-/** The names to suggest: only the key's own bank, once the key says which that is. */
-const likelyBanks = (banks, typedKey) => {
-	const ofKey = banks.filter(({ code }) => parseInterbankKey(typedKey).value?.startsWith(code))
-	return (ofKey.length ? ofKey : banks).map(({ name }) => name)
+/** The catalogue's bank of a typed interbank key, null if it has none, and undefined until the key is valid. */
+const bankOf = (banks, typedKey) => {
+	const key = parseInterbankKey(typedKey).value
+	return key && (banks.find(({ code }) => key.startsWith(code)) ?? null)
 }
 
 export const PayrollForm = () => {
@@ -26,12 +19,21 @@ export const PayrollForm = () => {
 	const source = useSource()
 	const banks = useQuery(banksQuery).data ?? []
 	const form = useForm({
-		fields: FIELDS,
+		fields: {
+			employerName: parseEmployerName,
+			originInterbankKey: parseInterbankKey,
+			originBank: (text, { originInterbankKey }) => {
+				const bank = bankOf(banks, originInterbankKey)
+				return bank === null ? parseBankName(text) : { value: bank?.name }
+			},
+			consent: chosen('consent_required'),
+		},
 		initial: { consent: false },
 		onSubmit: (fields, idempotencyKey) =>
 			requestPayroll({ ...fields, accountId: source.account.id, idempotencyKey }),
 	})
 	useLeaveGuard(form)
+	const bank = bankOf(banks, form.values.originInterbankKey)
 
 	const account = <SourceField source={source} label={t('payroll.account')} />
 	if (!source.account) return <Page title={t('actions.payroll')}>{account}</Page>
@@ -52,12 +54,14 @@ export const PayrollForm = () => {
 				inputMode="numeric"
 				{...form.text('originInterbankKey')}
 			/>
-			<SuggestingField
-				label={t('payroll.bank')}
-				suggestionsLabel={t('payroll.banks')}
-				names={likelyBanks(banks, form.values.originInterbankKey)}
-				{...form.text('originBank')}
-			/>
+			{bank && (
+				<Card>
+					<Fact label={t('payroll.bank')} value={bank.name} />
+				</Card>
+			)}
+			{bank === null && (
+				<TextField label={t('payroll.bank')} autoCapitalize="words" {...form.text('originBank')} />
+			)}
 			{account}
 		</Page>
 	)

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { isOpenPayrollRequest } from '../../../rules/payroll'
 import { payrollRequestsQuery } from '../../api/payroll'
 import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
+import { Section } from '../../ui'
 import { PayrollForm } from './PayrollForm'
-import { PayrollStatus } from './PayrollStatus'
+import { PayrollFacts, PayrollStatus } from './PayrollStatus'
 
-/** Her latest request with its status, or the form when she has none or wants another. */
+/** Her latest request and the approvals before it, or the form when she has none or wants another. */
 export const PayrollScreen = () => {
 	const { t } = useTranslation()
 	const query = useQuery(payrollRequestsQuery)
@@ -18,6 +19,7 @@ export const PayrollScreen = () => {
 
 	if (query.data && latest?.id === supersededId) return <PayrollForm />
 
+	const approvals = query.data?.slice(1).filter(({ status }) => status === 'approved')
 	const mayAskAgain = latest && !isOpenPayrollRequest(latest)
 	return (
 		<Page
@@ -30,7 +32,20 @@ export const PayrollScreen = () => {
 				)
 			}
 		>
-			<Loaded query={query}>{() => <PayrollStatus request={latest} />}</Loaded>
+			<Loaded query={query}>
+				{() => (
+					<>
+						<PayrollStatus request={latest} followsApproval={approvals.length > 0} />
+						{approvals.length > 0 && (
+							<Section title={t('payroll.approvedBefore')}>
+								{approvals.map(request => (
+									<PayrollFacts key={request.id} request={request} />
+								))}
+							</Section>
+						)}
+					</>
+				)}
+			</Loaded>
 		</Page>
 	)
 }

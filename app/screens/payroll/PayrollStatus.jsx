@@ -13,31 +13,38 @@ const LOOKS = {
 	rejected: { tone: 'warning' },
 }
 
-export const PayrollStatus = ({ request }) => {
+export const PayrollFacts = ({ request }) => {
 	const { t } = useTranslation()
-	const { status, reason, originInterbankKey } = request
+	const { reason, originInterbankKey } = request
 	const account = useQuery(accountsQuery).data?.find(({ id }) => id === request.accountId)
 	const to = account && accountParty(account)
 
 	return (
-		<>
-			<Notice
-				{...LOOKS[status]}
-				title={t(`payroll.status.${status}`)}
-				message={t(`payroll.next.${status}`)}
+		<Card>
+			<Fact label={t('payroll.reason')} value={reason} />
+			<Fact label={t('payroll.employer')} value={request.employerName} />
+			<Fact
+				label={t('payroll.bank')}
+				value={request.originBank}
+				// The copy kept for offline use has no key.
+				detail={originInterbankKey && maskNumber(originInterbankKey)}
 			/>
-			<Card>
-				<Fact label={t('payroll.reason')} value={reason} />
-				<Fact label={t('payroll.employer')} value={request.employerName} />
-				<Fact
-					label={t('payroll.bank')}
-					value={request.originBank}
-					// The copy kept for offline use has no key.
-					detail={originInterbankKey && maskNumber(originInterbankKey)}
-				/>
-				<Fact label={t('payroll.account')} value={to?.name} detail={to?.detail} />
-				<Fact label={t('payroll.updated')} value={formatDate(request.updatedAt)} />
-			</Card>
+			<Fact label={t('payroll.account')} value={to?.name} detail={to?.detail} />
+			<Fact label={t('payroll.updated')} value={formatDate(request.updatedAt)} />
+		</Card>
+	)
+}
+
+/** A request and what it means for her salary, which an approval that it follows goes on deciding. */
+export const PayrollStatus = ({ request, followsApproval }) => {
+	const { t } = useTranslation()
+	const { status } = request
+	const meaning =
+		followsApproval && status !== 'approved' ? 'payroll.approvalStands' : `payroll.next.${status}`
+	return (
+		<>
+			<Notice {...LOOKS[status]} title={t(`payroll.status.${status}`)} message={t(meaning)} />
+			<PayrollFacts request={request} />
 		</>
 	)
 }

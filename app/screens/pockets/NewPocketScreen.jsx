@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { parseDate } from '../../../rules/calendar'
 import { parseAmount } from '../../../rules/money'
 import { parsePocketName } from '../../../rules/text'
+import { bankToday } from '../../api/client'
 import { createPocket } from '../../api/pockets'
 import { SourceField, useSource } from '../../payments'
 import { ROUTES } from '../../routes'
-import { FormFooter, optional, Page, useForm, useLeaveGuard } from '../../shell'
-import { AmountField, DateField, TextField } from '../../ui'
+import { DateField, FormFooter, optional, Page, useForm, useLeaveGuard } from '../../shell'
+import { AmountField, TextField } from '../../ui'
 
 export const NewPocketScreen = ({ navigation }) => {
 	const { t } = useTranslation()
@@ -33,7 +34,7 @@ export const NewPocketScreen = ({ navigation }) => {
 				{...form.text('name')}
 			/>
 			<AmountField label={t('pockets.goal')} {...form.text('goalCents')} />
-			<DateField label={t('pockets.date')} {...form.text('targetDate')} />
+			<DateField label={t('pockets.date')} min={bankToday()} {...form.text('targetDate')} />
 			{source.accounts.length !== 1 && <SourceField source={source} />}
 		</Page>
 	)

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { formatPhone, parsePhone } from '../../../rules/phone'
@@ -21,17 +21,20 @@ export const ChangePhoneScreen = ({ navigation }) => {
 	useLeaveGuard(form)
 
 	const backToCode = problem => setProof({ ...proof, code: undefined, problem })
-	const confirm = async pin => {
-		try {
-			await changePhone({ ...proof, pin })
-		} catch (error) {
+	const confirm = pin =>
+		changePhone({ ...proof, pin }).catch(error => {
 			if (error.field !== 'code') throw error
-			return backToCode(error.code)
-		}
+			backToCode(error)
+		})
+
+	// By her record and not by the answer, which may be lost.
+	const isChanged = Boolean(proof) && current === proof.phone
+	const finish = useEffectEvent(() => {
 		toast.success(t('changePhone.done'))
 		// Unlike going back, this passes the leave guard.
 		navigation.popToTop()
-	}
+	})
+	useEffect(() => void (isChanged && finish()), [isChanged])
 
 	if (proof?.code) {
 		return (

@@ -1,17 +1,21 @@
+import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Switch, View } from 'react-native'
 import { formatPhone } from '../../../rules/phone'
+import { deletionReminderQuery } from '../../api/profile'
 import { config } from '../../config'
 import { hasBiometrics } from '../../device/biometrics'
 import { ROUTES } from '../../routes'
 import { chooseLanguage } from '../../session/language'
+import { profileQuery } from '../../session/profile'
 import { useSession } from '../../session/session'
 import { Page } from '../../shell'
 import { useColors } from '../../theme'
 import { Button, Chips, IconDisc, Inline, Row, RowGroup, Section, Stack, Text } from '../../ui'
 import { offerBiometrics, turnOffBiometrics } from '../access/biometrics'
 import { confirmSignOut } from '../access/confirmSignOut'
+import { LegalLinks } from './LegalLinks'
 
 const LANGUAGES = ['es', 'en']
 
@@ -42,13 +46,15 @@ export const ProfileScreen = ({ navigation }) => {
 	const { t, i18n } = useTranslation()
 	const user = useSession(session => session.user)
 	const biometrics = useSession(session => session.biometrics)
+	const query = useQuery(profileQuery)
+	const deletion = useQuery(deletionReminderQuery).data
 	const [hasSensor, setHasSensor] = useState(false)
 	useEffect(() => void hasBiometrics().then(setHasSensor), [])
 
 	const link = (name, route) => ({ title: t(`profile.${name}`), onPress: () => navigation.navigate(route) })
 
 	return (
-		<Page title={t('tabs.profile')}>
+		<Page title={t('tabs.profile')} query={query}>
 			<Inline gap="md">
 				<IconDisc name="user" size={56} />
 				<Stack gap="none" grow>
@@ -91,8 +97,14 @@ export const ProfileScreen = ({ navigation }) => {
 			<RowGroup title={t('profile.more')}>
 				<Row icon="location-dot" {...link('finder', ROUTES.FINDER)} />
 				<Row icon="piggy-bank" {...link('openAccount', ROUTES.OPEN_ACCOUNT)} />
-				<Row icon="user-slash" tone="danger" {...link('deletion', ROUTES.DATA_DELETION)} />
+				<Row
+					icon="user-slash"
+					tone="danger"
+					detail={deletion && t('deletion.open')}
+					{...link('deletion', ROUTES.DATA_DELETION)}
+				/>
 			</RowGroup>
+			<LegalLinks />
 
 			<Button kind="danger" label={t('signIn.signOut')} onPress={confirmSignOut} />
 			<Text variant="small" tone="muted" align="center">

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+import { parseDate, typedDate } from '../../rules/calendar'
+import { bankToday } from '../api/client'
+import { useDatePicker } from '../device/datePicker'
+import { useColors } from '../theme'
+import { IconButton, Stack, TextField } from '../ui'
+
+/** A field for a calendar date, typed or picked between `min` and `max`. Read it with `parseDate`. */
+export const DateField = ({ min, max, ...field }) => {
+	const { t, i18n } = useTranslation()
+	const wanted = parseDate(field.value).value ?? bankToday()
+	const { open, calendar } = useDatePicker({
+		date: (wanted < min && min) || (wanted > max && max) || wanted,
+		min,
+		max,
+		language: i18n.language,
+		accentColor: useColors().accent,
+		onPick: date => field.onChangeText(typedDate(date)),
+	})
+	const pick = () => {
+		Keyboard.dismiss()
+		open()
+	}
+
+	return (
+		<Stack gap="none">
+			<TextField
+				// The phone keypad has a dash, and none is needed.
+				inputMode="tel"
+				placeholder={t('common.datePlaceholder')}
+				after={
+					<IconButton
+						icon="calendar-days"
+						tone="accent"
+						label={t('common.pickDate', { field: field.label })}
+						onPress={pick}
+					/>
+				}
+				{...field}
+			/>
+			{calendar}
+		</Stack>
+	)
+}
