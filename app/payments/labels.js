@@ -18,8 +18,8 @@ export const STATUS_LOOKS = {
 	reversed: { tone: 'warning', icon: 'rotate-left' },
 }
 
-/** Joins the parts of a detail line, leaving out the empty ones. */
-export const details = (...parts) => parts.filter(Boolean).join(' · ')
+/** Joins the parts of a detail line, leaving out the empty ones. A masked number brings its own dots. */
+export const details = (...parts) => parts.filter(Boolean).join(' · ').replaceAll(' · •', ' •')
 
 const USUAL_PRODUCTS = new Map([
 	['Cuenta de ahorro', 'savings'],

@@ -1,34 +1,38 @@
 import { StyleSheet, View } from 'react-native'
-import { SPACE } from '../theme'
+import { useTextScale } from '../theme'
 import { Text } from './primitives'
 
-/** A label and its value, for a `Card`. Nothing shows without a value. A long one drops to its own line. */
-export const Fact = ({ label, value, detail, tone, strong }) =>
-	value ? (
-		<View
-			accessible
-			role="group"
-			aria-label={[label, value, detail].filter(Boolean).join(', ')}
-			style={styles.fact}
-		>
-			<Text tone="muted" style={styles.fit}>
-				{label}
-			</Text>
-			<View style={[styles.fit, styles.value]}>
-				<Text variant={strong ? 'strong' : 'label'} tone={tone} align="right">
+const LONG_LABEL = 20
+
+/**
+ * A label and its value, for a `Card`, with any `detail` beneath. Nothing shows without a value. A long label
+ * wraps beside its value, and a long value drops to its own line.
+ */
+export const Fact = ({ label, value, detail, tone, strong }) => {
+	const labelWraps = useTextScale() <= 1.3 && label.length > LONG_LABEL
+	if (!value) return null
+	return (
+		<View accessible role="group" aria-label={[label, value, detail].filter(Boolean).join(', ')}>
+			<View style={styles.line}>
+				<Text tone="muted" style={[styles.label, labelWraps && styles.wrapping]}>
+					{label}
+				</Text>
+				<Text variant={strong ? 'strong' : 'label'} tone={tone} align="right" style={styles.value}>
 					{value}
 				</Text>
-				{Boolean(detail) && (
-					<Text variant="small" tone="muted" align="right">
-						{detail}
-					</Text>
-				)}
 			</View>
+			{Boolean(detail) && (
+				<Text variant="small" tone="muted" align="right">
+					{detail}
+				</Text>
+			)}
 		</View>
-	) : null
+	)
+}
 
 const styles = StyleSheet.create({
-	fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
-	fit: { maxWidth: '100%' },
-	value: { flexGrow: 1 },
+	line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+	label: { maxWidth: '100%' },
+	wrapping: { flexGrow: 1, flexBasis: '50%' },
+	value: { maxWidth: '100%', marginLeft: 'auto' },
 })

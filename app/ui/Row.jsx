@@ -2,6 +2,9 @@ import { StyleSheet, View } from 'react-native'
 import { SPACE, useTextScale } from '../theme'
 import { Icon, IconDisc, Text, Touchable } from './primitives'
 
+/** The mark of something that opens a screen. */
+export const Chevron = () => <Icon name="chevron-right" tone="muted" size={13} />
+
 /**
  * One line of a list: icon, title and detail, then a `value` or any `end` element. With `onPress` it
  * is a button. At large text sizes the value moves under the title and the icon gives up its room.
@@ -28,7 +31,7 @@ export const Row = ({ icon, tone, title, detail, value, valueTone, end, onPress,
 				{stacked && amount}
 			</View>
 			{!stacked && amount}
-			{end ?? (onPress && !value && <Icon name="chevron-right" tone="muted" size={13} />)}
+			{end ?? (onPress && !value && <Chevron />)}
 		</Container>
 	)
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -49,8 +49,12 @@ export const Screen = ({
 		[scrollToTopOn],
 	)
 	useEffect(() => void (scrollToEndOn && scroll.current?.scrollToEnd({ animated: false })), [scrollToEndOn])
+	const [roomHeight, setRoomHeight] = useState(Infinity)
+	const [contentHeight, setContentHeight] = useState(0)
 	const insets = useSafeAreaInsets()
 	const colors = useColors()
+	// Content that goes on beneath the footer gets an edge there, so that it does not look cut off.
+	const passesBeneath = list || contentHeight > roomHeight + SPACE.md
 	const frame = {
 		backgroundColor: colors.ground,
 		paddingTop: insets.top,
@@ -68,6 +72,8 @@ export const Screen = ({
 					<ScrollView
 						ref={scroll}
 						tabIndex={0}
+						onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
+						onContentSizeChange={(width, height) => setContentHeight(height)}
 						keyboardShouldPersistTaps="handled"
 						contentContainerStyle={styles.content}
 						refreshControl={refresh && <RefreshControl tintColor={colors.accent} {...refresh} />}
@@ -76,7 +82,10 @@ export const Screen = ({
 					</ScrollView>
 				)}
 				{footer && (
-					<Stack gap="sm" style={styles.footer}>
+					<Stack
+						gap="sm"
+						style={[styles.footer, { borderTopColor: passesBeneath ? colors.line : colors.ground }]}
+					>
 						{footer}
 					</Stack>
 				)}
@@ -91,5 +100,5 @@ const styles = StyleSheet.create({
 	noBack: { paddingLeft: SPACE.md },
 	noAction: { paddingRight: SPACE.md },
 	content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm },
-	footer: { padding: SPACE.md, paddingTop: SPACE.sm },
+	footer: { padding: SPACE.md, paddingTop: SPACE.sm, borderTopWidth: StyleSheet.hairlineWidth },
 })

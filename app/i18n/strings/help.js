@@ -73,7 +73,8 @@ export default {
 		},
 		due: ['Te llamamos a más tardar', 'We will call you by'],
 		wasDue: ['Debimos llamarte a más tardar', 'We should have called by'],
-		left: ['Quedan {{time}}', '{{time}} left'],
+		dueTime: ['a las {{time}}', '{{time}}'],
+		left: ['Quedan {{time}} min', '{{time}} left'],
 		timeLeft: ['Tiempo restante', 'Time left'],
 		lateHint: [
 			'Perdón. Tu solicitud sigue abierta. Llámanos, o pídela otra vez para avisar a los asesores.',

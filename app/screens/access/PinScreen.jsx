@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { ROUTES } from '../../routes'
 import { signIn } from '../../session/signIn'
-import { Page, PinEntry } from '../../shell'
 import { Button } from '../../ui'
 import { offerBiometrics } from './biometrics'
 import { backIfWrongCode } from './CodeScreen'
+import { PinPage } from './PinPage'
 
 export const PinScreen = ({ navigation, route }) => {
 	const { t } = useTranslation()
@@ -17,11 +17,11 @@ export const PinScreen = ({ navigation, route }) => {
 		)
 
 	return (
-		<Page
-			title={t('signIn.pinTitle')}
+		<PinPage
+			message={t('signIn.pinHint')}
+			prompt={t('lock.prompt')}
+			onSubmit={submit}
 			footer={<Button kind="plain" label={t('signIn.noPin')} onPress={choosePin} />}
-		>
-			<PinEntry prompt={t('signIn.pinHint')} onSubmit={submit} />
-		</Page>
+		/>
 	)
 }

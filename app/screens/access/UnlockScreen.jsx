@@ -86,7 +86,7 @@ export const UnlockScreen = ({ navigation }) => {
 				onSubmit={tryPin}
 				autoFocus={!biometrics && !lockout}
 			/>
-			<Stack gap="xs" style={styles.ways}>
+			<Stack gap="xs">
 				{biometrics && (
 					<Button kind="secondary" icon="fingerprint" label={t('biometrics.use')} onPress={tryBiometrics} />
 				)}
@@ -100,7 +100,6 @@ export const UnlockScreen = ({ navigation }) => {
 }
 
 const styles = StyleSheet.create({
-	greeting: { flexGrow: 1, justifyContent: 'flex-end' },
-	ways: { flexGrow: 2 },
+	greeting: { flexGrow: 1, justifyContent: 'center' },
 	exits: { justifyContent: 'center' },
 })

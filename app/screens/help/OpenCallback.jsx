@@ -58,7 +58,7 @@ export const OpenCallback = ({ request, stage, now, discreet, hasThisPayment }) 
 						{t(isLate ? 'help.wasDue' : 'help.due')}
 					</Text>
 					<Text variant="title" align="center">
-						{formatCallTime(dueBy)}
+						{t('help.dueTime', { time: formatCallTime(dueBy) })}
 					</Text>
 					{!isSameDay(onPhoneClock(dueBy), onPhoneClock(now)) && (
 						<Text variant="small" tone="muted">

@@ -31,7 +31,14 @@ export const PayeesScreen = ({ navigation }) => {
 				kind={kind}
 				payees={payees}
 				header={
-					<Chips hideLabel label={t('payees.kind')} options={options} value={kind} onChange={setKind} />
+					<Chips
+						scroll
+						hideLabel
+						label={t('payees.kind')}
+						options={options}
+						value={kind}
+						onChange={setKind}
+					/>
 				}
 				onPick={payee => navigation.navigate(ROUTES.PAYEE_FORM, { kind, payeeId: payee.id })}
 			/>

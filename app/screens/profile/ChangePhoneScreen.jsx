@@ -5,9 +5,10 @@ import { formatPhone, parsePhone } from '../../../rules/phone'
 import { requestPhoneCode } from '../../api/profile'
 import { changePhone } from '../../session/profile'
 import { useSession } from '../../session/session'
-import { FormFooter, Page, PinEntry, useForm, useLeaveGuard } from '../../shell'
+import { FormFooter, Page, useForm, useLeaveGuard } from '../../shell'
 import { Text, TextField } from '../../ui'
 import { CodePage } from '../access/CodePage'
+import { PinPage } from '../access/PinPage'
 
 /** Three steps: the new number, the code that it receives, and the PIN. */
 export const ChangePhoneScreen = ({ navigation }) => {
@@ -38,10 +39,11 @@ export const ChangePhoneScreen = ({ navigation }) => {
 
 	if (proof?.code) {
 		return (
-			<Page key="pin" title={t('signIn.pinTitle')} onBack={() => backToCode()}>
-				<Text tone="muted">{t('changePhone.review', { phone: formatPhone(proof.phone) })}</Text>
-				<PinEntry onSubmit={confirm} />
-			</Page>
+			<PinPage
+				message={t('changePhone.review', { phone: formatPhone(proof.phone) })}
+				onSubmit={confirm}
+				onBack={() => backToCode()}
+			/>
 		)
 	}
 	if (proof) {

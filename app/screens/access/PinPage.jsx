@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Page, PinEntry } from '../../shell'
+import { useIsShort } from '../../theme'
+import { IconDisc, Stack, Text } from '../../ui'
+
+/** Asks for her PIN under a `message`, with the keys where her thumb is. */
+export const PinPage = ({ message, prompt, onSubmit, ...page }) => {
+	const { t } = useTranslation()
+	return (
+		<Page title={t('signIn.pinTitle')} {...page}>
+			<Stack center gap="sm" style={styles.message}>
+				{!useIsShort() && <IconDisc name="key" size={56} />}
+				<Text tone="muted" align="center">
+					{message}
+				</Text>
+			</Stack>
+			<PinEntry prompt={prompt} onSubmit={onSubmit} />
+		</Page>
+	)
+}
+
+const styles = StyleSheet.create({ message: { flexGrow: 1, justifyContent: 'center' } })
