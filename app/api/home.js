@@ -37,6 +37,7 @@ keepOnPhone(['home'], home => ({
 	asOf: home.asOf,
 	...keptMoney(home),
 	callback: home.callback && keptRequest(home.callback),
+	deletion: home.deletion && keptRequest(home.deletion),
 }))
 
 /** Screens that show one balance agree: when Home's has changed, the others are read again. */
@@ -46,7 +47,7 @@ const withDetailsInStep = home => {
 	return home
 }
 
-/** Where she stands, by the bank: `{asOf, accounts, attention, callback}`. */
+/** Where she stands, by the bank: `{asOf, accounts, attention, callback, deletion}`. */
 export const homeQuery = {
 	queryKey: ['home'],
 	queryFn: async () => withDetailsInStep(await client.get('/home')),

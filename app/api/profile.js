@@ -1,6 +1,6 @@
-import { listQuery, updateList, withRecord } from './cache'
+import { amendCached, refresh } from './cache'
 import { client } from './client'
-import { keptRequest } from './home'
+import { homeQuery } from './home'
 
 export const readProfile = () => client.get('/profile')
 
@@ -13,18 +13,11 @@ export const confirmPhone = ({ phone, challengeId, code, pin }) =>
 
 export const requestDeletion = () => client.post('/support-requests', { kind: 'data_deletion' })
 
-/** Her open request for deletion, or null. */
-export const deletionQuery = {
-	...listQuery('deletions', '/support-requests?kind=data_deletion&limit=1', keptRequest),
-	select: requests =>
-		requests.find(({ kind, status }) => kind === 'data_deletion' && status === 'open') ?? null,
-}
+/** Her open request for deletion, or null. It is Home's. */
+export const deletionQuery = { ...homeQuery, select: home => home.deletion ?? null }
 
-/** `deletionQuery`, for Home. Making a request ends the sign-in, so one that starts with none never asks again. */
-export const deletionReminderQuery = {
-	...deletionQuery,
-	enabled: ({ state: { data } }) => !data || Boolean(deletionQuery.select(data)),
+export const withdrawDeletion = async id => {
+	await client.post(`/support-requests/${id}/cancel`)
+	amendCached(homeQuery.queryKey, home => ({ ...home, deletion: null }))
+	refresh('home')
 }
-
-export const withdrawDeletion = async id =>
-	updateList('deletions', withRecord(await client.post(`/support-requests/${id}/cancel`)))

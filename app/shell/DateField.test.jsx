@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import '../i18n'
 import { runOn } from '../testing/phones'
 import { DateField } from './DateField'
 

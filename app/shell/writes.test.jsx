@@ -15,7 +15,7 @@ const saveEmail = async () => {
 
 test('after a lost answer she is told that nobody knows, the record is read again, and only her change is sent', async () => {
 	standIn.on('PATCH /profile', () => undefined)
-	standIn.on('GET /profile', () => [200, { ...user, email: EMAIL }])
+	standIn.on('GET /profile', () => [200, { ...user, ...standIn.received('PATCH /profile').at(-1)?.body }])
 	await saveEmail()
 	await screen.findByText(/^We do not know if that went through/)
 	await screen.findByText(EMAIL, { includeHiddenElements: true })

@@ -2,7 +2,7 @@ import { foldText } from '../../rules/text'
 import { Chips } from './Choices'
 import { Stack, TextField } from './primitives'
 
-const MOST_SUGGESTED = 4
+const MOST_SUGGESTED = 8
 
 /** A field for any name. Beneath it are a few of `names` that match what she has typed so far, to tap. */
 export const SuggestingField = ({ names, suggestionsLabel, ...field }) => {
@@ -17,6 +17,7 @@ export const SuggestingField = ({ names, suggestionsLabel, ...field }) => {
 			<TextField autoCapitalize="words" {...field} />
 			{options.length > 0 && (
 				<Chips
+					scroll
 					hideLabel
 					label={suggestionsLabel}
 					options={options}

@@ -81,7 +81,13 @@ export const CustomerFile = ({ customer }) => {
 					<small>
 						{details(t('customer.number', { number: customerNumber }), phoneLabel ?? t('customer.noPhone'))}
 					</small>
-					<small>{details(t('customer.since', { date: formatDate(createdAt) }), email, address)}</small>
+					<small>
+						{details(
+							t('customer.since', { date: formatDate(createdAt) }),
+							email,
+							address?.replaceAll('\n', ', '),
+						)}
+					</small>
 				</div>
 				<Freeze key={customer.frozen} customer={customer} />
 			</div>

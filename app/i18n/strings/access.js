@@ -19,10 +19,7 @@ export default {
 		resend: ['Pedir el código de nuevo', 'Ask for the code again'],
 		resent: ['Si no llega otro SMS, usa el último código', 'If no new text comes, use the latest code'],
 		pinTitle: ['Escribe tu NIP', 'Enter your PIN'],
-		pinHint: [
-			'Nadie del banco te lo pedirá por llamada ni por mensaje.',
-			'Nobody from the bank will ever ask for it in a call or a text.',
-		],
+		pinHint: ['Nadie del banco te lo pedirá.', 'Nobody from the bank will ever ask for it.'],
 		noPin: ['No tengo NIP o lo olvidé', 'I have no PIN, or I forgot it'],
 		signOut: ['Cerrar sesión', 'Sign out'],
 	},

@@ -4,18 +4,18 @@ import { Page, PinEntry } from '../../shell'
 import { useIsShort } from '../../theme'
 import { IconDisc, Stack, Text } from '../../ui'
 
-/** Asks for her PIN under a `message`, with the keys where her thumb is. */
-export const PinPage = ({ message, prompt, onSubmit, ...page }) => {
+/** Asks for her PIN under a `message` and any `children`, with the keys pinned where her thumb is. */
+export const PinPage = ({ message, prompt, onSubmit, children, ...page }) => {
 	const { t } = useTranslation()
 	return (
-		<Page title={t('signIn.pinTitle')} {...page}>
+		<Page title={t('signIn.pinTitle')} footer={<PinEntry prompt={prompt} onSubmit={onSubmit} />} {...page}>
 			<Stack center gap="sm" style={styles.message}>
 				{!useIsShort() && <IconDisc name="key" size={56} />}
 				<Text tone="muted" align="center">
 					{message}
 				</Text>
+				{children}
 			</Stack>
-			<PinEntry prompt={prompt} onSubmit={onSubmit} />
 		</Page>
 	)
 }

@@ -17,11 +17,8 @@ export const PinScreen = ({ navigation, route }) => {
 		)
 
 	return (
-		<PinPage
-			message={t('signIn.pinHint')}
-			prompt={t('lock.prompt')}
-			onSubmit={submit}
-			footer={<Button kind="plain" label={t('signIn.noPin')} onPress={choosePin} />}
-		/>
+		<PinPage message={t('signIn.pinHint')} prompt={t('lock.prompt')} onSubmit={submit}>
+			<Button kind="plain" label={t('signIn.noPin')} onPress={choosePin} />
+		</PinPage>
 	)
 }

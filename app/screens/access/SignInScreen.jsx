@@ -5,6 +5,7 @@ import { ROUTES } from '../../routes'
 import { useSession } from '../../session/session'
 import { askForCode } from '../../session/signIn'
 import { FormFooter, Page, useForm, useOpenHelp } from '../../shell'
+import { useIsShort, useTextScale } from '../../theme'
 import { Button, Notice, Text, TextField } from '../../ui'
 import { Brand } from './Brand'
 
@@ -25,6 +26,8 @@ export const SignInScreen = ({ navigation }) => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
 	const farewell = useSession(session => session.farewell)
+	// The field must be in sight, so large text on a small phone goes without the welcome.
+	const isCramped = [useIsShort(), useTextScale() > 1.3].every(Boolean)
 	const form = useForm({
 		fields: { identifier: parseIdentifier },
 		onSubmit: async ({ identifier }) =>
@@ -39,10 +42,9 @@ export const SignInScreen = ({ navigation }) => {
 	)
 
 	return (
-		<Page title={farewell && t('common.appName')} footer={footer}>
-			{farewell ? (
-				<Farewell {...farewell} />
-			) : (
+		<Page title={(farewell || isCramped) && t('common.appName')} footer={footer}>
+			{farewell && <Farewell {...farewell} />}
+			{!farewell && !isCramped && (
 				<Brand>
 					<Text tone="muted" align="center">
 						{t('signIn.promise')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { deletionReminderQuery } from '../../api/profile'
+import { deletionQuery } from '../../api/profile'
 import { formatDate } from '../../i18n/dates'
 import { ROUTES } from '../../routes'
 import { Row, RowGroup } from '../../ui'
@@ -10,7 +10,7 @@ import { Row, RowGroup } from '../../ui'
 export const DeletionReminder = () => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const request = useQuery(deletionReminderQuery).data
+	const request = useQuery(deletionQuery).data
 	if (!request) return null
 	return (
 		<RowGroup>

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Switch, View } from 'react-native'
 import { formatPhone } from '../../../rules/phone'
-import { deletionReminderQuery } from '../../api/profile'
+import { deletionQuery } from '../../api/profile'
 import { config } from '../../config'
 import { hasBiometrics } from '../../device/biometrics'
 import { ROUTES } from '../../routes'
@@ -47,7 +47,7 @@ export const ProfileScreen = ({ navigation }) => {
 	const user = useSession(session => session.user)
 	const biometrics = useSession(session => session.biometrics)
 	const query = useQuery(profileQuery)
-	const deletion = useQuery(deletionReminderQuery).data
+	const deletion = useQuery(deletionQuery).data
 	const [hasSensor, setHasSensor] = useState(false)
 	useEffect(() => void hasBiometrics().then(setHasSensor), [])
 
