@@ -19,7 +19,7 @@ export const STATUS_LOOKS = {
 }
 
 /** Joins the parts of a detail line, leaving out the empty ones. A masked number brings its own dots. */
-export const details = (...parts) => parts.filter(Boolean).join(' · ').replaceAll(' · •', ' •')
+export const details = (...parts) => parts.filter(Boolean).join(' · ').replaceAll(' · •••• ', ' ••••\u00a0')
 
 const USUAL_PRODUCTS = new Map([
 	['Cuenta de ahorro', 'savings'],

@@ -10,7 +10,7 @@ const keepUser = user => noteOnSignIn({ user })
 keepOnPhone(['profile'], () => ({}))
 
 /** Keeps the session's `user` true. Like any kept query, it is read again in each visit and after a lost answer. */
-export const profileQuery = {
+export const herDetailsQuery = {
 	queryKey: ['profile'],
 	queryFn: async ({ signal }) => {
 		const user = await readProfile()
@@ -22,9 +22,9 @@ export const profileQuery = {
 const keepAnswer = async write => {
 	const user = await write
 	// A read that set out before this answer would otherwise replace it.
-	await queryClient.cancelQueries({ queryKey: profileQuery.queryKey })
+	await queryClient.cancelQueries({ queryKey: herDetailsQuery.queryKey })
 	keepUser(user)
-	queryClient.setQueryData(profileQuery.queryKey, {})
+	queryClient.setQueryData(herDetailsQuery.queryKey, {})
 }
 
 /** Saves those of `{email, address}` that it is given. */

@@ -3,13 +3,15 @@ import { Keyboard } from 'react-native'
 import { parseDate, typedDate } from '../../rules/calendar'
 import { bankToday } from '../api/client'
 import { useDatePicker } from '../device/datePicker'
+import { formatDate } from '../i18n/dates'
 import { useColors } from '../theme'
 import { IconButton, Stack, TextField } from '../ui'
 
 /** A field for a calendar date, typed or picked between `min` and `max`. Read it with `parseDate`. */
-export const DateField = ({ min, max, ...field }) => {
+export const DateField = ({ min, max, hint, ...field }) => {
 	const { t, i18n } = useTranslation()
-	const wanted = parseDate(field.value).value ?? bankToday()
+	const typed = parseDate(field.value).value
+	const wanted = typed ?? bankToday()
 	const { open, calendar } = useDatePicker({
 		date: (wanted < min && min) || (wanted > max && max) || wanted,
 		min,
@@ -29,6 +31,8 @@ export const DateField = ({ min, max, ...field }) => {
 				// The phone keypad has a dash, and none is needed.
 				inputMode="tel"
 				placeholder={t('common.datePlaceholder')}
+				// In words, since 06/01 is a day in June to some.
+				hint={typed ? formatDate(typed) : hint}
 				after={
 					<IconButton
 						icon="calendar-days"

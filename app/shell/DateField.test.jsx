@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { fireEvent, render, screen } from '@testing-library/react-native'
-import '../i18n'
 import { runOn } from '../testing/phones'
 import { DateField } from './DateField'
 
@@ -19,6 +18,7 @@ test("Android's dialog opens on the typed date within the bounds, and its choice
 	const onChangeText = openCalendar('15-3-27')
 	const [[dialog]] = open.mock.calls
 	expect(dialog).toMatchObject({ value: noon(3, 15), minimumDate: noon(1, 6), maximumDate: noon(12, 31) })
+	expect(screen.getByText('15 mar 2027')).toBeOnTheScreen()
 	expect(onChangeText).not.toHaveBeenCalled()
 
 	dialog.onValueChange({}, new Date(2027, 3, 1, 23, 59))

@@ -1,6 +1,6 @@
 import { useColorScheme, useWindowDimensions } from 'react-native'
 import { PALETTES } from './palettes'
-import { textSize } from './textScale'
+import { textSize, useTextScale } from './textScale'
 
 export { textCap, useTextScale } from './textScale'
 
@@ -32,6 +32,9 @@ export const TYPE = {
 
 /** Whether the screen is so short that a keypad must leave all the room that it can. */
 export const useIsShort = () => useWindowDimensions().height < 700
+
+/** Whether text is so large that rows stack and icons give up their room. */
+export const useIsTextLarge = () => useTextScale() > 1.3
 
 /** Whether the phone is set to dark. */
 export const useIsDark = () => useColorScheme() === 'dark'

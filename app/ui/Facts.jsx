@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { useTextScale } from '../theme'
+import { useIsTextLarge } from '../theme'
 import { Text } from './primitives'
 
 const LONG_LABEL = 20
@@ -9,7 +9,7 @@ const LONG_LABEL = 20
  * wraps beside its value, and a long value drops to its own line.
  */
 export const Fact = ({ label, value, detail, tone, strong }) => {
-	const labelWraps = useTextScale() <= 1.3 && label.length > LONG_LABEL
+	const labelWraps = !useIsTextLarge() && label.length > LONG_LABEL
 	if (!value) return null
 	return (
 		<View accessible role="group" aria-label={[label, value, detail].filter(Boolean).join(', ')}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { SPACE, useTextScale } from '../theme'
+import { SPACE, useIsTextLarge } from '../theme'
 import { Icon, IconDisc, Text, Touchable } from './primitives'
 
 /** The mark of something that opens a screen. */
@@ -10,7 +10,7 @@ export const Chevron = () => <Icon name="chevron-right" tone="muted" size={13} /
  * is a button. At large text sizes the value moves under the title and the icon gives up its room.
  */
 export const Row = ({ icon, tone, title, detail, value, valueTone, end, onPress, style, ...props }) => {
-	const stacked = useTextScale() > 1.3
+	const stacked = useIsTextLarge()
 	const Container = onPress ? Touchable : View
 	const amount = value && (
 		<Text variant="strong" tone={valueTone}>

@@ -5,7 +5,7 @@ import { ROUTES } from '../../routes'
 import { useSession } from '../../session/session'
 import { askForCode } from '../../session/signIn'
 import { FormFooter, Page, useForm, useOpenHelp } from '../../shell'
-import { useIsShort, useTextScale } from '../../theme'
+import { useIsShort, useIsTextLarge } from '../../theme'
 import { Button, Notice, Text, TextField } from '../../ui'
 import { Brand } from './Brand'
 
@@ -26,8 +26,9 @@ export const SignInScreen = ({ navigation }) => {
 	const { t } = useTranslation()
 	const openHelp = useOpenHelp()
 	const farewell = useSession(session => session.farewell)
+	const isShort = useIsShort()
 	// The field must be in sight, so large text on a small phone goes without the welcome.
-	const isCramped = [useIsShort(), useTextScale() > 1.3].every(Boolean)
+	const isCramped = useIsTextLarge() && isShort
 	const form = useForm({
 		fields: { identifier: parseIdentifier },
 		onSubmit: async ({ identifier }) =>

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
-import { CORNERS, SPACE, useColors } from '../../theme'
+import { CORNERS, SPACE, useColors, useIsTextLarge } from '../../theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -14,6 +14,7 @@ const KINDS = {
 /** `kind` is primary, secondary, danger or plain. While `busy` it shows a spinner and takes no taps. */
 export const Button = ({ label, icon, kind = 'primary', busy = false, onPress, style, ...props }) => {
 	const colors = useColors()
+	const hasRoomForIcon = !useIsTextLarge()
 	const { fill, ink } = KINDS[kind]
 	return (
 		<Touchable
@@ -26,7 +27,7 @@ export const Button = ({ label, icon, kind = 'primary', busy = false, onPress, s
 			{busy ? (
 				<ActivityIndicator aria-hidden color={colors[ink]} />
 			) : (
-				icon && <Icon name={icon} tone={ink} size={16} />
+				icon && hasRoomForIcon && <Icon name={icon} tone={ink} size={16} />
 			)}
 			<Text variant="strong" tone={ink} align="center" style={styles.label}>
 				{label}
