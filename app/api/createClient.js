@@ -31,14 +31,11 @@ export const createClient = options => {
 	const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, ...options })
 	const listeners = new Set()
 	let token = null
-	let writesOnTheirWay = 0
 
 	const send = async ({ isWrite = false, ...request }) => {
 		const sentWith = token
 		const headers = sentWith ? { authorization: `Bearer ${sentWith}` } : {}
-		if (isWrite) writesOnTheirWay++
 		const response = await http.request({ ...request, headers }).catch(() => undefined)
-		if (isWrite) writesOnTheirWay--
 		// A late reply to a sign-in that has ended must not reach the next customer's screens.
 		if (sentWith && sentWith !== token) throw noAnswer()
 
@@ -62,7 +59,6 @@ export const createClient = options => {
 		post: (url, data = {}, more) => write({ method: 'post', url, data, ...more }),
 		patch: (url, data, more) => write({ method: 'patch', url, data, ...more }),
 		delete: (url, more) => write({ method: 'delete', url, ...more }),
-		isWriting: () => writesOnTheirWay > 0,
 		setToken: value => (token = value),
 		observe: listener => {
 			listeners.add(listener)

@@ -1,3 +1,4 @@
+import max from 'lodash/max'
 import { fields, firstPageOf, keepOnPhone, listQuery, pagedQuery, updateList, withRecord } from './cache'
 import { client } from './client'
 import { refreshHomeIfBefore } from './home'
@@ -10,14 +11,15 @@ export const directDebitsQuery = listQuery(
 
 keepOnPhone(
 	['charges'],
-	firstPageOf(fields('id', 'amountCents', 'status', 'reason', 'movementId', 'createdAt')),
+	firstPageOf(fields('id', 'amountCents', 'status', 'reason', 'movementId', 'createdAt', 'reversedAt')),
 )
 
 /** What a creditor has charged, or tried to. A charge comes unasked, so they are always read anew, and Home keeps up. */
 export const chargesQuery = id => {
 	const { queryFn, ...paged } = pagedQuery(['charges', id], `/direct-debits/${id}/charges`)
 	const withHomeInStep = page => {
-		refreshHomeIfBefore(page.items.find(({ status }) => status === 'completed')?.createdAt)
+		const taken = page.items.filter(({ status }) => status === 'completed')
+		refreshHomeIfBefore(max(taken.map(({ reversedAt, createdAt }) => reversedAt ?? createdAt)))
 		return page
 	}
 	return { ...paged, staleTime: 0, queryFn: context => queryFn(context).then(withHomeInStep) }

@@ -15,11 +15,17 @@ export const usePinForm = ({ send, ...options }) => {
 		onSubmit: (parsed, idempotencyKey) =>
 			setReady({ values: form.values, request: { ...parsed, idempotencyKey } }),
 	})
+	const [isSending, setSending] = useState(false)
+	const sendWithPin = pin => {
+		setSending(true)
+		return send({ ...ready.request, pin }).finally(() => setSending(false))
+	}
 	const isReady = ready?.values === form.values
 	return {
 		...form,
+		busy: form.busy || isSending,
 		request: ready?.request,
-		sendWithPin: isReady && (pin => send({ ...ready.request, pin })),
+		sendWithPin: isReady && sendWithPin,
 	}
 }
 

@@ -1,9 +1,8 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { client } from '../api/client'
 import { ask } from './ask'
 
-/** Asks before going back would lose what she typed into a form from `useForm`. A write on its way cannot be discarded. */
+/** Asks before going back would lose what she typed into a form from `useForm`. A busy form's write cannot be discarded. */
 export const useLeaveGuard = form => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
@@ -16,7 +15,7 @@ export const useLeaveGuard = form => {
 			no: t('common.keepEditing'),
 			danger: true,
 		}
-		const losesText = ['GO_BACK', 'POP'].includes(action.type) && !client.isWriting()
+		const losesText = ['GO_BACK', 'POP'].includes(action.type)
 		if (!losesText || (await ask(question))) navigation.dispatch(action)
 	})
 }

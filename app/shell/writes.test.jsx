@@ -42,3 +42,14 @@ test('nothing offers to discard a write on its way, and its late answer leaves h
 	expect(screen.getByLabelText('Current PIN')).toBeOnTheScreen()
 	expect(screen.queryByText('Discard what you typed?')).toBeNull()
 })
+
+test("another form's write does not let her typing go without a question", async () => {
+	standIn.on('PATCH /profile', () => new Promise(() => {}))
+	await saveEmail()
+	await waitFor(() => expect(standIn.received('PATCH /profile')).toHaveLength(1))
+	await tap('Back')
+	await tap(/Mobile number/)
+	await fill('New mobile number', '55')
+	await tap('Back')
+	expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen()
+})

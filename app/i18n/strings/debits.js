@@ -51,7 +51,12 @@ export default {
 		charges: ['Cargos', 'Charges'],
 		noCharges: ['Aún no hay cargos.', 'No charges yet.'],
 		earlier: ['Ver cargos anteriores', 'Show earlier charges'],
-		charge: { completed: ['Cobrado', 'Charged'], rejected: ['Rechazado', 'Rejected'] },
+		charge: {
+			completed: ['Cobrado', 'Charged'],
+			rejected: ['Rechazado', 'Rejected'],
+			reversed: ['Anulado', 'Reversed'],
+		},
+		givenBack: ['Te lo devolvimos el {{date}}', 'Given back on {{date}}'],
 		noFee: ['Sin comisión', 'No commission'],
 		rejections: {
 			not_active: ['No estaba activa', 'It was not active'],

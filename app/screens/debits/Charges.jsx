@@ -5,14 +5,18 @@ import { details } from '../../payments'
 import { Loaded, WriteButton } from '../../shell'
 import { Row, RowGroup, Section, Text } from '../../ui'
 
-const ChargeRow = ({ charge: { status, reason, amountCents, createdAt } }) => {
+const ChargeRow = ({ charge: { status, reason, amountCents, createdAt, reversedAt } }) => {
 	const { t } = useTranslation()
+	const wasTaken = status === 'completed' && !reversedAt
+	const note = reversedAt
+		? t('debits.givenBack', { date: formatDate(reversedAt) })
+		: t(reason ? `debits.rejections.${reason}` : 'debits.noFee')
 	return (
 		<Row
-			title={t(`debits.charge.${status}`)}
-			detail={details(formatDate(createdAt), t(reason ? `debits.rejections.${reason}` : 'debits.noFee'))}
-			value={formatPesos(reason ? amountCents : -amountCents)}
-			valueTone={reason ? 'muted' : 'text'}
+			title={t(reversedAt ? 'debits.charge.reversed' : `debits.charge.${status}`)}
+			detail={details(formatDate(createdAt), note)}
+			value={formatPesos(wasTaken ? -amountCents : amountCents)}
+			valueTone={wasTaken ? 'text' : 'muted'}
 		/>
 	)
 }

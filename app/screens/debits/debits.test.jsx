@@ -64,3 +64,19 @@ test('nor does an account that opens after she has left move her', async () => {
 	await screen.findByText('Your account is ready')
 	expect(screen.getByLabelText('Current PIN')).toBeOnTheScreen()
 })
+
+test('a charge that the bank reversed does not read as charged', async () => {
+	const charge = {
+		id: '1',
+		status: 'completed',
+		reason: null,
+		amountCents: 299_00,
+		createdAt: '2027-01-02T18:00:00.000Z',
+	}
+	const items = [{ ...charge, reversedAt: '2027-01-04T18:00:00.000Z' }]
+	standIn.on('GET /direct-debits/{id}/charges', () => [200, { items, nextCursor: null }])
+	await openDebits()
+	await tap(/Cable Estrella/)
+	await screen.findByText('Jan 2, 2027 · Given back on Jan 4, 2027')
+	expect(screen.queryByText('Charged')).toBeNull()
+})

@@ -19,14 +19,21 @@ export const ChangePhoneScreen = ({ navigation }) => {
 
 	const sendCode = async ({ phone }) => setProof({ phone, ...(await requestPhoneCode(phone)) })
 	const form = useForm({ fields: { phone: parsePhone }, onSubmit: sendCode })
-	useLeaveGuard(form)
+	const [isSending, setSending] = useState(false)
+	useLeaveGuard({ ...form, busy: form.busy || isSending })
 
 	const backToCode = problem => setProof({ ...proof, code: undefined, problem })
-	const confirm = pin =>
-		changePhone({ ...proof, pin }).catch(error => {
+	const confirm = async pin => {
+		setSending(true)
+		try {
+			await changePhone({ ...proof, pin })
+		} catch (error) {
 			if (error.field !== 'code') throw error
 			backToCode(error)
-		})
+		} finally {
+			setSending(false)
+		}
+	}
 
 	// By her record and not by the answer, which may be lost.
 	const isChanged = Boolean(proof) && current === proof.phone

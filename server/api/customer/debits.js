@@ -10,7 +10,7 @@ import { listCharges } from '../../banking/debits/charges.js'
 import { pageQuery } from '../../platform/db/paging.js'
 import { callerOf } from '../http/caller.js'
 import { createdOrRepeated, idParams, listOf, pageOf, pin, sendCreated } from '../http/fields.js'
-import { Charge, DirectDebit, NewDirectDebit } from '../schemas/debits.js'
+import { DirectDebit, ListedCharge, NewDirectDebit } from '../schemas/debits.js'
 
 export const debitRoutes = async (app, { context }) => {
 	app.get(
@@ -44,7 +44,7 @@ export const debitRoutes = async (app, { context }) => {
 				summary: "A direct debit's charges, newest first, rejected ones included",
 				params: idParams,
 				querystring: pageQuery,
-				response: { 200: pageOf(Charge) },
+				response: { 200: pageOf(ListedCharge) },
 			},
 		},
 		async ({ customer, params, query }) =>

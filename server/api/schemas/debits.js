@@ -40,3 +40,7 @@ export const Charge = z.object({
 	movementId: id.nullable(),
 	createdAt: instant,
 })
+
+export const ListedCharge = Charge.extend({
+	reversedAt: instant.nullable().describe('When the bank gave a completed charge back'),
+})

@@ -3,7 +3,7 @@ import { chargeRejection } from '../../../rules/directDebits.js'
 import { availableCents } from '../../../rules/limits.js'
 import { BANK_ACCOUNTS } from '../../ledger/books.js'
 import { findById } from '../../platform/db/findById.js'
-import { readPage } from '../../platform/db/paging.js'
+import { newestFirst, toPage } from '../../platform/db/paging.js'
 import { isActiveSavings } from '../accounts/open.js'
 
 /** Takes a creditor's charge from her account, or records why not. Returns the charge's id. */
@@ -34,5 +34,17 @@ export const presentCharge = async (books, directDebitId, amountCents) => {
 }
 
 /** One page of the charges presented under a direct debit, rejected ones included. */
-export const listCharges = (db, directDebitId, page) =>
-	readPage(db, 'directDebitCharges', { match: { directDebitId }, page })
+export const listCharges = async (db, directDebitId, page) => {
+	const charges = db
+		.selectFrom('directDebitCharges')
+		.selectAll()
+		.select(({ selectFrom }) =>
+			selectFrom('reversals')
+				.innerJoin('entries', 'entries.id', 'reversals.reversalId')
+				.select('entries.postedAt')
+				.whereRef('reversals.reversedId', '=', 'directDebitCharges.movementId')
+				.as('reversedAt'),
+		)
+		.where('directDebitId', '=', directDebitId)
+	return toPage(await newestFirst(charges, 'createdAt', page).execute(), 'createdAt', page, charge => charge)
+}

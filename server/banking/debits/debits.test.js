@@ -108,7 +108,9 @@ test('copies of a charge take its amount once, with no fee', async () => {
 		[id, kind, amountCents, description, reference],
 		[answers[0].body.movementId, 'direct_debit', -400_00, 'Club Anáhuac', 'AB-1234'],
 	)
-	assert.deepEqual(await customer.list(`/direct-debits/${debit.id}/charges`), [answers[0].body])
+	assert.deepEqual(await customer.list(`/direct-debits/${debit.id}/charges`), [
+		{ ...answers[0].body, reversedAt: null },
+	])
 })
 
 test('a charge is rejected before the start date and above the maximum, and stays so for its key', async () => {
@@ -132,6 +134,19 @@ test('a charge cannot reach money in a pocket, and charges that race a payment n
 	await Promise.all(times(4, () => [charge(100_00), customer.pay({ amountCents: 100_00 })]).flat())
 	const { availableCents, balanceCents } = await customer.account()
 	assert.deepEqual([availableCents, balanceCents], [0, 700_00])
+})
+
+test('her list says when a charge was reversed', async () => {
+	const { customer, debit, present } = await withDebit()
+	const { movementId } = bodyOf(await present({ amountCents: 100_00 }))
+	bodyOf(await present({ amountCents: 200_00 }))
+	const reversal = bodyOf(
+		await core.create(`/movements/${movementId}/reversal`, { reason: 'Cobro duplicado' }),
+	)
+	assert.deepEqual(
+		(await customer.list(`/direct-debits/${debit.id}/charges`)).map(({ reversedAt }) => reversedAt),
+		[null, reversal.postedAt],
+	)
 })
 
 test('charges are outside the daily limit', async () => {
