@@ -180,15 +180,15 @@ class Books {
 		if (from !== BANK_ACCOUNTS[from.name]) this.#adjust('accounts', from, 'balanceCents', -amountCents)
 		if (to !== BANK_ACCOUNTS[to.name]) this.#adjust('accounts', to, 'balanceCents', amountCents)
 		const id = timeOrderedId()
-		this.#insert('entries', {
-			...entry,
+		const posting = {
 			id,
 			debitAccountId: from.id,
 			creditAccountId: to.id,
 			bankAccount: from.name ?? to.name,
 			amountCents,
 			postedAt: this.now,
-		})
+		}
+		this.#insert('entries', Object.assign({}, entry, posting))
 		return id
 	}
 

@@ -7,15 +7,18 @@ import { bankBusy } from './refusal.js'
 const MOST_PER_BATCH = 200
 const MOST_WAITING = 5000
 const LONGEST_WAIT_MS = 5000
-const ANSWERS_PER_TURN = 3
+// A batch's steps follow one another and leave cores idle, so a second runs beside it once enough are waiting.
+const MOST_AT_ONCE = 2
+const FEWEST_IN_SECOND_BATCH = 16
 
 /** Publishes `{waitedMs}` as each batch starts: how long its oldest item has waited. */
 export const batchStarts = channel('microcredit:batch')
 
-// A few at a time, so that the next batch, which holds locks, is not kept waiting while they are sent.
+// A turn later, so that the next batch is on its way meanwhile. All together, so that they reach their next
+// step together.
 const answer = async (jobs, results) => {
+	await nextTurn()
 	for (const [at, job] of jobs.entries()) {
-		if (at % ANSWERS_PER_TURN === 0) await nextTurn()
 		if (results[at] instanceof Error) job.reject(results[at])
 		else job.resolve(results[at])
 	}
@@ -26,15 +29,17 @@ const waitedMs = job => performance.now() - job.since
 /**
  * Turns `runBatch(items) → results` into a function of one item. A batch is whatever is waiting when
  * the last one ends, so a lone item never waits for company. A result that is an error is thrown to its
- * caller. `runBatch` must be safe to repeat: if it fails, its items run again one by one, so that a bad one
- * cannot fail its neighbours.
+ * caller. `runBatch` must be safe to run twice at once, and to repeat: if it fails, its items run again one
+ * by one, so that a bad one cannot fail its neighbours.
  *
  * An item whose result is `RowsTaken` steps aside, and joins a later batch. One that has waited too long for
  * its turn is refused as busy, and never runs. When the database is away, all that are waiting fail together.
  */
 export const createBatcher = runBatch => {
 	const waiting = []
-	let isDraining = false
+	let draining = 0
+
+	const isWorthRunning = others => !others || waiting.length >= FEWEST_IN_SECOND_BATCH
 
 	const run = async jobs => {
 		try {
@@ -52,7 +57,7 @@ export const createBatcher = runBatch => {
 
 	const nextBatch = () => {
 		while (waiting.length && waitedMs(waiting[0]) > LONGEST_WAIT_MS) waiting.shift().reject(bankBusy())
-		return waiting.splice(0, MOST_PER_BATCH)
+		return isWorthRunning(draining - 1) ? waiting.splice(0, MOST_PER_BATCH) : []
 	}
 
 	const drain = async () => {
@@ -64,15 +69,15 @@ export const createBatcher = runBatch => {
 				for (const job of [...jobs, ...waiting.splice(0)]) job.reject(away)
 			}
 		}
-		isDraining = false
+		draining--
 	}
 
 	const join = item =>
 		new Promise((resolve, reject) => {
 			if (waiting.length >= MOST_WAITING) throw bankBusy()
 			waiting.push({ item, resolve, reject, since: performance.now() })
-			if (isDraining) return
-			isDraining = true
+			if (draining === MOST_AT_ONCE || !isWorthRunning(draining)) return
+			draining++
 			setImmediate(drain)
 		})
 

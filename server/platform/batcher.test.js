@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import range from 'lodash/range.js'
 import { createBatcher } from './batcher.js'
 import { DatabaseAway, RowsTaken } from './db/outages.js'
@@ -12,6 +13,24 @@ test('items that wait together run together, and each gets its own result', asyn
 	})
 	assert.deepEqual(await Promise.all(range(250).map(double)), range(0, 500, 2))
 	assert.deepEqual(sizes, [200, 50])
+})
+
+test('a second batch runs beside a slow one once 16 are waiting, and never a third', async () => {
+	const sizes = []
+	let release
+	const released = new Promise(resolve => (release = resolve))
+	const echo = createBatcher(items => {
+		sizes.push(items.length)
+		return released.then(() => items)
+	})
+	const answers = []
+	for (const item of range(40)) {
+		answers.push(echo(item))
+		await nextTurn()
+	}
+	assert.deepEqual(sizes, [1, 16])
+	release()
+	assert.deepEqual(await Promise.all(answers), range(40))
 })
 
 const outcomesOf = async promises =>

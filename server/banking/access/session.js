@@ -27,7 +27,7 @@ export const startSession = async (context, db, customerId, pin) => {
 
 /**
  * `(context, token) →` the customer who holds it, or undefined. Gathered, so that a flood of made-up tokens
- * takes one connection at most.
+ * takes two connections at most.
  */
 export const findTokenHolder = gathered(async ({ db, clock }, tokens) => {
 	const hashes = tokens.map(digest)

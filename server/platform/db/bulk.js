@@ -4,12 +4,26 @@ import { prepared } from './prepared.js'
 // Rows travel as one array for each column, so a statement's text is the same for one row or hundreds.
 // `columns` maps each record field to its SQL type.
 
-// No value of these types holds a character that JSON and PostgreSQL escape differently, so JSON can
-// write their arrays, several times faster than the driver does.
-const PLAIN_TYPES = new Set(['uuid', 'integer', 'bigint', 'float8', 'date', 'timestamptz'])
+// JSON writes an array several times faster than the driver does, and PostgreSQL reads it alike unless it has
+// an escape other than that of a quote or a backslash.
+const OTHER_ESCAPE = /\\[^"\\]/
 
-const arrayOf = (type, values) =>
-	PLAIN_TYPES.has(type) ? `{${JSON.stringify(values).slice(1, -1)}}` : values
+// The rows of a batch share one instant, which is slow to spell.
+const spelledOnce = dates => {
+	const spellings = new Map([...new Set(dates)].map(date => [date, date?.toISOString() ?? null]))
+	return dates.map(date => spellings.get(date))
+}
+
+const AS_TEXT = {
+	timestamptz: spelledOnce,
+	jsonb: values => values.map(value => value && JSON.stringify(value)),
+}
+
+const arrayOf = (type, values) => {
+	const plain = AS_TEXT[type]?.(values) ?? values
+	const json = JSON.stringify(plain)
+	return OTHER_ESCAPE.test(json) ? plain : `{${json.slice(1, -1)}}`
+}
 
 const bulkWriter = (columns, statementFrom) => {
 	const fields = Object.keys(columns)

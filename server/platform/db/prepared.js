@@ -26,6 +26,10 @@ export const BY_KEY = {
 
 const keepingPlans = new WeakSet()
 
+// These statements name their own columns, so their rows need no renaming.
+const withoutPlugins = new WeakMap()
+const plainly = db => withoutPlugins.get(db) ?? withoutPlugins.set(db, db.withoutPlugins()).get(db)
+
 /**
  * Makes `(db, ...values) → rows` for a hot statement, which each connection parses and plans once. Its plan
  * is kept only where table scans are off: in a transaction that has called `planWithIndexes` or `planByKey`,
@@ -36,10 +40,10 @@ const keepingPlans = new WeakSet()
  * statement, usually the commit, which fails if it does.
  */
 export const prepared = (text, { isUnread } = {}) => {
-	const kept = keepStatement(text, { isUnread })
+	const [query, keptQuery] = [text, keepStatement(text, { isUnread })].map(sql => CompiledQuery.raw(sql))
 	return async (db, ...values) => {
 		const isKept = db.isTransaction ? keepingPlans.has(db) : !isUnread
-		return (await db.withoutPlugins().executeQuery(CompiledQuery.raw(isKept ? kept : text, values))).rows
+		return (await plainly(db).executeQuery({ ...(isKept ? keptQuery : query), parameters: values })).rows
 	}
 }
 
