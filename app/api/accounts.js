@@ -20,7 +20,7 @@ export const payingAccounts = accounts =>
 	accounts.filter(({ type, status }) => type === 'savings' && status === 'active')
 
 /** An account's movements. Only the unfiltered list is kept on the phone. */
-export const movementsQuery = (accountId, filters) =>
+export const accountMovementsQuery = (accountId, filters) =>
 	pagedQuery(
 		['movements', Object.values(filters).some(Boolean) ? 'filtered' : 'all', accountId, filters],
 		`/accounts/${accountId}/movements`,

@@ -14,7 +14,7 @@ export const redeemActivationCode = ({ challengeId, code, activationCode, pin, d
 	client.post('/auth/activate', { challengeId, code, activationCode, pin, deviceToken })
 
 /** Resolves to `{user, ...home}` if the PIN is hers. */
-export const verifyPin = pin => client.query('/auth/unlock', { pin })
+export const requestUnlock = pin => client.query('/auth/unlock', { pin })
 
 export const replacePin = ({ pin, newPin }) => client.post('/auth/pin', { pin, newPin })
 

@@ -33,4 +33,4 @@ const firstProblem = async (need, statusOf) => {
 export const askPermission = need => firstProblem(need, request)
 
 /** Never prompts. */
-export const hasPermission = async need => !(await firstProblem(need, check))
+export const isPermitted = async need => !(await firstProblem(need, check))

@@ -1,7 +1,7 @@
-const hasPermission = async () =>
+const isPermitted = async () =>
 	(await navigator.permissions.query({ name: 'geolocation' })).state === 'granted'
 
 export const findPosition = async ({ mayPrompt, ...limits }) => {
-	if (!mayPrompt && !(await hasPermission())) return null
+	if (!mayPrompt && !(await isPermitted())) return null
 	return new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, limits))
 }

@@ -8,7 +8,7 @@ import { ROUTES } from '../routes'
 import { Row, RowGroup } from '../ui'
 import { recipientOf, STATUS_LOOKS } from './labels'
 import { useOpenPayment } from './PayerProvider'
-import { isInDoubt, needsHer } from './payerStates'
+import { isUnconfirmed, needsHer } from './payerStates'
 
 const WARNING = { icon: 'triangle-exclamation', tone: 'warning' }
 
@@ -23,7 +23,7 @@ const openPaymentRow = (t, { state, intent, outcome }) => {
 	const titled = words => `${words}: ${formatPesos(intent.payment.amountCents)}`
 	if (outcome)
 		return { ...STATUS_LOOKS.rejected, title: titled(t('payment.notMade')), detail: intent.to?.name }
-	if (isInDoubt(state))
+	if (isUnconfirmed(state))
 		return { ...WARNING, title: titled(t('unconfirmed.title')), detail: t('unconfirmed.reminder') }
 	return { ...STATUS_LOOKS.pending, title: titled(t('onItsWay.title')), detail: intent.to?.name }
 }

@@ -11,7 +11,7 @@ import { Button, Notice } from '../ui'
 import { ConfirmPayment } from './ConfirmPayment'
 import { leavePaymentFor } from './leavePaymentFor'
 import { useOpenPayment, usePayer } from './PayerProvider'
-import { isInDoubt, needsHer } from './payerStates'
+import { isUnconfirmed, needsHer } from './payerStates'
 import { PaymentRefusal } from './PaymentRefusal'
 import { PaymentSummary } from './PaymentSummary'
 import { useEnding } from './useEnding'
@@ -50,7 +50,7 @@ export const ReviewScreen = ({ navigation, route }) => {
 	const warning =
 		!refusal && !ending && !(isSent && needsHer(open.state)) && warningOf(t, preview.data ?? knownRepeat)
 
-	const mustLeave = isInSight && (isSent ? isInDoubt(open.state) : needsHer(open.state))
+	const mustLeave = isInSight && (isSent ? isUnconfirmed(open.state) : needsHer(open.state))
 	useEffect(() => void (mustLeave && leavePaymentFor(ROUTES.UNCONFIRMED)), [mustLeave])
 	useEffect(
 		() => () => {

@@ -8,7 +8,7 @@ import { Page, useIsInSight, WriteButton } from '../shell'
 import { Button, FieldError, Notice } from '../ui'
 import { ConfirmPayment } from './ConfirmPayment'
 import { useOpenPayment, usePayer } from './PayerProvider'
-import { isInDoubt } from './payerStates'
+import { isUnconfirmed } from './payerStates'
 import { PaymentHelpButton } from './PaymentHelpButton'
 import { PaymentRefusal } from './PaymentRefusal'
 import { PaymentSummary } from './PaymentSummary'
@@ -66,11 +66,11 @@ const OpenPayment = ({ navigation, intent }) => {
 		)
 	if (ending) return <Page title={t('receipt.title')} />
 
-	const words = isInDoubt(state) ? 'unconfirmed' : 'onItsWay'
+	const words = isUnconfirmed(state) ? 'unconfirmed' : 'onItsWay'
 	return (
 		<Page
 			title={t(`${words}.title`)}
-			footer={isInDoubt(state) && <RetryOrCancel intent={intent} state={state} />}
+			footer={isUnconfirmed(state) && <RetryOrCancel intent={intent} state={state} />}
 		>
 			<Notice tone="warning" title={t(`${words}.headline`)} message={t(`${words}.message`)}>
 				<PaymentHelpButton intent={intent} />

@@ -52,7 +52,7 @@ export const needsHer = state => !NOTHING_TO_SHOW.includes(state)
 export const isOnItsWay = state => ['sending', 'unwatched', 'retrying'].includes(state)
 
 /** Whether an attempt went unanswered, and nobody knows yet what became of it. */
-export const isInDoubt = state => ['unconfirmed', 'retrying', 'cancelling'].includes(state)
+export const isUnconfirmed = state => ['unconfirmed', 'retrying', 'cancelling'].includes(state)
 
 /** Whether the payer would take `event` now for the intent with this idempotency key. */
 export const accepts = ({ state, intent }, event, key) =>

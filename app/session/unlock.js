@@ -1,6 +1,6 @@
 import omit from 'lodash/omit'
 import { PIN_TRIES } from '../../rules/pin'
-import { verifyPin } from '../api/auth'
+import { requestUnlock } from '../api/auth'
 import { queryClient } from '../api/cache'
 import { bankNow } from '../api/client'
 import { CallError } from '../api/createClient'
@@ -71,9 +71,9 @@ const takeLateHome = answer => {
  * Unlocks with the PIN, or rejects with the reason. The bank judges it and sends Home along.
  * If the bank is silent the phone's own hash lets her in, except during a lock-out.
  */
-export const unlockWithPin = async pin => {
+export const openWithPin = async pin => {
 	const { pinHash, lockout } = heldSignIn()
-	const answer = verifyPin(pin)
+	const answer = requestUnlock(pin)
 	const verdict = await (pinHash && !lockoutLeftMs(lockout) ? ifInTime(answer) : answer)
 	if (verdict) return openWithServerAnswer(pin, verdict)
 
@@ -84,7 +84,7 @@ export const unlockWithPin = async pin => {
 }
 
 /** Unlocks if `recognise()` resolves to true, she has chosen biometrics, and she is not locked out. */
-export const unlockWithBiometrics = async recognise => {
+export const openWithBiometrics = async recognise => {
 	const allowed = signIn => signIn?.biometrics && !lockoutLeftMs(signIn.lockout)
 	if (allowed(heldSignIn()) && (await recognise()) && allowed(heldSignIn())) await openSession()
 }

@@ -37,8 +37,8 @@ export const useAlerts = queue => {
 		if (!queue) return
 		const isFirstRead = !heard.current
 		heard.current ??= { lastAskedAt: '', lastMissedAt: '' }
-		const news = Object.keys(TUNES).filter(name => queue.callbacks[name] > heard.current[name])
-		for (const name of news) heard.current[name] = queue.callbacks[name]
-		if (news.length && !isFirstRead && usePreferences.getState().sound) play(TUNES[news.at(-1)])
+		const risen = Object.keys(TUNES).filter(name => queue.callbacks[name] > heard.current[name])
+		for (const name of risen) heard.current[name] = queue.callbacks[name]
+		if (risen.length && !isFirstRead && usePreferences.getState().sound) play(TUNES[risen.at(-1)])
 	}, [queue])
 }

@@ -7,7 +7,7 @@ import { givenNames } from '../../../rules/names'
 import { errorMessage } from '../../i18n/errors'
 import { ROUTES } from '../../routes'
 import { signOut, useSession } from '../../session/session'
-import { lockoutLeftMs, unlockWithBiometrics, unlockWithPin } from '../../session/unlock'
+import { lockoutLeftMs, openWithBiometrics, openWithPin } from '../../session/unlock'
 import { ask, Page, PinEntry, useOpenHelp } from '../../shell'
 import { useIsShort } from '../../theme'
 import { Button, IconDisc, Inline, Notice, Stack, Text } from '../../ui'
@@ -36,11 +36,11 @@ const backLeavesTheApp = () => {
 	return () => subscription.remove()
 }
 
-const tryBiometrics = () => void unlockWithBiometrics(recognise)
+const tryBiometrics = () => void openWithBiometrics(recognise)
 
 // A lock-out has its own notice, which outlasts the PIN boxes' errors.
 const tryPin = pin =>
-	unlockWithPin(pin).catch(error => {
+	openWithPin(pin).catch(error => {
 		if (error.status !== 423) throw error
 	})
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../../rules/money'
-import { accountsQuery, movementsQuery } from '../../api/accounts'
+import { accountsQuery, accountMovementsQuery } from '../../api/accounts'
 import { details, productName, TYPE_ICONS } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Page } from '../../shell'
@@ -45,7 +45,7 @@ export const AccountScreen = ({ route }) => {
 	const accounts = useQuery(accountsQuery)
 	const account = accounts.data?.find(({ id }) => id === accountId)
 	const [filters, setFilters] = useState({})
-	const pages = usePages(movementsQuery(accountId, filters))
+	const pages = usePages(accountMovementsQuery(accountId, filters))
 
 	const onRefresh = () => Promise.all([accounts.refetch(), pages.refresh.onRefresh()])
 
