@@ -112,7 +112,6 @@ const readLoans = async (db, ids) =>
 /** Each is `(db, keys, ...values) → rows`, and takes no lock. */
 export const READS = {
 	signedIn: someFields(HOLDER_FIELDS, 'customers', BY_TOKEN),
-	accounts: readerById('accounts', ACCOUNT_FIELDS),
 	pockets: readerById('pockets', POCKET_FIELDS),
 	loans: readLoans,
 }

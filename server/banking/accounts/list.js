@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js'
+import sortBy from 'lodash/sortBy.js'
 import { bankDate } from '../../../rules/calendar.js'
 import { maskNumber } from '../../../rules/destinations.js'
 import { availableCents } from '../../../rules/limits.js'
@@ -18,23 +19,31 @@ export const accountView = account => ({
 	...account,
 })
 
-/** SQL for the accounts that meet a condition, oldest first, each with its loan. */
+/** SQL for the accounts that meet a condition, each with its loan. */
 export const accountsWhere = condition => `
 	select ${columnList([...ACCOUNT_FIELDS, 'interbankKey', 'insurance', 'openedAt'])},
 		(select json_build_array(kind, group_name, ${packedSchedule('a.id')}) from loans where a.type = 'credit' and account_id = a.id) as loan
-	from accounts a where ${condition} order by opened_at, id`
+	from accounts a where ${condition}`
 
-const loanView = ({ id, loan: [kind, groupName, schedule] }, today) => ({
+/** The loan on a row of `accountsWhere`. */
+export const loanOf = ({ id, loan: [kind, groupName, schedule] }) => ({
+	id,
 	kind,
 	groupName,
-	...loanPosition(unpackSchedule(id, schedule), today),
+	installments: unpackSchedule(id, schedule),
+})
+
+const loanView = ({ kind, groupName, installments }, today) => ({
+	kind,
+	groupName,
+	...loanPosition(installments, today),
 })
 
 /** One customer's rows of `accountsWhere` as the API lists them, each loan with where it stands. */
 export const accountList = (rows, now) =>
-	rows
-		.toSorted((a, b) => TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type))
-		.map(row => Object.assign(accountView(row), { loan: row.loan && loanView(row, bankDate(now)) }))
+	sortBy(rows, ({ type }) => TYPE_ORDER.indexOf(type), 'openedAt', 'id').map(row =>
+		Object.assign(accountView(row), { loan: row.loan && loanView(loanOf(row), bankDate(now)) }),
+	)
 
 const readAccounts = prepared(accountsWhere('customer_id = any($1)'))
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely'
 import groupBy from 'lodash/groupBy.js'
 import keyBy from 'lodash/keyBy.js'
 import { gathered } from '../../platform/batcher.js'
-import { prepared } from '../../platform/db/prepared.js'
+import { keyIs, prepared } from '../../platform/db/prepared.js'
 import { accountList, accountsWhere, listAccounts } from '../accounts/list.js'
 import { operationView } from '../operations/view.js'
 
@@ -14,7 +14,7 @@ const NEEDS_ATTENTION = `(status = 'pending' or unseen)`
 const IS_OPEN = `status = 'open'`
 
 const hasAny = (table, condition) =>
-	`(select true from ${table} where customer_id = r.id and ${condition} limit 1)`
+	`(select true from ${table} where ${keyIs('customer_id', 'r.id')} and ${condition} order by customer_id limit 1)`
 
 const readGlances = prepared(`
 	select waiting.*, account.*
@@ -23,7 +23,7 @@ const readGlances = prepared(`
 			${hasAny('support_requests', IS_OPEN)} as "hasRequest"
 		from unnest($1::uuid[]) r(id) offset 0
 	) waiting
-	left join lateral (${accountsWhere('customer_id = waiting."of"')}) account on true`)
+	left join lateral (${accountsWhere('customer_id = waiting."of"')} offset 0) account on true`)
 
 /** Her accounts, and whether anything waits for her. For most visits this one statement is all of Home. */
 const glanceAt = gathered(async ({ db }, customerIds) => {

@@ -2,6 +2,7 @@ import intersection from 'lodash/intersection.js'
 import { READS } from '../../ledger/rows.js'
 import { OPERATION_FIELDS } from '../../ledger/tables.js'
 import { columnList, prepared, readerById } from '../../platform/db/prepared.js'
+import { accountsWhere, loanOf } from '../accounts/list.js'
 import { lockBills, paymentsSince } from '../catalog/bills.js'
 
 const byId = rows => new Map(rows.map(row => [row.id, row]))
@@ -66,7 +67,7 @@ const load = async (db, asked, read) => {
 	const inPayees = field => known.map(({ payee }) => payee?.[field]).filter(Boolean)
 
 	const accounts = byId(await read.accounts(requests.map(accountIdsOf)))
-	const loans = byId(await read.loans(inPayments('loanAccountId')))
+	const loans = byId(await read.loans(inPayments('loanAccountId'), accounts))
 	const pockets = byId(await read.pockets(inPayments('pocketId')))
 	const billers = byId(await readBillers(db, [...inPayments('billerId'), ...inPayees('billerId')]))
 	const carriers = byId(await readCarriers(db, [...inPayments('carrier'), ...inPayees('carrier')]))
@@ -94,14 +95,16 @@ const load = async (db, asked, read) => {
 	})
 }
 
+const readAccounts = prepared(accountsWhere('id = any($1)'))
+
 /**
  * Reads all that these requests' plans need, in a few statements however many there are, and locks nothing.
  * Each request is `{customer, payment, quote?}`.
  */
 export const readRequests = (db, requests) =>
 	load(db, requests, {
-		accounts: idsOfEach => READS.accounts(db, idsOfEach.flat()),
-		loans: ids => READS.loans(db, ids),
+		accounts: idsOfEach => readAccounts(db, idsOfEach.flat()),
+		loans: (ids, accounts) => [...accounts.values()].filter(({ loan }) => loan).map(loanOf),
 		pockets: ids => READS.pockets(db, ids),
 	})
 

@@ -3,20 +3,21 @@ import { availableCents, dailyLeftCents, REPEAT_WARNING_MINUTES } from '../../..
 import { FEE_CENTS } from '../../../rules/money.js'
 import { availableAfter } from '../../../rules/operations.js'
 import { gathered } from '../../platform/batcher.js'
-import { prepared } from '../../platform/db/prepared.js'
+import { keyIs, prepared } from '../../platform/db/prepared.js'
 import { readRequests } from './load.js'
 import { planOperation } from './plan.js'
 import { quoteFor } from './quote.js'
 
-// `offset 0` makes each a look-up among her rows. Otherwise `max` may walk all operations by their time.
 const readSlips = prepared(`
 	select
-		(select max(created_at) from (
-			select * from operations where customer_id = r.customer_id and created_at > $4 offset 0
-		) lately where (destination, amount_cents) = (r.destination, r.amount_cents) and status in ('pending', 'completed')) as "repeatedAt",
+		(select created_at from operations
+			where ${keyIs('customer_id', 'r.customer_id')} and created_at > $4
+				and (destination, amount_cents) = (r.destination, r.amount_cents) and status in ('pending', 'completed')
+			order by customer_id desc, created_at desc limit 1) as "repeatedAt",
 		(select max(created_at) from (
 			select created_at from operations
-			where (customer_id, destination) = (r.customer_id, r.destination) and status = 'pending' offset 0
+			where ${keyIs('customer_id', 'r.customer_id')} and destination = r.destination and status = 'pending'
+			order by customer_id offset 0
 		) pending) as "pendingAt"
 	from unnest($1::uuid[], $2::text[], $3::bigint[]) with ordinality as r(customer_id, destination, amount_cents, position)
 	order by position`)

@@ -70,3 +70,9 @@ export const readerById = (table, fields) => {
 	const read = prepared(`select ${columnList(fields)} from ${table} where id = any($1)`)
 	return async (db, ids) => (ids.length ? read(db, ids) : [])
 }
+
+/**
+ * Equality that keeps an `order by` on its column from being dropped, so that the index which starts with that
+ * column wins. While a table is small all indexes cost alike, and a kept plan might scan the whole of another.
+ */
+export const keyIs = (column, value) => `${column} = any(array[${value}])`
