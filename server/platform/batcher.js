@@ -1,5 +1,6 @@
 import { channel } from 'node:diagnostics_channel'
 import { setImmediate as nextTurn } from 'node:timers/promises'
+import clamp from 'lodash/clamp.js'
 import { DatabaseAway, RowsTaken } from './db/outages.js'
 import { stepAsideIfTaken } from './db/stepAside.js'
 import { bankBusy } from './refusal.js'
@@ -7,17 +8,20 @@ import { bankBusy } from './refusal.js'
 const MOST_PER_BATCH = 200
 const MOST_WAITING = 5000
 const LONGEST_WAIT_MS = 5000
-// A batch's steps follow one another and leave cores idle, so a second runs beside it once enough are waiting.
+
+// A batch's steps follow one another and leave cores idle, so a crowd is split, and two batches run at once.
 const MOST_AT_ONCE = 2
-const FEWEST_IN_SECOND_BATCH = 16
+const FEWEST_IN_SECOND_BATCH = 8
+const MOST_UNSPLIT = 16
+
+// Turns of the event loop, in which requests that have already arrived are read. An idle one takes microseconds.
+const TURNS_BEFORE_BATCH = 3
 
 /** Publishes `{waitedMs}` as each batch starts: how long its oldest item has waited. */
 export const batchStarts = channel('microcredit:batch')
 
-// A turn later, so that the next batch is on its way meanwhile. All together, so that they reach their next
-// step together.
-const answer = async (jobs, results) => {
-	await nextTurn()
+// All together, so that they reach their next step together.
+const answer = (jobs, results) => {
 	for (const [at, job] of jobs.entries()) {
 		if (results[at] instanceof Error) job.reject(results[at])
 		else job.resolve(results[at])
@@ -43,7 +47,7 @@ export const createBatcher = runBatch => {
 
 	const run = async jobs => {
 		try {
-			void answer(jobs, await runBatch(jobs.map(job => job.item)))
+			answer(jobs, await runBatch(jobs.map(job => job.item)))
 		} catch (error) {
 			if (error instanceof DatabaseAway) throw error
 			// One by one, each would wait for the lock in turn.
@@ -57,11 +61,15 @@ export const createBatcher = runBatch => {
 
 	const nextBatch = () => {
 		while (waiting.length && waitedMs(waiting[0]) > LONGEST_WAIT_MS) waiting.shift().reject(bankBusy())
-		return isWorthRunning(draining - 1) ? waiting.splice(0, MOST_PER_BATCH) : []
+		if (!isWorthRunning(draining - 1)) return []
+		return waiting.splice(0, clamp(Math.ceil(waiting.length / MOST_AT_ONCE), MOST_UNSPLIT, MOST_PER_BATCH))
 	}
 
 	const drain = async () => {
-		for (let jobs = nextBatch(); jobs.length; jobs = nextBatch()) {
+		for (;;) {
+			for (let turn = 0; turn < TURNS_BEFORE_BATCH; turn++) await nextTurn()
+			const jobs = nextBatch()
+			if (!jobs.length) break
 			batchStarts.publish({ waitedMs: waitedMs(jobs[0]) })
 			try {
 				await run(jobs)
@@ -78,7 +86,7 @@ export const createBatcher = runBatch => {
 			waiting.push({ item, resolve, reject, since: performance.now() })
 			if (draining === MOST_AT_ONCE || !isWorthRunning(draining)) return
 			draining++
-			setImmediate(drain)
+			void drain()
 		})
 
 	return item => stepAsideIfTaken(() => join(item))
