@@ -1,0 +1,244 @@
+import { v7 as timeOrderedId } from 'uuid'
+import { bankDate } from '../../rules/calendar.js'
+import { outgoingCentsOn } from '../../rules/limits.js'
+import { outstandingCents } from '../../rules/loans.js'
+import { MOVEMENT_KINDS } from '../../rules/movementKinds.js'
+import { HeldRows } from './heldRows.js'
+import { LOCKS, LOCKS_IF_FREE, queueForAccount, READS, schedulesById } from './rows.js'
+import { assertWritten, writeChanges, writeSchedule } from './tables.js'
+
+/** The bank's own accounts. They only gain entries, and have no balance row for payments to queue on. */
+export const BANK_ACCOUNTS = {
+	cash: { name: 'cash' },
+	foundation: { name: 'foundation' },
+	incoming_transfers: { name: 'incoming_transfers' },
+	interest: { name: 'interest' },
+	lending: { name: 'lending' },
+	opening_balances: { name: 'opening_balances' },
+	settlement: { name: 'settlement' },
+	write_offs: { name: 'write_offs' },
+}
+
+const assertCents = cents => {
+	if (!Number.isSafeInteger(cents)) throw new Error(`Not a whole number of cents: ${cents}`)
+}
+
+/**
+ * One transaction's view of the bank, and the only code that changes a balance. Rows are locked,
+ * changed in memory, so that each decision sees those before it, and written together at the end.
+ *
+ * Lock customers, then accounts, one call for each, and then read the pockets and installments that
+ * those accounts' locks cover. Any other order throws, as does changing a row that was not got this way.
+ */
+export class Books {
+	#changes = {}
+	#held = new HeldRows()
+	#taken = new Set()
+
+	constructor(db, clock, afterCommit) {
+		/** Takes a function to call once the transaction has committed, such as one that sends a text. */
+		this.afterCommit = afterCommit
+		this.db = db
+		this.clock = clock
+		this.#readClock()
+	}
+
+	#readClock() {
+		this.now = this.clock.now()
+		this.today = bankDate(this.now)
+	}
+
+	#write(table, record) {
+		if (!this.#changes) throw new Error('These books are closed')
+		;(this.#changes[table] ??= new Set()).add(record)
+	}
+
+	#insert(table, record) {
+		assertWritten(table, record)
+		this.#write(table, record)
+	}
+
+	#change(table, view, changes) {
+		assertWritten(table, changes)
+		this.#write(table, Object.assign(this.#held.writable(table, view), changes))
+	}
+
+	#adjust(table, view, field, cents) {
+		assertCents(cents)
+		this.#change(table, view, { [field]: view[field] + cents })
+	}
+
+	async #lock(table, ids, lock) {
+		this.#held.enter(table, ids)
+		const rows = await lock()
+		// Read after any wait for the lock, so that changes to one row never go back in time.
+		this.#readClock()
+		return rows.map(row => this.#held.add(table, row))
+	}
+
+	lockCustomers(ids) {
+		return this.#lock('customers', ids, () => LOCKS.customers(this.db, ids))
+	}
+
+	/** Locks the customers who hold these tokens. */
+	lockSignedIn(tokenHashes) {
+		return this.#lock('customers', undefined, () => LOCKS.signedIn(this.db, tokenHashes, this.now))
+	}
+
+	lockAccounts(ids) {
+		return this.#lock('accounts', ids, () => LOCKS.accounts(this.db, ids))
+	}
+
+	#lockFree({ table, key, lock, find }, keys, ...values) {
+		return this.#lock(table, undefined, async () => {
+			const rows = await lock(this.db, keys, ...values)
+			const missing = new Set(keys)
+			for (const row of rows) missing.delete(row[key])
+			if (missing.size)
+				for (const row of await find(this.db, [...missing], ...values)) this.#taken.add(row[key])
+			return rows
+		})
+	}
+
+	/** For a batch, which waits for nobody: locks those that no other transaction holds. See `isTaken`. */
+	lockFreeCustomers(ids) {
+		return this.#lockFree(LOCKS_IF_FREE.customers, ids)
+	}
+
+	lockFreeSignedIn(tokenHashes) {
+		return this.#lockFree(LOCKS_IF_FREE.signedIn, tokenHashes, this.now)
+	}
+
+	/** As `lockFreeSignedIn`, reading only what a payment needs. */
+	lockFreePayers(tokenHashes) {
+		return this.#lockFree(LOCKS_IF_FREE.payers, tokenHashes, this.now)
+	}
+
+	/** An account that is `wantedByAll` is queued for, briefly, since the batch can do nothing without it. */
+	async lockFreeAccounts(ids, { wantedByAll } = {}) {
+		if (wantedByAll) await queueForAccount(this.db, wantedByAll)
+		return this.#lockFree(LOCKS_IF_FREE.accounts, ids)
+	}
+
+	/** Whether the row with this id or token hash was passed over because another transaction holds it. */
+	isTaken(key) {
+		return this.#taken.has(key)
+	}
+
+	/** Takes in an account that this transaction inserted. No other can see it yet, so it counts as locked. */
+	holdNewAccount(account) {
+		return this.#held.add('accounts', account)
+	}
+
+	// One whose account is not locked comes back as a plain row, which can be read but not changed.
+	#holdContents(table, rows, accountIdOf) {
+		this.#held.enter('contents')
+		return rows.map(row => (this.#held.has(accountIdOf(row)) ? this.#held.add(table, row) : row))
+	}
+
+	async readPockets(ids) {
+		if (!ids.length) return []
+		return this.#holdContents('pockets', await READS.pockets(this.db, ids), pocket => pocket.accountId)
+	}
+
+	/** Some loans as `{id, groupName, installments}`, with the oldest installment first. */
+	async readLoans(ids) {
+		return (await READS.loans(this.db, ids)).map(loan => ({
+			...loan,
+			installments: this.#holdContents('installments', loan.installments, () => loan.id),
+		}))
+	}
+
+	/** The installments of some loans, by loan account id. */
+	async readSchedules(ids) {
+		return schedulesById(await this.readLoans(ids))
+	}
+
+	/** Changes a customer's PIN counter or her count for the day. */
+	amend(customer, changes) {
+		this.#change('customers', customer, changes)
+	}
+
+	/** Counts money toward a day's limit, or stops counting it if negative. Past days no longer matter. */
+	countOutgoing(customer, date, cents) {
+		if (date < customer.outgoingDate) return
+		this.amend(customer, { outgoingCents: outgoingCentsOn(customer, date) + cents, outgoingDate: date })
+	}
+
+	/**
+	 * Moves money between two accounts, each a locked account or one of `BANK_ACCOUNTS`. The entry takes
+	 * a `kind` from `MOVEMENT_KINDS`, and optionally `debitLabel`, `creditLabel`, `concept`, `reference`
+	 * and `operationId`.
+	 */
+	post(from, to, amountCents, entry) {
+		if (!MOVEMENT_KINDS[entry.kind]) throw new Error(`This kind of movement has no label: ${entry.kind}`)
+		// A network can return a transfer after its account was closed. The money is still hers.
+		if (entry.kind === 'return' && to.status === 'closed') this.setStatus(to, 'blocked')
+		if (from.status === 'closed' || to.status === 'closed') throw new Error('A closed account takes no entry')
+		if (from !== BANK_ACCOUNTS[from.name]) this.#adjust('accounts', from, 'balanceCents', -amountCents)
+		if (to !== BANK_ACCOUNTS[to.name]) this.#adjust('accounts', to, 'balanceCents', amountCents)
+		const id = timeOrderedId()
+		const posting = {
+			id,
+			debitAccountId: from.id,
+			creditAccountId: to.id,
+			bankAccount: from.name ?? to.name,
+			amountCents,
+			postedAt: this.now,
+		}
+		this.#insert('entries', Object.assign({}, entry, posting))
+		return id
+	}
+
+	setStatus(account, status) {
+		this.#change('accounts', account, { status })
+	}
+
+	/** Sets money aside for a pending operation, or releases it if negative. */
+	hold(account, cents) {
+		this.#adjust('accounts', account, 'heldCents', cents)
+	}
+
+	/** Moves money into a pocket, or out of it if negative. */
+	fillPocket(account, pocket, cents) {
+		if (pocket.accountId !== account.id) throw new Error(`Pocket ${pocket.id} is another account's`)
+		this.#adjust('accounts', account, 'pocketedCents', cents)
+		this.#adjust('pockets', pocket, 'balanceCents', cents)
+	}
+
+	closePocket(account, pocket) {
+		this.fillPocket(account, pocket, -pocket.balanceCents)
+		this.#change('pockets', pocket, { status: 'closed' })
+	}
+
+	payInstallment(installment, cents) {
+		this.#adjust('installments', installment, 'paidCents', cents)
+	}
+
+	/** Gives a loan other installments, which must owe the principal that its account does. */
+	async replaceSchedule(loanAccount, installments) {
+		const { id, balanceCents } = this.#held.writable('accounts', loanAccount)
+		if (outstandingCents(installments) + balanceCents !== 0)
+			throw new Error(`This schedule is not for the principal of loan ${id}`)
+		if (!this.#changes || this.#changes.installments) throw new Error('Too late to replace a schedule')
+		this.#held.release(row => row.loanAccountId === id)
+		await writeSchedule(this.db, id, installments)
+	}
+
+	addOperation(operation) {
+		this.#insert('operations', operation)
+	}
+
+	/** Ends an idempotency key in a refusal, which every later copy of the request gets too. */
+	closeKey(customer, idempotencyKey, { fingerprint, refusal }) {
+		const { id: customerId } = this.#held.writable('customers', customer)
+		this.#insert('closedKeys', { customerId, idempotencyKey, fingerprint, refusal, closedAt: this.now })
+	}
+
+	/** Writes the changes. None can follow. */
+	close() {
+		const changes = this.#changes
+		this.#changes = undefined
+		return writeChanges(this.db, changes)
+	}
+}
