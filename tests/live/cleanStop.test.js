@@ -16,16 +16,14 @@ test('a stop answers a payment that is waiting in the database, even when signal
 	const { db, serve, customer } = await startDeployment(t)
 	const server = await serve()
 	const payer = (await customer()).via(server.url)
-	const waitingForLocks = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
+	const sleeping = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'`
+	await sql`create function dawdle() returns trigger language plpgsql as 'begin perform pg_sleep(3); return null; end';
+		create trigger dawdle after insert on operations execute function dawdle()`.execute(db)
 
-	let answer
-	await db.transaction().execute(async holder => {
-		await holder.selectFrom('customers').select('id').forUpdate().execute()
-		answer = payer.pay()
-		await eventually(async () => (await waitingForLocks.execute(db)).rows.length)
-		await beginStop(server)
-		server.stop()
-	})
+	const answer = payer.pay()
+	await eventually(async () => (await sleeping.execute(db)).rows.length)
+	await beginStop(server)
+	server.stop()
 	assert.equal(bodyOf(await answer).status, 'completed')
 	assert.equal((await server.ended).code, 0)
 })
