@@ -85,6 +85,6 @@ export const confirmFunds = () =>
 /** Calls `listener(home)` each time that the bank gives Home. Returns the function that stops it. */
 export const onHome = listener =>
 	queryClient.getQueryCache().subscribe(({ query, action }) => {
-		const isNews = action?.type === 'success' && (!action.manual || !action.dataUpdatedAt)
-		if (isNews && query.queryKey[0] === 'home') listener(query.state.data)
+		const isFromBank = action?.type === 'success' && (!action.manual || !action.dataUpdatedAt)
+		if (isFromBank && query.queryKey[0] === 'home') listener(query.state.data)
 	})

@@ -1,10 +1,14 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/query-persist-client-core'
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/query-persist-client-core'
 import { dehydrate, QueryClient } from '@tanstack/react-query'
+import debounce from 'lodash/debounce'
 import { config } from '../config'
 import { storage } from '../device/storage'
 import { keeperOf, KEPT_QUERIES, queryClient } from './cache'
 import { assumeBankClockOffset, bankClockOffset } from './client'
+
+// Long enough for the screen that shows an answer to be drawn first.
+const SAVE_AFTER_MS = 300
 
 const nameFor = customerId => `cache:${customerId}`
 
@@ -46,16 +50,21 @@ export const openCache = async customerId => {
 	// What comes back lacks some fields, so it is stale however young it is.
 	queryClient.invalidateQueries({ ...KEPT_QUERIES, refetchType: 'none' })
 
-	const unsubscribe = persistQueryClientSubscribe({
-		...options,
-		dehydrateOptions: {
-			shouldDehydrateQuery: query => KEPT_QUERIES.predicate(query) && query.state.data !== undefined,
-			shouldDehydrateMutation: () => false,
-		},
+	const dehydrateOptions = {
+		shouldDehydrateQuery: query => KEPT_QUERIES.predicate(query) && query.state.data !== undefined,
+		shouldDehydrateMutation: () => false,
+	}
+	const save = debounce(() => persistQueryClientSave({ ...options, dehydrateOptions }), SAVE_AFTER_MS, {
+		maxWait: SAVE_AFTER_MS,
+	})
+	// Not the library's subscription, which saves everything whenever any query so much as starts.
+	const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+		if ((action?.type === 'success' || type === 'removed') && KEPT_QUERIES.predicate(query)) save()
 	})
 	stopSaving = () => {
 		isOpen = false
 		unsubscribe()
+		save.cancel()
 	}
 }
 

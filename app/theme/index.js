@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native'
+import { Appearance, useWindowDimensions } from 'react-native'
+import { create } from 'zustand'
 import { PALETTES } from './palettes'
 import { textSize, useTextScale } from './textScale'
 
@@ -36,8 +37,11 @@ export const useIsShort = () => useWindowDimensions().height < 700
 /** Whether text is so large that rows stack and icons give up their room. */
 export const useIsTextLarge = () => useTextScale() > 1.3
 
-/** Whether the phone is set to dark. */
-export const useIsDark = () => useColorScheme() === 'dark'
+/** Whether the phone is set to dark. Every piece of text asks, so they share one listener. */
+export const useIsDark = create(set => {
+	Appearance.addChangeListener(({ colorScheme }) => set(colorScheme === 'dark', true))
+	return Appearance.getColorScheme() === 'dark'
+})
 
 /** The colours of the theme that the phone is set to. */
 export const useColors = () => PALETTES[useIsDark() ? 'dark' : 'light']

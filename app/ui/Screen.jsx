@@ -49,12 +49,16 @@ export const Screen = ({
 		[scrollToTopOn],
 	)
 	useEffect(() => void (scrollToEndOn && scroll.current?.scrollToEnd({ animated: false })), [scrollToEndOn])
-	const [roomHeight, setRoomHeight] = useState(Infinity)
-	const [contentHeight, setContentHeight] = useState(0)
+	const heights = useRef({ room: Infinity, content: 0 })
+	const [overflows, setOverflows] = useState(false)
+	const measure = changed => {
+		const { room, content } = Object.assign(heights.current, changed)
+		setOverflows(content > room + SPACE.md)
+	}
 	const insets = useSafeAreaInsets()
 	const colors = useColors()
 	// Content that goes on beneath the footer gets an edge there, so that it does not look cut off.
-	const passesBeneath = list || contentHeight > roomHeight + SPACE.md
+	const passesBeneath = list || overflows
 	const frame = {
 		backgroundColor: colors.ground,
 		paddingTop: insets.top,
@@ -72,8 +76,8 @@ export const Screen = ({
 					<ScrollView
 						ref={scroll}
 						tabIndex={0}
-						onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
-						onContentSizeChange={(width, height) => setContentHeight(height)}
+						onLayout={({ nativeEvent }) => measure({ room: nativeEvent.layout.height })}
+						onContentSizeChange={(width, content) => measure({ content })}
 						keyboardShouldPersistTaps="handled"
 						contentContainerStyle={styles.content}
 						refreshControl={refresh && <RefreshControl tintColor={colors.accent} {...refresh} />}
