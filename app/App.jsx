@@ -15,7 +15,7 @@ import { restoreSession } from './session/session'
 import { dismissQuestion, QuestionDialog } from './shell/ask'
 import { CrashGuard } from './shell/CrashGuard'
 import { Toasts } from './shell/Toasts'
-import { useColors, useIsDark } from './theme'
+import { useIsDark, usePaint } from './theme'
 
 // Android can end the activity and keep JavaScript, so the stores may still hold her last visit.
 const launch = async () => {
@@ -27,7 +27,7 @@ const launch = async () => {
 
 export const App = () => {
 	const isDark = useIsDark()
-	const colors = useColors()
+	const { fill } = usePaint()
 	const away = useAway()
 	const [launched, setLaunched] = useState(false)
 
@@ -38,7 +38,7 @@ export const App = () => {
 	useEffect(() => watchAbsence(), [])
 
 	return (
-		<GestureHandlerRootView style={[styles.app, { backgroundColor: colors.ground }]}>
+		<GestureHandlerRootView style={[styles.app, fill.ground]}>
 			<SafeAreaProvider>
 				<StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
 				<CrashGuard>

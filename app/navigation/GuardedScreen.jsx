@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 
 const MOVES = ['navigate', 'push', 'replace', 'goBack', 'pop', 'popTo', 'popToTop']
 
@@ -12,11 +12,11 @@ const guarded = navigation => {
 }
 
 /** Gives a screen a `navigation` that moves her only while it is in front, so that no late answer does. */
-export const GuardedScreen = ({ screen: Screen, navigation: unguarded, route }) => {
+export const GuardedScreen = memo(({ screen: Screen, navigation: unguarded, route }) => {
 	const navigation = useMemo(() => guarded(unguarded), [unguarded])
 	return (
 		<NavigationContext value={navigation}>
 			<Screen navigation={navigation} route={route} />
 		</NavigationContext>
 	)
-}
+})

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { SPACE, useColors } from '../theme'
+import { SPACE, usePaint } from '../theme'
 import { Icon, Text, Touchable } from '../ui'
 import { GuardedScreen } from './GuardedScreen'
 
@@ -9,13 +9,13 @@ const Tab = createBottomTabNavigator()
 
 const TabBar = ({ tabs, state, navigation, insets }) => {
 	const { t } = useTranslation()
-	const colors = useColors()
+	const { fill, edge } = usePaint()
 	return (
 		<View
 			role="tablist"
 			style={[
 				styles.bar,
-				{ backgroundColor: colors.ground, borderColor: colors.line, paddingBottom: insets.bottom },
+				fill.ground, edge.line, { paddingBottom: insets.bottom },
 			]}
 		>
 			{tabs.map(({ route, name, icon }, at) => {
@@ -29,7 +29,7 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
 						onPress={() => navigation.navigate(route)}
 						style={styles.tab}
 					>
-						<View style={[styles.pill, selected && { backgroundColor: colors.accentTint }]}>
+						<View style={[styles.pill, selected && fill.accentTint]}>
 							<Icon name={icon} tone={tone} size={17} />
 						</View>
 						<Text variant="tiny" tone={tone} maxFontSizeMultiplier={1.3}>

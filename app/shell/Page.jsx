@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { formatDateTime } from '../i18n/dates'
 import { useOnline } from '../session/connectivity'
-import { SPACE, useColors } from '../theme'
+import { SPACE, usePaint } from '../theme'
 import { Icon, Inline, Screen, Stack, Text } from '../ui'
 import { useFreshness } from './freshness'
 
@@ -16,7 +16,7 @@ const Banner = ({ offline, age }) => {
 			accessible
 			role="status"
 			aria-live="polite"
-			style={[styles.banner, { backgroundColor: useColors().warningTint }]}
+			style={[styles.banner, usePaint().fill.warningTint]}
 		>
 			<Icon name={offline ? 'wifi' : 'clock'} tone="warning" size={14} />
 			<Stack gap="none" grow>

@@ -1,4 +1,5 @@
-import { Appearance, useWindowDimensions } from 'react-native'
+import mapValues from 'lodash/mapValues'
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native'
 import { create } from 'zustand'
 import { PALETTES } from './palettes'
 import { textSize, useTextScale } from './textScale'
@@ -19,7 +20,7 @@ const face = (weight, size, lineHeight) => ({
 	lineHeight: textSize(lineHeight),
 })
 
-export const TYPE = {
+export const TYPE = StyleSheet.create({
 	hero: face('Black', 40, 48),
 	title: face('SemiBold', 24, 30),
 	heading: face('SemiBold', 18, 24),
@@ -29,7 +30,7 @@ export const TYPE = {
 	smallLabel: face('Medium', 14, 19),
 	small: face('Regular', 14, 19),
 	tiny: face('Medium', 12, 15),
-}
+})
 
 /** Whether the screen is so short that a keypad must leave all the room that it can. */
 export const useIsShort = () => useWindowDimensions().height < 700
@@ -45,3 +46,19 @@ export const useIsDark = create(set => {
 
 /** The colours of the theme that the phone is set to. */
 export const useColors = () => PALETTES[useIsDark() ? 'dark' : 'light']
+
+/** A style for each of `values`, under the same name, that sets one `property` to it. */
+export const stylesOf = (property, values) =>
+	StyleSheet.create(mapValues(values, value => ({ [property]: value })))
+
+const PAINTS = mapValues(PALETTES, colors => ({
+	ink: stylesOf('color', colors),
+	fill: stylesOf('backgroundColor', colors),
+	edge: stylesOf('borderColor', colors),
+}))
+
+/**
+ * The same colours as ready-made styles, for text (`ink`), backgrounds (`fill`) and borders (`edge`).
+ * A style that is written anew in each render must be read anew too.
+ */
+export const usePaint = () => PAINTS[useIsDark() ? 'dark' : 'light']

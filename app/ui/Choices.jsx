@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { CORNERS, SPACE, useColors } from '../theme'
+import { CORNERS, SPACE, usePaint } from '../theme'
 import { FieldError, Icon, Inline, Stack, Text, Touchable } from './primitives'
 import { Row } from './Row'
 import { RowGroup } from './Section'
@@ -17,12 +17,9 @@ const Labelled = ({ label, hideLabel, error, children }) => (
 )
 
 const Mark = ({ on, square }) => {
-	const colors = useColors()
-	const fill = on
-		? { backgroundColor: colors.action, borderColor: colors.action }
-		: { borderColor: colors.outline }
+	const { fill, edge } = usePaint()
 	return (
-		<View style={[styles.mark, square && styles.square, fill]}>
+		<View style={[styles.mark, square && styles.square, on ? [fill.action, edge.action] : edge.outline]}>
 			{on && <Icon name="check" tone="onAction" size={12} />}
 		</View>
 	)
@@ -64,7 +61,7 @@ const ScrollingLine = ({ children }) => (
 
 /** One of several short options, as chips that wrap, or with `scroll` keep to one line. Each is `{value, label}`. */
 export const Chips = ({ options, value, onChange, scroll, ...labels }) => {
-	const colors = useColors()
+	const { fill } = usePaint()
 	const Line = scroll ? ScrollingLine : WrappingLine
 	return (
 		<Labelled {...labels}>
@@ -77,7 +74,7 @@ export const Chips = ({ options, value, onChange, scroll, ...labels }) => {
 							role="radio"
 							aria-checked={on}
 							onPress={() => onChange(option.value)}
-							style={[styles.chip, { backgroundColor: on ? colors.action : colors.card }]}
+							style={[styles.chip, on ? fill.action : fill.card]}
 						>
 							{on && <Icon name="check" tone="onAction" size={12} />}
 							<Text variant="smallLabel" tone={on ? 'onAction' : 'text'} style={styles.words}>

@@ -1,10 +1,10 @@
 import { Modal, ScrollView, StyleSheet } from 'react-native'
-import { SPACE, useColors } from '../theme'
+import { SPACE, usePaint } from '../theme'
 import { Card, Text } from './primitives'
 
 /** A centred card over the screen. `children` are its buttons. */
 export const Dialog = ({ title, message, onClose, children }) => {
-	const colors = useColors()
+	const { fill } = usePaint()
 	return (
 		<Modal
 			transparent
@@ -13,7 +13,7 @@ export const Dialog = ({ title, message, onClose, children }) => {
 			aria-label={title}
 			onRequestClose={onClose}
 		>
-			<ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.scrim}>
+			<ScrollView style={fill.scrim} contentContainerStyle={styles.scrim}>
 				<Card style={styles.card}>
 					<Text role="heading" variant="heading">
 						{title}

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next'
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native'
 import { PIN_LENGTH } from '../../rules/pin'
-import { SPACE, TARGET, useColors } from '../theme'
+import { SPACE, TARGET, usePaint } from '../theme'
 import { Text } from './primitives'
 
 const BOXES = Array.from({ length: PIN_LENGTH }, (_, at) => at)
 
 const Boxes = ({ value, secret, invalid, active = true }) => {
-	const colors = useColors()
-	const edge = at =>
-		(invalid && colors.danger) || (active && at === value.length ? colors.action : colors.line)
+	const { fill, edge } = usePaint()
+	const edgeAt = at => (invalid && edge.danger) || (active && at === value.length ? edge.action : edge.line)
 	return BOXES.map(at => (
 		<View
 			key={at}
 			aria-hidden
-			style={[styles.box, secret && styles.low, { backgroundColor: colors.card, borderColor: edge(at) }]}
+			style={[styles.box, secret && styles.low, fill.card, edgeAt(at)]}
 		>
-			{at < value.length && secret && <View style={[styles.dot, { backgroundColor: colors.text }]} />}
+			{at < value.length && secret && <View style={[styles.dot, fill.text]} />}
 			{!secret && (
 				<Text variant="heading" maxFontSizeMultiplier={1.5}>
 					{value[at]}

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useIsTextLarge } from '../theme'
 import { Text } from './primitives'
@@ -8,7 +9,7 @@ const LONG_LABEL = 20
  * A label and its value, for a `Card`, with any `detail` beneath. Nothing shows without a value. A long label
  * wraps beside its value, and a long value drops to its own line.
  */
-export const Fact = ({ label, value, detail, tone, strong }) => {
+export const Fact = memo(({ label, value, detail, tone, strong }) => {
 	const labelWraps = !useIsTextLarge() && label.length > LONG_LABEL
 	if (!value) return null
 	return (
@@ -28,7 +29,7 @@ export const Fact = ({ label, value, detail, tone, strong }) => {
 			)}
 		</View>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { memo, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { CORNERS, SPACE, useColors } from '../theme'
+import { CORNERS, SPACE, usePaint } from '../theme'
 import { Stack } from './primitives'
 import { Divider, SectionTitle } from './Section'
 
@@ -25,7 +25,7 @@ const flatten = sections =>
 		])
 
 const Line = memo(({ title, item, row, first, last, formatTitle }) => {
-	const backgroundColor = useColors().card
+	const { fill } = usePaint()
 	if (!row)
 		return (
 			<View style={title ? styles.title : styles.gap}>
@@ -33,7 +33,7 @@ const Line = memo(({ title, item, row, first, last, formatTitle }) => {
 			</View>
 		)
 	return (
-		<View style={[{ backgroundColor }, first && styles.first, last && styles.last]}>
+		<View style={[fill.card, first && styles.first, last && styles.last]}>
 			{!first && <Divider />}
 			{row(item)}
 		</View>

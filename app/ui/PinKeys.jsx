@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { PIN_LENGTH } from '../../rules/pin'
-import { CORNERS, TARGET, useColors, useIsShort } from '../theme'
+import { CORNERS, TARGET, usePaint, useIsShort } from '../theme'
 import { Icon, Text, Touchable } from './primitives'
 
 const DIGITS = [...'1234567890']
@@ -11,7 +11,7 @@ const DIGITS = [...'1234567890']
 const keepFocus = Platform.select({ web: { onMouseDown: event => event.preventDefault() } })
 
 const Key = ({ children, ...touchable }) => {
-	const face = { backgroundColor: useColors().card }
+	const face = usePaint().fill.card
 	return (
 		<Touchable style={[styles.key, !useIsShort() && styles.tall]} {...touchable}>
 			<View style={[styles.face, face]}>{children}</View>

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { HEADER_HEIGHT, SPACE, useColors } from '../theme'
+import { HEADER_HEIGHT, SPACE, usePaint } from '../theme'
 import { AboveKeyboard } from './AboveKeyboard'
 import { IconButton, Inline, Stack, Text } from './primitives'
 
@@ -56,17 +56,16 @@ export const Screen = ({
 		setOverflows(content > room + SPACE.md)
 	}
 	const insets = useSafeAreaInsets()
-	const colors = useColors()
+	const { ink, fill, edge } = usePaint()
 	// Content that goes on beneath the footer gets an edge there, so that it does not look cut off.
 	const passesBeneath = list || overflows
 	const frame = {
-		backgroundColor: colors.ground,
 		paddingTop: insets.top,
 		paddingBottom: inTabs ? 0 : insets.bottom,
 	}
 
 	return (
-		<View style={[styles.fill, frame]}>
+		<View style={[styles.fill, fill.ground, frame]}>
 			<AboveKeyboard style={styles.fill}>
 				{header.title && <Header {...header} />}
 				{banner}
@@ -80,7 +79,7 @@ export const Screen = ({
 						onContentSizeChange={(width, content) => measure({ content })}
 						keyboardShouldPersistTaps="handled"
 						contentContainerStyle={styles.content}
-						refreshControl={refresh && <RefreshControl tintColor={colors.accent} {...refresh} />}
+						refreshControl={refresh && <RefreshControl tintColor={ink.accent.color} {...refresh} />}
 					>
 						{children}
 					</ScrollView>
@@ -88,7 +87,7 @@ export const Screen = ({
 				{footer && (
 					<Stack
 						gap="sm"
-						style={[styles.footer, { borderTopColor: passesBeneath ? colors.line : colors.ground }]}
+						style={[styles.footer, passesBeneath ? edge.line : edge.ground]}
 					>
 						{footer}
 					</Stack>

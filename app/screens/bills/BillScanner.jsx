@@ -6,13 +6,13 @@ import { barcodeLength, parseBarcode } from '../../../rules/barcodes'
 import { buzz } from '../../device/haptics'
 import { Scanner } from '../../device/Scanner'
 import { useSession } from '../../session/session'
-import { CORNERS, useColors } from '../../theme'
+import { CORNERS, usePaint } from '../../theme'
 import { Button, Notice, Stack, Text } from '../../ui'
 
 /** A button that opens the camera. `onReference` gets the short reference of this biller's barcode, and no other. */
 export const BillScanner = ({ biller, onReference }) => {
 	const { t } = useTranslation()
-	const backgroundColor = useColors().card
+	const { fill } = usePaint()
 	const unlocked = useSession(session => session.status === 'open')
 	const inSight = useIsFocused() && unlocked
 	const [scanning, setScanning] = useState(false)
@@ -42,7 +42,7 @@ export const BillScanner = ({ biller, onReference }) => {
 			)}
 			{scanning && inSight && (
 				<>
-					<View style={[styles.camera, { backgroundColor }]}>
+					<View style={[styles.camera, fill.card]}>
 						<Scanner onScan={read} onProblem={stop} />
 					</View>
 					<Text variant="small" tone="muted" align="center">

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
-import { CORNERS, SPACE, useColors, useIsTextLarge } from '../../theme'
+import { CORNERS, SPACE, usePaint, useIsTextLarge } from '../../theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -13,7 +13,7 @@ const KINDS = {
 
 /** `kind` is primary, secondary, danger or plain. While `busy` it shows a spinner and takes no taps. */
 export const Button = ({ label, icon, kind = 'primary', busy = false, onPress, style, ...props }) => {
-	const colors = useColors()
+	const paint = usePaint()
 	const hasRoomForIcon = !useIsTextLarge()
 	const { fill, ink } = KINDS[kind]
 	return (
@@ -21,11 +21,11 @@ export const Button = ({ label, icon, kind = 'primary', busy = false, onPress, s
 			aria-label={label}
 			aria-busy={busy}
 			onPress={busy ? undefined : () => onPress()}
-			style={[styles.button, fill && [styles.filled, { backgroundColor: colors[fill] }], style]}
+			style={[styles.button, fill && [styles.filled, paint.fill[fill]], style]}
 			{...props}
 		>
 			{busy ? (
-				<ActivityIndicator aria-hidden color={colors[ink]} />
+				<ActivityIndicator aria-hidden color={paint.ink[ink].color} />
 			) : (
 				icon && hasRoomForIcon && <Icon name={icon} tone={ink} size={16} />
 			)}

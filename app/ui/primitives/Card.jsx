@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
-import { CORNERS, SPACE, useColors } from '../../theme'
+import { CORNERS, SPACE, usePaint } from '../../theme'
 
 /** The fill and edge of a card, for things that are cards without being a `Card`. */
 export const useCardStyle = () => {
-	const colors = useColors()
-	return [styles.surface, { backgroundColor: colors.card, borderColor: colors.cardEdge }]
+	const { fill, edge } = usePaint()
+	return [styles.surface, fill.card, edge.cardEdge]
 }
 
 export const Card = ({ style, ...props }) => (

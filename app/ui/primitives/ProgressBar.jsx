@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
-import { useColors } from '../../theme'
+import { usePaint } from '../../theme'
 
 /** How far `value` is toward `max`. */
 export const ProgressBar = ({ value, max, label, tone = 'accent' }) => {
-	const colors = useColors()
+	const { fill } = usePaint()
 	const percent = Math.max(0, Math.min(100, Math.floor((100 * value) / max)))
 	return (
 		<View
@@ -13,9 +13,9 @@ export const ProgressBar = ({ value, max, label, tone = 'accent' }) => {
 			aria-valuemin={0}
 			aria-valuemax={100}
 			aria-valuenow={percent}
-			style={[styles.track, { backgroundColor: colors.line }]}
+			style={[styles.track, fill.line]}
 		>
-			<View style={[styles.track, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+			<View style={[styles.track, fill[tone], { width: `${percent}%` }]} />
 		</View>
 	)
 }

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native'
-import { SPACE } from '../../theme'
+import { SPACE, stylesOf } from '../../theme'
+
+const GAPS = stylesOf('gap', SPACE)
 
 /** Children one above another. `gap` is a key of `SPACE`. */
 export const Stack = ({ gap = 'md', center, grow, style, ...props }) => (
-	<View style={[{ gap: SPACE[gap] }, center && styles.center, grow && styles.grow, style]} {...props} />
+	<View style={[GAPS[gap], center && styles.center, grow && styles.grow, style]} {...props} />
 )
 
 /** Children side by side. With `wrap` they go on to a new line when large text leaves no room. */
 export const Inline = ({ gap = 'sm', wrap, spread, style, ...props }) => (
 	<View
-		style={[styles.inline, { gap: SPACE[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
+		style={[styles.inline, GAPS[gap], wrap && styles.wrap, spread && styles.spread, style]}
 		{...props}
 	/>
 )

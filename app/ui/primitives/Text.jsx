@@ -1,15 +1,19 @@
+import { memo } from 'react'
 import { Text as NativeText } from 'react-native'
-import { textCap, TYPE, useColors } from '../../theme'
+import { stylesOf, textCap, TYPE, usePaint } from '../../theme'
 
-/** All of the app's text. `variant` is a key of `TYPE`, and `tone` a colour of the palette. */
-export const Text = ({ variant = 'body', tone = 'text', align, style, ...props }) => (
+const ALIGNED = stylesOf('textAlign', { center: 'center', right: 'right' })
+
+/** All of the app's text. `variant` is a key of `TYPE`, `tone` a colour of the palette, `align` center or right. */
+export const Text = memo(({ variant = 'body', tone = 'text', align, style, ...props }) => (
 	<NativeText
 		style={[
 			TYPE[variant],
-			{ color: useColors()[tone], textAlign: align },
+			usePaint().ink[tone],
+			ALIGNED[align],
 			textCap(TYPE[variant], props.maxFontSizeMultiplier),
 			style,
 		]}
 		{...props}
 	/>
-)
+))

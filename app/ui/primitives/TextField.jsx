@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, TextInput } from 'react-native'
-import { CORNERS, SPACE, TYPE, useColors } from '../../theme'
+import { CORNERS, SPACE, TYPE, usePaint } from '../../theme'
 import { FieldError } from './FieldError'
 import { Inline, Stack } from './Stack'
 import { Text } from './Text'
@@ -21,7 +21,7 @@ export const TextField = ({
 	onBlur,
 	...input
 }) => {
-	const colors = useColors()
+	const paint = usePaint()
 	const [focused, setFocused] = useState(false)
 	const edge = (error && 'danger') || (focused ? 'action' : 'line')
 	const { fontFamily, fontSize } = TYPE[variant]
@@ -36,7 +36,7 @@ export const TextField = ({
 			<Inline
 				style={[
 					styles.box,
-					{ backgroundColor: colors.card, borderColor: colors[edge] },
+					paint.fill.card, paint.edge[edge],
 					after && styles.flush,
 				]}
 			>
@@ -44,7 +44,7 @@ export const TextField = ({
 				<TextInput
 					aria-label={label}
 					aria-invalid={Boolean(error)}
-					placeholderTextColor={colors.muted}
+					placeholderTextColor={paint.ink.muted.color}
 					autoCorrect={false}
 					onFocus={() => {
 						setFocused(true)
@@ -54,7 +54,7 @@ export const TextField = ({
 						setFocused(false)
 						onBlur?.()
 					}}
-					style={[styles.input, { fontFamily, fontSize, color: colors.text }]}
+					style={[styles.input, paint.ink.text, { fontFamily, fontSize }]}
 					{...input}
 				/>
 				{after}
