@@ -1,4 +1,4 @@
-import { useFormik } from 'formik'
+import isEqual from 'lodash/isEqual'
 import mapValues from 'lodash/mapValues'
 import pickBy from 'lodash/pickBy'
 import { useEffect, useEffectEvent, useState } from 'react'
@@ -19,8 +19,14 @@ export const chosen =
 /** A parser for a field that cannot be wrong. */
 export const asIs = value => ({ value })
 
+const NO_ATTEMPT = {}
+
+// One key for as long as the values stay the same, so that a retry creates nothing twice.
+const keys = new WeakMap()
+const keyOf = values => keys.get(values) ?? keys.set(values, newKey()).get(values)
+
 /**
- * A formik form whose `fields` are the parsers in `rules/`, by API field name: each is called with
+ * A form whose `fields` are the parsers in `rules/`, by API field name: each is called with
  * its text and all the values. `onSubmit(parsed, idempotencyKey, changed)` may throw, and `changed` is
  * the part of `parsed` that she has edited. A refusal lands on its field, which takes the focus, or else
  * in `error`. All that she typed stays. "Insufficient funds" is said only after asking the bank.
@@ -28,42 +34,20 @@ export const asIs = value => ({ value })
  * Spread `text(name)` on a text field and `choice(name)` on a choice.
  */
 export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
-	// One key for as long as the values stay the same, so that a retry creates nothing twice.
-	const [attempt, setAttempt] = useState()
+	const [untouched] = useState(() => ({ ...mapValues(fields, () => ''), ...initial }))
+	const [values, setValues] = useState(untouched)
+	// Her last try, unless it went through: `{isFaulty}`, `{isSending}` or `{values, error}`.
+	const [attempt, setAttempt] = useState(NO_ATTEMPT)
 	// A field that was sent once stays changed, since a write whose answer was lost may have stored it.
 	const [edited] = useState(() => new Set())
 	const [fundsCheck, setFundsCheck] = useState()
-	const read = values => mapValues(fields, (parse, name) => parse(values[name], values))
+	const read = () => mapValues(fields, (parse, name) => parse(values[name], values))
 
-	const formik = useFormik({
-		initialValues: { ...mapValues(fields, () => ''), ...initial },
-		validateOnBlur: false,
-		validate: values =>
-			Object.fromEntries(
-				Object.entries(read(values)).flatMap(([name, { problem, ...details }]) =>
-					problem ? [[name, { code: problem, details }]] : [],
-				),
-			),
-		onSubmit: async values => {
-			const key = attempt?.values === values ? attempt.key : newKey()
-			setAttempt({ values, key })
-			for (const name in fields) if (values[name] !== formik.initialValues[name]) edited.add(name)
-			const parsed = mapValues(read(values), 'value')
-			try {
-				await onSubmit(
-					parsed,
-					key,
-					pickBy(parsed, (value, name) => edited.has(name)),
-				)
-			} catch (error) {
-				setAttempt({ values, key, error })
-			}
-		},
-	})
-
-	const refusal = attempt?.values === formik.values ? attempt.error : undefined
+	const refusal = attempt.values === values ? attempt.error : undefined
+	const verdicts = attempt.isFaulty ? read() : {}
 	const errorOf = name => {
-		const error = (formik.submitCount > 0 && formik.errors[name]) || (refusal?.field === name && refusal)
+		const { problem, ...details } = verdicts[name] ?? {}
+		const error = problem ? { code: problem, details } : refusal?.field === name && refusal
 		return error ? errorMessage(error) : undefined
 	}
 
@@ -72,48 +56,65 @@ export const useForm = ({ fields, initial, onSubmit, offline = false }) => {
 	const focusFirstFault = useEffectEvent(() =>
 		[...inputs].find(([name, input]) => input && errorOf(name))?.[1].focus(),
 	)
-	useEffect(() => {
-		if (formik.submitCount > 0 && !formik.isSubmitting) focusFirstFault()
-	}, [formik.submitCount, formik.isSubmitting])
+	useEffect(() => void focusFirstFault(), [attempt])
 
-	const set = (name, value) => formik.setFieldValue(name, value)
+	const send = async () => {
+		const answers = read()
+		if (Object.values(answers).some(({ problem }) => problem)) return setAttempt({ isFaulty: true })
+
+		for (const name in fields) if (values[name] !== untouched[name]) edited.add(name)
+		const parsed = mapValues(answers, 'value')
+		const changed = pickBy(parsed, (value, name) => edited.has(name))
+		try {
+			const sending = onSubmit(parsed, keyOf(values), changed)
+			// A step that only leads to the next is never busy, so it is not drawn again on the way out.
+			if (sending?.then) {
+				setAttempt({ isSending: true })
+				await sending
+			}
+			setAttempt(NO_ATTEMPT)
+		} catch (error) {
+			setAttempt({ values, error })
+		}
+	}
 
 	// From an effect, so that the parsers have been given the new balance.
-	const submitAfterCheck = useEffectEvent(() => void formik.submitForm())
-	useEffect(() => void (fundsCheck === 'done' && submitAfterCheck()), [fundsCheck])
+	const sendAfterCheck = useEffectEvent(() => void send())
+	useEffect(() => void (fundsCheck === 'done' && sendAfterCheck()), [fundsCheck])
 
-	const busy = formik.isSubmitting || fundsCheck === 'asking'
+	const busy = Boolean(attempt.isSending) || fundsCheck === 'asking'
 	const submit = async () => {
 		if (busy || !(offline || connectivity.getState().online)) return
-		const { values } = formik
-		if (!Object.values(read(values)).some(({ problem }) => problem === 'insufficient_funds'))
-			return void formik.submitForm()
+		if (!Object.values(read()).some(({ problem }) => problem === 'insufficient_funds')) return send()
 		setFundsCheck('asking')
 		try {
 			await confirmFunds()
 			setFundsCheck('done')
 		} catch (error) {
-			setAttempt({ values, key: newKey(), error })
+			setAttempt({ values, error })
 			setFundsCheck(undefined)
 		}
 	}
 
+	const set = (name, value) =>
+		setValues(before => (before[name] === value ? before : { ...before, [name]: value }))
+
 	return {
-		values: formik.values,
+		values,
 		busy,
-		dirty: formik.dirty,
+		dirty: !isEqual(values, untouched),
 		error: refusal && !(refusal.field in fields) ? refusal : undefined,
 		set,
 		submit,
 		text: name => ({
-			value: formik.values[name],
+			value: values[name],
 			error: errorOf(name),
 			ref: input => void inputs.set(name, input),
 			onChangeText: text => set(name, text),
 			onSubmitEditing: submit,
 		}),
 		choice: name => ({
-			value: formik.values[name],
+			value: values[name],
 			error: errorOf(name),
 			onChange: value => set(name, value),
 		}),
