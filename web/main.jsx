@@ -6,6 +6,9 @@ import { PhoneApp } from './panel/PhoneApp'
 
 i18n.on('languageChanged', language => (document.documentElement.lang = language))
 
+// A browser would fetch each font on its first use, and leave her balance blank meanwhile.
+for (const font of document.fonts) font.load()
+
 createRoot(document.getElementById('app')).render(<App />)
 createRoot(document.getElementById('panel')).render(<Panel />)
 createRoot(document.getElementById('phone-app')).render(<PhoneApp />)

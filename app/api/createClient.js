@@ -28,7 +28,8 @@ const isFromApi = ({ status, data }) =>
  * `observe(listener)` hears `{request, error?, bankTime?, signedIn}` after every call.
  */
 export const createClient = options => {
-	const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, ...options })
+	// The token is no cookie, so no call need wait while a browser looks for one against forgery.
+	const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, withXSRFToken: false, ...options })
 	const listeners = new Set()
 	let token = null
 

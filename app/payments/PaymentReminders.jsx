@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
+import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatPesos } from '../../rules/money'
 import { homeQuery } from '../api/home'
@@ -39,7 +40,8 @@ const UnseenOperation = ({ operation, onPress }) => {
 export const PaymentReminders = () => {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const open = useOpenPayment()
+	// Home is beneath her while she pays, and must not hold up the request or the receipt.
+	const open = useDeferredValue(useOpenPayment())
 	const { attention = [] } = useQuery(homeQuery).data ?? {}
 	const unseen = open.outcome?.operation
 	const showOpen = () => navigation.navigate(ROUTES.UNCONFIRMED)

@@ -1,6 +1,7 @@
-import { useEffect } from 'react'
+import { memo, useDeferredValue, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import useLatestCallback from 'use-latest-callback'
 import { PIN_LENGTH } from '../../rules/pin'
 import { CORNERS, TARGET, usePaint, useIsShort } from '../theme'
 import { Icon, Text, Touchable } from './primitives'
@@ -19,32 +20,35 @@ const Key = ({ children, ...touchable }) => {
 	)
 }
 
-/** The app's own keys for a PIN, so that no system keyboard sees it or covers the screen. */
-export const PinKeys = ({ value, onChange, disabled }) => {
+const Keys = memo(({ onDigit, onDelete, disabled }) => {
 	const { t } = useTranslation()
-	useEffect(() => void (Platform.OS !== 'web' && Keyboard.dismiss()), [])
 	return (
 		<View style={styles.keys} {...keepFocus}>
 			{DIGITS.map(digit => (
-				<Key
-					key={digit}
-					aria-label={digit}
-					disabled={disabled}
-					onPress={() => value.length < PIN_LENGTH && onChange(value + digit)}
-				>
+				<Key key={digit} aria-label={digit} disabled={disabled} onPress={() => onDigit(digit)}>
 					<Text variant="title" maxFontSizeMultiplier={1.3}>
 						{digit}
 					</Text>
 				</Key>
 			))}
-			<Key
-				aria-label={t('common.deleteDigit')}
-				disabled={disabled}
-				onPress={() => onChange(value.slice(0, -1))}
-			>
+			<Key aria-label={t('common.deleteDigit')} disabled={disabled} onPress={onDelete}>
 				<Icon name="delete-left" tone="muted" size={20} />
 			</Key>
 		</View>
+	)
+})
+
+/** The app's own keys for a PIN, so that no system keyboard sees it or covers the screen. */
+export const PinKeys = ({ value, onChange, disabled = false }) => {
+	useEffect(() => void (Platform.OS !== 'web' && Keyboard.dismiss()), [])
+	const change = digits => !disabled && digits.length <= PIN_LENGTH && onChange(digits)
+	// No digit redraws the keys, and they fade only once the sixth has sent the PIN on its way.
+	return (
+		<Keys
+			onDigit={useLatestCallback(digit => change(value + digit))}
+			onDelete={useLatestCallback(() => change(value.slice(0, -1)))}
+			disabled={useDeferredValue(disabled)}
+		/>
 	)
 }
 
