@@ -35,6 +35,12 @@ test('every string that the app names exists', () => {
 	expect(named.filter(key => !get(STRINGS, key) && !get(STRINGS, `${key}_other`))).toEqual([])
 })
 
+test('every icon that the app names exists', () => {
+	const named = captures(sourcesIn('..'), /(?:\bicon(?:=|: )|<Icon(?:Disc)? name=)["']([\w-]+)/g)
+	expect(named.length).toBeGreaterThan(50)
+	expect(named.filter(name => !solidIcons[name])).toEqual([])
+})
+
 test.each(Object.entries(MOVEMENT_KINDS))(
 	'%s has its name in both languages, and an icon that exists',
 	(kind, { icon }) => {
