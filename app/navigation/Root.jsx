@@ -5,13 +5,17 @@ import { PayerProvider } from '../payments/PayerProvider'
 import { useSession } from '../session/session'
 import { dismissQuestion } from '../shell/ask'
 import { signedInNavigation } from '../shell/navigation'
+import { useIsPastFirstFrame } from '../ui'
 import { Navigator } from './Navigator'
 import { GATE_SCREENS, SIGNED_IN_SCREENS } from './screens'
 
 const SignedIn = ({ customerId }) => {
+	const wasOpen = useSession(session => session.wasOpen)
 	const [ready, setReady] = useState(false)
+	const isGateDrawn = useIsPastFirstFrame()
+	if (!wasOpen && !isGateDrawn) return null
 	return (
-		<PayerProvider customerId={customerId} ready={ready}>
+		<PayerProvider customerId={customerId} ready={ready && wasOpen}>
 			<Navigator ref={signedInNavigation} screens={SIGNED_IN_SCREENS} onReady={() => setReady(true)} />
 		</PayerProvider>
 	)
@@ -26,12 +30,13 @@ const dismissOverlays = (session, before) => {
 }
 
 /**
- * Her screens, and the gate that leads there. They are not mounted before she is first let in. After
- * that a lock only hides them, so that she comes back to her screen and to what she had typed.
+ * Her screens, and the gate that leads there. Their navigator is set up while she types her PIN, and stays
+ * empty until she is first let in. After that a lock only hides them, so that she comes back to her screen
+ * and to what she had typed.
  */
 export const Root = () => {
 	const status = useSession(session => session.status)
-	const customerId = useSession(session => session.wasOpen && session.user.id)
+	const customerId = useSession(session => session.user?.id)
 	const hidden = status !== 'open'
 	useEffect(() => useSession.subscribe(dismissOverlays), [])
 

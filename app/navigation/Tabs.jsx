@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useSession } from '../session/session'
 import { SPACE, usePaint } from '../theme'
 import { Icon, Text, Touchable } from '../ui'
 import { GuardedScreen } from './GuardedScreen'
@@ -11,13 +12,7 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
 	const { t } = useTranslation()
 	const { fill, edge } = usePaint()
 	return (
-		<View
-			role="tablist"
-			style={[
-				styles.bar,
-				fill.ground, edge.line, { paddingBottom: insets.bottom },
-			]}
-		>
+		<View role="tablist" style={[styles.bar, fill.ground, edge.line, { paddingBottom: insets.bottom }]}>
 			{tabs.map(({ route, name, icon }, at) => {
 				const selected = at === state.index
 				const tone = selected ? 'accent' : 'muted'
@@ -42,12 +37,14 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
 	)
 }
 
-/** Makes the screen that holds `tabs`, each `{route, name, icon, screen}`. */
+const TabContent = props => useSession(session => session.wasOpen) && <GuardedScreen {...props} />
+
+/** Makes the screen that holds `tabs`, each `{route, name, icon, screen}`. They are empty until she is let in. */
 export const createTabs = tabs => () => (
 	<Tab.Navigator tabBar={props => <TabBar tabs={tabs} {...props} />} screenOptions={{ headerShown: false }}>
 		{tabs.map(({ route, screen }) => (
 			<Tab.Screen key={route} name={route}>
-				{props => <GuardedScreen screen={screen} {...props} />}
+				{props => <TabContent screen={screen} {...props} />}
 			</Tab.Screen>
 		))}
 	</Tab.Navigator>

@@ -1,3 +1,4 @@
+export { BelowTheFold, useIsPastFirstFrame } from './BelowTheFold'
 export { Checkbox, Chips, Choices } from './Choices'
 export { Dialog } from './Dialog'
 export { DigitBoxes, PinBoxes } from './DigitBoxes'

@@ -6,15 +6,15 @@ import { runOn } from '../../testing/phones'
 import { FIXTURES, standIn } from '../../testing/standIn'
 import { useSession } from '../../session/session'
 
-// Her screens mount inside this provider, so it sees even a render that nothing waits for.
-const mockHerScreensRendered = jest.fn()
-jest.mock('../../payments/PayerProvider', () => {
-	const actual = jest.requireActual('../../payments/PayerProvider')
-	const PayerProvider = props => {
-		mockHerScreensRendered()
-		return <actual.PayerProvider {...props} />
+// It sees even a render that nothing waits for.
+const mockHomeRendered = jest.fn()
+jest.mock('../home/HomeScreen', () => {
+	const actual = jest.requireActual('../home/HomeScreen')
+	const HomeScreen = props => {
+		mockHomeRendered()
+		return <actual.HomeScreen {...props} />
 	}
-	return { ...actual, PayerProvider }
+	return { HomeScreen }
 })
 
 const cover = () => screen.queryByTestId('privacy-cover')
@@ -61,7 +61,7 @@ describe('when Android ends the activity and JavaScript lives on', () => {
 	}
 	// The activity resumes before React mounts, so the app does not hear it.
 	const reopen = async () => {
-		mockHerScreensRendered.mockClear()
+		mockHomeRendered.mockClear()
 		await returnToApp()
 		await startApp()
 		await atLock()
@@ -71,13 +71,13 @@ describe('when Android ends the activity and JavaScript lives on', () => {
 		await signIn()
 		await endActivity()
 		await reopen()
-		expect(mockHerScreensRendered).not.toHaveBeenCalled()
+		expect(mockHomeRendered).not.toHaveBeenCalled()
 		expect(cover()).toBeNull()
 		expect(focusManager.isFocused()).toBe(true)
 
 		await typePin(PIN)
 		await atHome()
-		expect(mockHerScreensRendered).toHaveBeenCalled()
+		expect(mockHomeRendered).toHaveBeenCalled()
 	})
 
 	test('an unlock that is answered after the activity ended does not open the next one', async () => {
@@ -94,7 +94,7 @@ describe('when Android ends the activity and JavaScript lives on', () => {
 		await opened
 
 		await reopen()
-		expect(mockHerScreensRendered).not.toHaveBeenCalled()
+		expect(mockHomeRendered).not.toHaveBeenCalled()
 	})
 
 	test('a question that was open is gone', async () => {
