@@ -12,12 +12,7 @@ import { useFreshness } from './freshness'
 const Banner = ({ offline, age }) => {
 	const { t } = useTranslation()
 	return (
-		<Inline
-			accessible
-			role="status"
-			aria-live="polite"
-			style={[styles.banner, usePaint().fill.warningTint]}
-		>
+		<Inline accessible role="status" aria-live="polite" style={[styles.banner, usePaint().fill.warningTint]}>
 			<Icon name={offline ? 'wifi' : 'clock'} tone="warning" size={14} />
 			<Stack gap="none" grow>
 				{offline && (
@@ -58,15 +53,15 @@ export const Page = ({ query, subtitle, ...screen }) => {
 	const { isOffline, isConfirmed, hasFailed, saidAt } = useFreshness(query)
 	const inTabs = use(BottomTabBarHeightContext) !== undefined
 	const [canGoBack] = useState(() => !inTabs && navigation.canGoBack())
-	const age = saidAt && t('common.lastUpdated', { time: formatDateTime(saidAt) })
 	const warns = isOffline || hasFailed
+	const age = (warns || !isConfirmed) && saidAt && t('common.lastUpdated', { time: formatDateTime(saidAt) })
 
 	return (
 		<Screen
 			inTabs={inTabs}
 			onBack={canGoBack ? navigation.goBack : undefined}
 			// In the header, where its going moves nothing under her thumb.
-			subtitle={subtitle || (!isConfirmed && !warns && age)}
+			subtitle={subtitle || (!warns && age)}
 			banner={warns && <Banner offline={isOffline} age={age} />}
 			{...screen}
 		/>

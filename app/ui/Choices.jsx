@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { CORNERS, SPACE, usePaint } from '../theme'
+import { useIsPastFirstFrame } from './BelowTheFold'
 import { FieldError, Icon, Inline, Stack, Text, Touchable } from './primitives'
 import { Row } from './Row'
 import { RowGroup } from './Section'
@@ -45,6 +46,8 @@ export const Choices = ({ options, value, onChange, ...labels }) => (
 	</Labelled>
 )
 
+const CHIPS_IN_SIGHT = 4
+
 const WrappingLine = ({ children }) => <Inline wrap>{children}</Inline>
 
 const ScrollingLine = ({ children }) => (
@@ -63,10 +66,11 @@ const ScrollingLine = ({ children }) => (
 export const Chips = ({ options, value, onChange, scroll, ...labels }) => {
 	const { fill } = usePaint()
 	const Line = scroll ? ScrollingLine : WrappingLine
+	const drawn = useIsPastFirstFrame() || !scroll ? options : options.slice(0, CHIPS_IN_SIGHT)
 	return (
 		<Labelled {...labels}>
 			<Line>
-				{options.map(option => {
+				{drawn.map(option => {
 					const on = option.value === value
 					return (
 						<Touchable

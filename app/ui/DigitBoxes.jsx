@@ -10,11 +10,7 @@ const Boxes = ({ value, secret, invalid, active = true }) => {
 	const { fill, edge } = usePaint()
 	const edgeAt = at => (invalid && edge.danger) || (active && at === value.length ? edge.action : edge.line)
 	return BOXES.map(at => (
-		<View
-			key={at}
-			aria-hidden
-			style={[styles.box, secret && styles.low, fill.card, edgeAt(at)]}
-		>
+		<View key={at} aria-hidden style={[styles.box, secret && styles.low, fill.card, edgeAt(at)]}>
 			{at < value.length && secret && <View style={[styles.dot, fill.text]} />}
 			{!secret && (
 				<Text variant="heading" maxFontSizeMultiplier={1.5}>

@@ -13,17 +13,20 @@ export const Fact = memo(({ label, value, detail, tone, strong }) => {
 	const labelWraps = !useIsTextLarge() && label.length > LONG_LABEL
 	if (!value) return null
 	return (
-		<View accessible role="group" aria-label={[label, value, detail].filter(Boolean).join(', ')}>
-			<View style={styles.line}>
-				<Text tone="muted" style={[styles.label, labelWraps && styles.wrapping]}>
-					{label}
-				</Text>
-				<Text variant={strong ? 'strong' : 'label'} tone={tone} align="right" style={styles.value}>
-					{value}
-				</Text>
-			</View>
+		<View
+			accessible
+			role="group"
+			aria-label={[label, value, detail].filter(Boolean).join(', ')}
+			style={styles.fact}
+		>
+			<Text tone="muted" style={[styles.label, labelWraps && styles.wrapping]}>
+				{label}
+			</Text>
+			<Text variant={strong ? 'strong' : 'label'} tone={tone} align="right" style={styles.value}>
+				{value}
+			</Text>
 			{Boolean(detail) && (
-				<Text variant="small" tone="muted" align="right">
+				<Text variant="small" tone="muted" align="right" style={styles.detail}>
 					{detail}
 				</Text>
 			)}
@@ -32,8 +35,9 @@ export const Fact = memo(({ label, value, detail, tone, strong }) => {
 })
 
 const styles = StyleSheet.create({
-	line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+	fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
 	label: { maxWidth: '100%' },
 	wrapping: { flexGrow: 1, flexBasis: '50%' },
+	detail: { width: '100%' },
 	value: { maxWidth: '100%', marginLeft: 'auto' },
 })

@@ -1,22 +1,26 @@
 import { FlashList } from '@shopify/flash-list'
-import { memo, useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { CORNERS, SPACE, usePaint } from '../theme'
+import { memo, useDeferredValue, useMemo, useState } from 'react'
+import { Dimensions, StyleSheet, View } from 'react-native'
+import { CORNERS, HEADER_HEIGHT, SPACE, usePaint } from '../theme'
+import { BelowTheFold } from './BelowTheFold'
 import { Stack } from './primitives'
 import { Divider, SectionTitle } from './Section'
 
 // FlashList's default on phones. In a browser it would draw twice as far.
 const DRAW_AHEAD = 250
-// About a screenful at once. The default is two rows at a time, with a layout after each.
-const FIRST_DRAW = { initialDrawBatchSize: 8 }
+const USUAL_ROW_HEIGHT = 68
+const NO_LINES = []
+
+const linesInSight = takenHeight =>
+	Math.max(0, Math.ceil((Dimensions.get('window').height - HEADER_HEIGHT - takenHeight) / USUAL_ROW_HEIGHT))
 
 const flatten = sections =>
 	sections
 		.filter(({ items }) => items.length)
 		.flatMap(({ title, items, row }, section) => [
-			{ key: `title:${section}`, title },
+			{ id: `title:${section}`, title },
 			...items.map((item, at) => ({
-				key: `${section}:${item.id}`,
+				id: `${section}:${item.id}`,
 				item,
 				row,
 				first: at === 0,
@@ -44,20 +48,50 @@ const Line = memo(({ title, item, row, first, last, formatTitle }) => {
  * Grouped rows that stay fast at any length, for a `list` screen. Each of `sections` is
  * `{title?, items, row(item)}`, and its items have ids. `empty` shows when there is no item at all.
  * `formatTitle` runs only for the titles in sight.
+ *
+ * FlashList lays its first screenful out several times over, so those lines are drawn with the header, and it
+ * is given the rest afterwards. `takenHeight` is roughly what `header` and the page's footer take of the screen.
  */
-export const List = ({ sections, header, footer, empty, refresh, formatTitle = String, ...props }) => {
+export const List = ({
+	sections,
+	header,
+	takenHeight = 0,
+	footer,
+	empty,
+	refresh,
+	formatTitle = String,
+	...props
+}) => {
+	const [firstCount] = useState(() => linesInSight(takenHeight))
 	const lines = useMemo(() => flatten(sections), [sections])
+	const rest = useDeferredValue(
+		useMemo(() => lines.slice(firstCount), [lines, firstCount]),
+		NO_LINES,
+	)
+	// Keyed by place, so that a search reuses them as FlashList does its own.
+	const draw = (line, place) => <Line key={place} {...line} formatTitle={formatTitle} />
+
 	return (
 		<FlashList
-			data={lines}
-			renderItem={({ item: { key, ...line } }) => <Line {...line} formatTitle={formatTitle} />}
-			keyExtractor={line => line.key}
+			data={rest}
+			renderItem={({ item }) => draw(item)}
+			keyExtractor={line => line.id}
 			getItemType={line => (line.row ? 'row' : 'title')}
-			ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
-			ListFooterComponent={footer ? <Stack style={styles.title}>{footer}</Stack> : null}
-			ListEmptyComponent={empty && <View style={styles.title}>{empty}</View>}
+			ListHeaderComponent={
+				<>
+					{header && <Stack>{header}</Stack>}
+					{lines.slice(0, firstCount).map(draw)}
+					{!lines.length && empty && <View style={styles.title}>{empty}</View>}
+				</>
+			}
+			ListFooterComponent={
+				footer ? (
+					<BelowTheFold>
+						<Stack style={styles.title}>{footer}</Stack>
+					</BelowTheFold>
+				) : null
+			}
 			drawDistance={DRAW_AHEAD}
-			overrideProps={FIRST_DRAW}
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.content}

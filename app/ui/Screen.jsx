@@ -53,7 +53,7 @@ export const Screen = ({
 	const [overflows, setOverflows] = useState(false)
 	const measure = changed => {
 		const { room, content } = Object.assign(heights.current, changed)
-		setOverflows(content > room + SPACE.md)
+		setOverflows(Boolean(footer) && content > room + SPACE.md)
 	}
 	const insets = useSafeAreaInsets()
 	const { ink, fill, edge } = usePaint()
@@ -85,10 +85,7 @@ export const Screen = ({
 					</ScrollView>
 				)}
 				{footer && (
-					<Stack
-						gap="sm"
-						style={[styles.footer, passesBeneath ? edge.line : edge.ground]}
-					>
+					<Stack gap="sm" style={[styles.footer, passesBeneath ? edge.line : edge.ground]}>
 						{footer}
 					</Stack>
 				)}

@@ -44,6 +44,7 @@ export const AccountScreen = ({ route }) => {
 	const { accountId } = route.params
 	const accounts = useQuery(accountsQuery)
 	const account = accounts.data?.find(({ id }) => id === accountId)
+	const isSavings = account?.type === 'savings'
 	const [filters, setFilters] = useState({})
 	const pages = usePages(accountMovementsQuery(accountId, filters))
 
@@ -60,9 +61,10 @@ export const AccountScreen = ({ route }) => {
 				dateField="postedAt"
 				row={row}
 				emptyTitle={t('movements.empty')}
+				takenHeight={isSavings ? 420 : 110}
 				header={
 					<>
-						{account?.type === 'savings' && <AccountSummary account={account} />}
+						{isSavings && <AccountSummary account={account} />}
 						<MovementFilters filters={filters} onChange={setFilters} />
 					</>
 				}

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BalanceHero, useBalanceFormat } from '../../shell'
 import { Button, Card, Fact, Stack, Text } from '../../ui'
@@ -31,7 +31,7 @@ const InterbankKey = ({ value }) => {
 }
 
 /** What is available, why that differs from the balance, and the numbers to be paid at. */
-export const AccountSummary = ({ account }) => {
+export const AccountSummary = memo(({ account }) => {
 	const { t } = useTranslation()
 	const formatBalance = useBalanceFormat()
 	const { availableCents, balanceCents, pocketedCents, heldCents, status } = account
@@ -51,4 +51,4 @@ export const AccountSummary = ({ account }) => {
 			</Card>
 		</>
 	)
-}
+})

@@ -14,7 +14,7 @@ const dateOf = (item, field) => dates.get(item) ?? dates.set(item, bankDate(item
  * The records of `usePages`, grouped by the bank date of their `dateField`. More load as she nears the
  * end. Pass a `row` that is declared outside the component.
  */
-export const DatedList = ({ pages: { query, refresh }, dateField, row, header, emptyTitle }) => {
+export const DatedList = ({ pages: { query, refresh }, dateField, row, emptyTitle, ...list }) => {
 	const { t } = useTranslation()
 	const sections = useMemo(() => {
 		const items = query.data?.pages.flatMap(page => page.items)
@@ -25,7 +25,7 @@ export const DatedList = ({ pages: { query, refresh }, dateField, row, header, e
 
 	return (
 		<List
-			header={header}
+			{...list}
 			refresh={refresh}
 			sections={sections}
 			formatTitle={formatDate}

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { addDays, parseDate } from '../../../rules/calendar'
 import { bankToday } from '../../api/client'
@@ -30,7 +30,7 @@ const DateRange = ({ onChange }) => {
 }
 
 /** Edits `filters`, the `{direction, from, to}` of a movements query. */
-export const MovementFilters = ({ filters, onChange }) => {
+export const MovementFilters = memo(({ filters, onChange }) => {
 	const { t } = useTranslation()
 	const [period, setPeriod] = useState('all')
 	const options = (group, values) => values.map(value => ({ value, label: t(`movements.${group}.${value}`) }))
@@ -64,4 +64,4 @@ export const MovementFilters = ({ filters, onChange }) => {
 			{period === 'custom' && <DateRange onChange={setRange} />}
 		</Stack>
 	)
-}
+})

@@ -90,6 +90,7 @@ export const BillersScreen = ({ navigation }) => {
 						/>
 					</>
 				}
+				takenHeight={130}
 				sections={[
 					{ title: t('payees.saved'), items: shown.filter(({ payee }) => payee), row },
 					{ title: t('bills.catalog'), items: shown.filter(({ payee }) => !payee), row },

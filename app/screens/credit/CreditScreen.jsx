@@ -4,7 +4,8 @@ import { loanQuery } from '../../api/accounts'
 import { useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Loaded, Page, usePullToRefresh, WriteButton } from '../../shell'
-import { Button, List } from '../../ui'
+import { BelowTheFold, Button, List } from '../../ui'
+import { GroupPicture } from './GroupPicture'
 import { InstallmentRow } from './InstallmentRow'
 import { LoanSummary } from './LoanSummary'
 
@@ -18,12 +19,15 @@ export const CreditScreen = ({ navigation, route }) => {
 	const summary = () => (
 		<>
 			<LoanSummary loan={loan} />
-			<Button
-				kind="plain"
-				icon="receipt"
-				label={t('movements.ofLoan')}
-				onPress={() => navigation.navigate(ROUTES.ACCOUNT, { accountId })}
-			/>
+			<BelowTheFold>
+				{loan.group?.memberCount > 0 && <GroupPicture name={loan.groupName} group={loan.group} />}
+				<Button
+					kind="plain"
+					icon="receipt"
+					label={t('movements.ofLoan')}
+					onPress={() => navigation.navigate(ROUTES.ACCOUNT, { accountId })}
+				/>
+			</BelowTheFold>
 		</>
 	)
 
@@ -46,6 +50,7 @@ export const CreditScreen = ({ navigation, route }) => {
 			<List
 				refresh={usePullToRefresh(query)}
 				header={<Loaded query={query}>{summary}</Loaded>}
+				takenHeight={800}
 				sections={[{ title: t('credit.schedule'), items: loan?.installments ?? [], row }]}
 			/>
 		</Page>

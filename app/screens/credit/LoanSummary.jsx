@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native'
 import { installmentsOn } from '../../payments'
 import { BalanceHero, useBalanceFormat } from '../../shell'
 import { Card, Fact, ProgressBar, Stack, Text } from '../../ui'
-import { GroupPicture } from './GroupPicture'
 import { isFinished, LoanStanding } from './LoanStanding'
 
 /** The bar counts what is paid. The calendar is only named above it. */
@@ -56,7 +55,7 @@ const Owed = ({ loan }) => {
 	)
 }
 
-/** All that the credit screen says above the schedule. */
+/** What is due now, and the loan's figures. */
 export const LoanSummary = ({ loan }) => {
 	const { t } = useTranslation()
 	const formatBalance = useBalanceFormat()
@@ -73,7 +72,6 @@ export const LoanSummary = ({ loan }) => {
 				<Fact label={t('credit.original')} value={formatBalance(loan.originalCents)} />
 				<Fact label={t('credit.kind')} value={t(`credit.kinds.${loan.kind}`)} />
 			</Card>
-			{loan.group?.memberCount > 0 && <GroupPicture name={loan.groupName} group={loan.group} />}
 		</>
 	)
 }

@@ -4,7 +4,7 @@ import { homeQuery } from '../../api/home'
 import { TYPE_ICONS, PaymentReminders, useMoneyActions } from '../../payments'
 import { ROUTES } from '../../routes'
 import { Page } from '../../shell'
-import { Row, RowGroup } from '../../ui'
+import { BelowTheFold, Row, RowGroup } from '../../ui'
 import { QUICK_ACTIONS } from './actions'
 
 const OPERATIONS = [...QUICK_ACTIONS, { name: 'donate', icon: TYPE_ICONS.donation, route: ROUTES.DONATE }]
@@ -36,16 +36,18 @@ export const PaymentsScreen = ({ navigation }) => {
 					/>
 				))}
 			</RowGroup>
-			<RowGroup title={t('home.manage')}>
-				{RECORDS.map(({ name, icon, route }) => (
-					<Row
-						key={name}
-						icon={icon}
-						title={t(`actions.${name}`)}
-						onPress={() => navigation.navigate(route)}
-					/>
-				))}
-			</RowGroup>
+			<BelowTheFold>
+				<RowGroup title={t('home.manage')}>
+					{RECORDS.map(({ name, icon, route }) => (
+						<Row
+							key={name}
+							icon={icon}
+							title={t(`actions.${name}`)}
+							onPress={() => navigation.navigate(route)}
+						/>
+					))}
+				</RowGroup>
+			</BelowTheFold>
 		</Page>
 	)
 }

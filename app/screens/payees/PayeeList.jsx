@@ -18,6 +18,7 @@ export const PayeeList = ({ kind, payees, header, title, emptyMessage, onPick })
 					{payees.searchable && <SearchField label={t('common.search')} {...payees.field} />}
 				</>
 			}
+			takenHeight={payees.searchable ? 170 : 100}
 			sections={[
 				{
 					title,

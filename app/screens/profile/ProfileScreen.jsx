@@ -12,7 +12,7 @@ import { herDetailsQuery } from '../../session/profile'
 import { useSession } from '../../session/session'
 import { Page } from '../../shell'
 import { useColors } from '../../theme'
-import { Button, Chips, IconDisc, Inline, Row, RowGroup, Section, Stack, Text } from '../../ui'
+import { BelowTheFold, Button, Chips, IconDisc, Inline, Row, RowGroup, Section, Stack, Text } from '../../ui'
 import { offerBiometrics, turnOffBiometrics } from '../access/biometrics'
 import { confirmSignOut } from '../access/confirmSignOut'
 import { LegalLinks } from './LegalLinks'
@@ -84,32 +84,34 @@ export const ProfileScreen = ({ navigation }) => {
 				{(hasSensor || biometrics) && <BiometricsRow on={biometrics} />}
 			</RowGroup>
 
-			<Section title={t('profile.language')}>
-				<Chips
-					hideLabel
-					label={t('profile.language')}
-					options={LANGUAGES.map(value => ({ value, label: t(`profile.languages.${value}`) }))}
-					value={i18n.language}
-					onChange={chooseLanguage}
-				/>
-			</Section>
+			<BelowTheFold>
+				<Section title={t('profile.language')}>
+					<Chips
+						hideLabel
+						label={t('profile.language')}
+						options={LANGUAGES.map(value => ({ value, label: t(`profile.languages.${value}`) }))}
+						value={i18n.language}
+						onChange={chooseLanguage}
+					/>
+				</Section>
 
-			<RowGroup title={t('profile.more')}>
-				<Row icon="location-dot" {...link('finder', ROUTES.FINDER)} />
-				<Row icon="piggy-bank" {...link('openAccount', ROUTES.OPEN_ACCOUNT)} />
-				<Row
-					icon="user-slash"
-					tone="danger"
-					detail={deletion && t('deletion.open')}
-					{...link('deletion', ROUTES.DATA_DELETION)}
-				/>
-			</RowGroup>
-			<LegalLinks />
+				<RowGroup title={t('profile.more')}>
+					<Row icon="location-dot" {...link('finder', ROUTES.FINDER)} />
+					<Row icon="piggy-bank" {...link('openAccount', ROUTES.OPEN_ACCOUNT)} />
+					<Row
+						icon="user-slash"
+						tone="danger"
+						detail={deletion && t('deletion.open')}
+						{...link('deletion', ROUTES.DATA_DELETION)}
+					/>
+				</RowGroup>
+				<LegalLinks />
 
-			<Button kind="danger" label={t('signIn.signOut')} onPress={confirmSignOut} />
-			<Text variant="small" tone="muted" align="center">
-				{t('profile.version', { version: config.version })}
-			</Text>
+				<Button kind="danger" label={t('signIn.signOut')} onPress={confirmSignOut} />
+				<Text variant="small" tone="muted" align="center">
+					{t('profile.version', { version: config.version })}
+				</Text>
+			</BelowTheFold>
 		</Page>
 	)
 }

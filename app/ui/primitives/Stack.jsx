@@ -10,10 +10,7 @@ export const Stack = ({ gap = 'md', center, grow, style, ...props }) => (
 
 /** Children side by side. With `wrap` they go on to a new line when large text leaves no room. */
 export const Inline = ({ gap = 'sm', wrap, spread, style, ...props }) => (
-	<View
-		style={[styles.inline, GAPS[gap], wrap && styles.wrap, spread && styles.spread, style]}
-		{...props}
-	/>
+	<View style={[styles.inline, GAPS[gap], wrap && styles.wrap, spread && styles.spread, style]} {...props} />
 )
 
 const styles = StyleSheet.create({

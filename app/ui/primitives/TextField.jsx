@@ -33,13 +33,7 @@ export const TextField = ({
 					{label}
 				</Text>
 			)}
-			<Inline
-				style={[
-					styles.box,
-					paint.fill.card, paint.edge[edge],
-					after && styles.flush,
-				]}
-			>
+			<Inline style={[styles.box, paint.fill.card, paint.edge[edge], after && styles.flush]}>
 				{before}
 				<TextInput
 					aria-label={label}
