@@ -1,18 +1,14 @@
 import { render, screen } from '@testing-library/react-native'
-import * as React from 'react'
-import { StyleSheet } from 'react-native'
+import React from 'react'
+import native, { StyleSheet } from 'react-native'
 
 // Both choose their font as they load.
 const loadedOn = system => {
-	const native = require('react-native')
 	const Platform = { OS: system, select: by => by[system] ?? by.default }
-	let modules
-	jest.isolateModules(() => {
-		jest.doMock('react', () => React)
-		jest.doMock('react-native', () => Object.create(native, { Platform: { value: Platform } }))
-		modules = { ...require('./Icon'), ...require('@react-native-vector-icons/fontawesome6/static') }
-	})
-	return modules
+	jest.resetModules()
+	jest.doMock('react', () => React)
+	jest.doMock('react-native', () => Object.create(native, { Platform: { value: Platform } }))
+	return { ...require('./Icon'), ...require('@react-native-vector-icons/fontawesome6/static') }
 }
 
 const drawn = element => {
