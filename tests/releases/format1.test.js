@@ -18,12 +18,12 @@ import { bodyOf, eventually, httpClient, PIN, verdict } from '../support/client.
 import { openTestDatabase } from '../support/database.js'
 import { startStandIns } from '../support/live.js'
 import { startTestSandbox } from '../support/sandbox.js'
+import { restoreFormat1 } from './restoreFormat1.js'
 
-const read = name => readFileSync(new URL(`format1/${name}`, import.meta.url), 'utf8')
-const known = JSON.parse(read('known.json'))
+const known = JSON.parse(readFileSync(new URL('format1/known.json', import.meta.url), 'utf8'))
 
 const restore = async db => {
-	await db.transaction().execute(transaction => sql.raw(read('database.sql')).execute(transaction))
+	await restoreFormat1(db)
 	// Back to that day, when its tokens and codes were still good.
 	await db
 		.updateTable('sandbox.state')
