@@ -1,11 +1,7 @@
 import { z } from 'zod'
-import {
-	createAsCustomer,
-	writeAsCustomer,
-	writeDespiteLockOut,
-} from '../../banking/access/writeAsCustomer.js'
+import { writeAsCustomer, writeDespiteLockOut } from '../../banking/access/writeAsCustomer.js'
 import { findOwn } from '../../banking/customers/findOwn.js'
-import { describeDebit, listDebits, setDebitStatus } from '../../banking/debits/authorizations.js'
+import { addDebit, listDebits, setDebitStatus } from '../../banking/debits/authorizations.js'
 import { listCharges } from '../../banking/debits/charges.js'
 import { pageQuery } from '../../platform/db/paging.js'
 import { callerOf } from '../http/caller.js'
@@ -28,13 +24,7 @@ export const debitRoutes = async (app, { context }) => {
 				response: createdOrRepeated(DirectDebit),
 			},
 		},
-		async (request, reply) =>
-			sendCreated(
-				reply,
-				await createAsCustomer(context, callerOf(request), 'directDebits', (books, customer) =>
-					describeDebit(books, customer, request.body),
-				),
-			),
+		async (request, reply) => sendCreated(reply, await addDebit(context, callerOf(request), request.body)),
 	)
 
 	app.get(

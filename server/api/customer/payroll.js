@@ -1,5 +1,4 @@
-import { createAsCustomer } from '../../banking/access/writeAsCustomer.js'
-import { describePayrollRequest, listPayrollRequests } from '../../banking/payroll/requests.js'
+import { addPayrollRequest, listPayrollRequests } from '../../banking/payroll/requests.js'
 import { callerOf } from '../http/caller.js'
 import { createdOrRepeated, listOf, sendCreated } from '../http/fields.js'
 import { NewPayrollRequest, PayrollRequest, payrollView } from '../schemas/payroll.js'
@@ -26,12 +25,7 @@ export const payrollRoutes = async (app, { context }) => {
 			},
 		},
 		async (request, reply) => {
-			const { record, created } = await createAsCustomer(
-				context,
-				callerOf(request),
-				'payrollRequests',
-				(books, customer) => describePayrollRequest(context, books, customer, request.body),
-			)
+			const { record, created } = await addPayrollRequest(context, callerOf(request), request.body)
 			return sendCreated(reply, { record: payrollView(record), created })
 		},
 	)

@@ -1,8 +1,7 @@
 import { z } from 'zod'
 import { parsePocketName } from '../../../rules/text.js'
-import { createAsCustomer } from '../../banking/access/writeAsCustomer.js'
 import { closePocket } from '../../banking/pockets/close.js'
-import { describePocket, openPockets } from '../../banking/pockets/describe.js'
+import { addPocket, openPockets } from '../../banking/pockets/pockets.js'
 import { id } from '../../platform/identifiers.js'
 import { callerOf } from '../http/caller.js'
 import {
@@ -45,13 +44,7 @@ export const pocketRoutes = async (app, { context }) => {
 	app.post(
 		'/pockets',
 		{ schema: { summary: 'Create a pocket', body: NewPocket, response: createdOrRepeated(Pocket) } },
-		async (request, reply) =>
-			sendCreated(
-				reply,
-				await createAsCustomer(context, callerOf(request), 'pockets', (books, customer) =>
-					describePocket(books, customer, request.body),
-				),
-			),
+		async (request, reply) => sendCreated(reply, await addPocket(context, callerOf(request), request.body)),
 	)
 
 	app.post(

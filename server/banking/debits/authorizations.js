@@ -7,6 +7,7 @@ import {
 } from '../../../rules/directDebits.js'
 import { nameKey } from '../../../rules/order.js'
 import { Refusal, valueOf } from '../../platform/refusal.js'
+import { createAsCustomer } from '../access/writeAsCustomer.js'
 import { payingAccount } from '../accounts/open.js'
 import { readCatalog } from '../catalog/store.js'
 import { findOwn } from '../customers/findOwn.js'
@@ -37,7 +38,7 @@ const refuseDuplicate = (debits, { creditorKey, referenceKey }) => {
 }
 
 /** The columns of a new direct debit. The caller holds her lock, which covers her direct debits. */
-export const describeDebit = async (books, customer, wanted) => {
+const describeDebit = async (books, customer, wanted) => {
 	const { accountId, maxCents } = wanted
 	payingAccount(await findOwn(books.db, 'accounts', customer, accountId, 'accountId'), 'accountId')
 	const startDate = valueOf(parseStartDate(wanted.startDate, books.today), 'startDate')
@@ -52,6 +53,12 @@ export const describeDebit = async (books, customer, wanted) => {
 		throw new Refusal(422, 'too_many_direct_debits', 'Cancel a direct debit before you add another')
 	return { accountId, creditorName, reference, ...keys, maxCents, startDate, status: 'active' }
 }
+
+/** Authorizes a direct debit. Answers `{record, created}`. */
+export const addDebit = (context, caller, wanted) =>
+	createAsCustomer(context, caller, 'directDebits', (books, customer) =>
+		describeDebit(books, customer, wanted),
+	)
 
 /** Suspends, resumes or cancels one of her direct debits. Cancelling is final. */
 export const setDebitStatus = async (books, customer, id, status) => {

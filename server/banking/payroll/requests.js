@@ -2,6 +2,7 @@ import { ownAccountNumber } from '../../../rules/destinations.js'
 import { isOpenPayrollRequest, parseBankName } from '../../../rules/payroll.js'
 import { findById } from '../../platform/db/findById.js'
 import { Refusal, valueOf } from '../../platform/refusal.js'
+import { createAsCustomer } from '../access/writeAsCustomer.js'
 import { accountsOf, isActiveSavings, payingAccount } from '../accounts/open.js'
 import { bankOfKey } from '../catalog/banks.js'
 import { findOwn } from '../customers/findOwn.js'
@@ -27,7 +28,7 @@ const receivingAccount = async (db, customer, accountId) => {
 }
 
 /** The columns of a new request. The caller holds her lock, which covers her requests. */
-export const describePayrollRequest = async (context, books, customer, wanted) => {
+const describePayrollRequest = async (context, books, customer, wanted) => {
 	const { employerName, originInterbankKey } = wanted
 	const account = await receivingAccount(books.db, customer, wanted.accountId)
 	if (ownAccountNumber(context.config.keyPrefix, originInterbankKey)) {
@@ -49,6 +50,12 @@ export const describePayrollRequest = async (context, books, customer, wanted) =
 		updatedAt: books.now,
 	}
 }
+
+/** Asks for her salary to come here. Answers `{record, created}`. */
+export const addPayrollRequest = (context, caller, wanted) =>
+	createAsCustomer(context, caller, 'payrollRequests', (books, customer) =>
+		describePayrollRequest(context, books, customer, wanted),
+	)
 
 /** Moves a request on. Approval and rejection are final, so a late or contrary report changes nothing. */
 export const setPayrollStatus = async (books, id, { status, reason = null }) => {

@@ -1,5 +1,6 @@
 import { nameKey } from '../../../rules/order.js'
 import { Refusal, ruleRefusal } from '../../platform/refusal.js'
+import { createAsCustomer } from '../access/writeAsCustomer.js'
 import { payingAccount } from '../accounts/open.js'
 import { findOwn } from '../customers/findOwn.js'
 
@@ -16,7 +17,7 @@ export const openPockets = (db, customer) =>
 		.execute()
 
 /** The columns of a new pocket. Throws the refusal if she cannot have it. */
-export const describePocket = async (books, customer, { accountId, name, goalCents, targetDate }) => {
+const describePocket = async (books, customer, { accountId, name, goalCents, targetDate }) => {
 	payingAccount(await findOwn(books.db, 'accounts', customer, accountId, 'accountId'), 'accountId')
 	if (targetDate && targetDate < books.today) throw ruleRefusal('date_past', 'targetDate')
 
@@ -28,3 +29,7 @@ export const describePocket = async (books, customer, { accountId, name, goalCen
 		throw new Refusal(422, 'too_many_pockets', 'Close a pocket before you add another')
 	return { accountId, name, nameKey: nameKey(name), goalCents, targetDate, status: 'open' }
 }
+
+/** Creates a pocket. Answers `{record, created}`. */
+export const addPocket = (context, caller, wanted) =>
+	createAsCustomer(context, caller, 'pockets', (books, customer) => describePocket(books, customer, wanted))
