@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { memo, useDeferredValue, useMemo, useState } from 'react'
+import { memo, useEffect, useMemo, useState } from 'react'
 import { Dimensions, StyleSheet, View } from 'react-native'
 import { CORNERS, HEADER_HEIGHT, SPACE, usePaint } from '../theme'
 import { BelowTheFold } from './BelowTheFold'
@@ -9,10 +9,21 @@ import { Divider, SectionTitle } from './Section'
 // FlashList's default on phones. In a browser it would draw twice as far.
 const DRAW_AHEAD = 250
 const USUAL_ROW_HEIGHT = 68
-const NO_LINES = []
+// Long enough for a slow phone to paint the first lines.
+const REST_AFTER_MS = 150
 
 const linesInSight = takenHeight =>
 	Math.max(0, Math.ceil((Dimensions.get('window').height - HEADER_HEIGHT - takenHeight) / USUAL_ROW_HEIGHT))
+
+// Not `useDeferredValue`: FlashList changes its own state as it renders, so no render of new data may be abandoned.
+const useRestOf = (lines, firstCount) => {
+	const [rest, setRest] = useState([])
+	useEffect(() => {
+		const timer = setTimeout(() => setRest(lines.slice(firstCount)), REST_AFTER_MS)
+		return () => clearTimeout(timer)
+	}, [lines, firstCount])
+	return rest
+}
 
 const flatten = sections =>
 	sections
@@ -64,10 +75,7 @@ export const List = ({
 }) => {
 	const [firstCount] = useState(() => linesInSight(takenHeight))
 	const lines = useMemo(() => flatten(sections), [sections])
-	const rest = useDeferredValue(
-		useMemo(() => lines.slice(firstCount), [lines, firstCount]),
-		NO_LINES,
-	)
+	const rest = useRestOf(lines, firstCount)
 	// Keyed by place, so that a search reuses them as FlashList does its own.
 	const draw = (line, place) => <Line key={place} {...line} formatTitle={formatTitle} />
 

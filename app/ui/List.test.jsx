@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native'
+import { render, screen, waitFor } from '@testing-library/react-native'
 import range from 'lodash/range'
 import { useLayoutEffect } from 'react'
 import { Dimensions } from 'react-native'
@@ -20,16 +20,16 @@ const listOf = (ids, props) => (
 	/>
 )
 
-test('every row shows once and in order, however the list grows and shrinks', () => {
+test('every row shows once and in order, however the list grows and shrinks', async () => {
 	render(listOf([]))
 	for (const ids of [range(9), range(2), range(3), range(4), range(8, 0), []]) {
 		screen.rerender(listOf(ids))
-		expect(shownRows()).toEqual(rowsNamed(ids))
+		await waitFor(() => expect(shownRows()).toEqual(rowsNamed(ids)))
 		expect(Boolean(screen.queryByText('Nothing matches'))).toBe(ids.length === 0)
 	}
 })
 
-test('the first frame draws only the lines in sight', () => {
+test('the first frame draws only the lines in sight', async () => {
 	const drawn = new Set()
 	let inFirstFrame
 	const Watcher = ({ children }) => {
@@ -41,5 +41,5 @@ test('the first frame draws only the lines in sight', () => {
 
 	render(<Watcher>{listOf([], { sections })}</Watcher>)
 	expect(inFirstFrame).toEqual([0, 1, 2])
-	expect(screen.getByText('Row 3')).toBeOnTheScreen()
+	expect(await screen.findByText('Row 3')).toBeOnTheScreen()
 })
