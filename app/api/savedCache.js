@@ -26,6 +26,14 @@ const withItsClock = saved => {
 	return saved
 }
 
+// Only a list's first page is kept, so a further one changes nothing.
+const changesWhatIsKept = ({ type, action, query }) => {
+	const isFurtherPage = !action?.manual && query.state.fetchMeta?.fetchMore
+	return (
+		(type === 'removed' || (action?.type === 'success' && !isFurtherPage)) && KEPT_QUERIES.predicate(query)
+	)
+}
+
 let stopSaving
 
 /** Loads a customer's kept queries, and keeps them from now on. Another version's are dropped. */
@@ -58,9 +66,7 @@ export const openCache = async customerId => {
 		maxWait: SAVE_AFTER_MS,
 	})
 	// Not the library's subscription, which saves everything whenever any query so much as starts.
-	const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
-		if ((action?.type === 'success' || type === 'removed') && KEPT_QUERIES.predicate(query)) save()
-	})
+	const unsubscribe = queryClient.getQueryCache().subscribe(event => changesWhatIsKept(event) && save())
 	stopSaving = () => {
 		isOpen = false
 		unsubscribe()

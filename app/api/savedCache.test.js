@@ -1,3 +1,4 @@
+import { InfiniteQueryObserver } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
 import { storage } from '../device/storage'
 import { FIXTURES, HOME } from '../testing/standIn'
@@ -8,6 +9,7 @@ import { openCache, wipeCache } from './savedCache'
 
 const savedText = async () => JSON.stringify(await storage.read('cache:her'))
 const untilSaved = text => waitFor(async () => expect(await savedText()).toContain(text))
+const pastAnySave = () => new Promise(resolve => setTimeout(resolve, 1500))
 const { accounts } = HOME
 
 beforeEach(() => openCache('her'))
@@ -44,9 +46,27 @@ test('what was kept comes back with its time, and is stale', async () => {
 	})
 })
 
+test('a further page of a list saves nothing, and a new first page does', async () => {
+	let reads = 0
+	const list = new InfiniteQueryObserver(queryClient, {
+		...operationsQuery,
+		queryFn: () => ({ items: [{ reference: `read ${++reads}` }], nextCursor: 'more' }),
+	})
+	await list.refetch()
+	await untilSaved('read 1')
+	await storage.remove('cache:her')
+
+	await list.fetchNextPage()
+	await pastAnySave()
+	expect(await storage.read('cache:her')).toBeNull()
+
+	await list.refetch()
+	await untilSaved('read 3')
+})
+
 test('a save that was waiting its turn does not bring back a wiped cache', async () => {
 	queryClient.setQueryData(homeQuery.queryKey, HOME)
 	await wipeCache('her')
-	await new Promise(resolve => setTimeout(resolve, 1500))
+	await pastAnySave()
 	expect(await storage.read('cache:her')).toBeNull()
 })
