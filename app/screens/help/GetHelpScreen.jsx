@@ -8,7 +8,7 @@ import { useOnline } from '../../session/connectivity'
 import { useSession } from '../../session/session'
 import { lockoutLeftMs } from '../../session/unlock'
 import { Page } from '../../shell'
-import { Chips, Notice, Row, RowGroup } from '../../ui'
+import { BelowTheFold, Chips, Notice, Row, RowGroup } from '../../ui'
 import { askForCallback } from './askForCallback'
 import { HelpActions } from './HelpActions'
 import { CallbackPromise, AttemptNotice, EndedNotice, StandingAdvice } from './notices'
@@ -89,15 +89,17 @@ export const GetHelpScreen = ({ navigation, route: { params = {} } }) => {
 				/>
 			)}
 			<StandingAdvice />
-			<RowGroup>
-				<Row
-					icon="location-dot"
-					title={t('help.findBranch')}
-					detail={t('help.findBranchHint')}
-					onPress={() => navigation.navigate(ROUTES.FINDER)}
-				/>
-			</RowGroup>
-			{!discreet && <PastCallbacks callbacks={query.data} />}
+			<BelowTheFold>
+				<RowGroup>
+					<Row
+						icon="location-dot"
+						title={t('help.findBranch')}
+						detail={t('help.findBranchHint')}
+						onPress={() => navigation.navigate(ROUTES.FINDER)}
+					/>
+				</RowGroup>
+				{!discreet && <PastCallbacks callbacks={query.data} />}
+			</BelowTheFold>
 		</Page>
 	)
 }
