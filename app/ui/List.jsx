@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { memo, useEffect, useMemo, useState } from 'react'
+import { memo, useCallback, useEffect, useMemo, useState } from 'react'
 import { Dimensions, StyleSheet, View } from 'react-native'
 import { CORNERS, HEADER_HEIGHT, SPACE, usePaint } from '../theme'
 import { BelowTheFold } from './BelowTheFold'
@@ -58,7 +58,7 @@ const Line = memo(({ title, item, row, first, last, formatTitle }) => {
 /**
  * Grouped rows that stay fast at any length, for a `list` screen. Each of `sections` is
  * `{title?, items, row(item)}`, and its items have ids. `empty` shows when there is no item at all.
- * `formatTitle` runs only for the titles in sight.
+ * `formatTitle` runs only for the titles in sight. A row is drawn again only if its item or `row` changes.
  *
  * FlashList lays its first screenful out several times over, so those lines are drawn with the header, and it
  * is given the rest afterwards. `takenHeight` is roughly what `header` and the page's footer take of the screen.
@@ -77,12 +77,16 @@ export const List = ({
 	const lines = useMemo(() => flatten(sections), [sections])
 	const rest = useRestOf(lines, firstCount)
 	// Keyed by place, so that a search reuses them as FlashList does its own.
-	const draw = (line, place) => <Line key={place} {...line} formatTitle={formatTitle} />
+	const draw = useCallback(
+		(line, place) => <Line key={place} {...line} formatTitle={formatTitle} />,
+		[formatTitle],
+	)
+	const renderItem = useCallback(({ item }) => draw(item), [draw])
 
 	return (
 		<FlashList
 			data={rest}
-			renderItem={({ item }) => draw(item)}
+			renderItem={renderItem}
 			keyExtractor={line => line.id}
 			getItemType={line => (line.row ? 'row' : 'title')}
 			ListHeaderComponent={

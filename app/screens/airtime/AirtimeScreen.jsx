@@ -50,6 +50,7 @@ export const AirtimeScreen = ({ navigation }) => {
 				kind="airtime"
 				payees={payees}
 				header={header}
+				takenHeight={230}
 				title={t('payees.saved')}
 				emptyMessage={t('airtime.emptyMessage')}
 				onPick={payee => topUp(payee.destination)}

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import uniqBy from 'lodash/uniqBy'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { sortByName } from '../../../rules/order'
 import { formatPhone, parsePhone } from '../../../rules/phone'
@@ -36,13 +37,16 @@ export const ContactsScreen = ({ navigation }) => {
 		? { title: t('common.noMatches') }
 		: { title: t(`airtime.noContacts.${problem}`), message: t('airtime.typeInstead') }
 
-	const row = ({ name, phone }) => (
-		<Row
-			icon="user"
-			title={name || formatPhone(phone)}
-			detail={name && formatPhone(phone)}
-			onPress={() => navigation.replace(ROUTES.AIRTIME_AMOUNT, { phone, name })}
-		/>
+	const row = useCallback(
+		({ name, phone }) => (
+			<Row
+				icon="user"
+				title={name || formatPhone(phone)}
+				detail={name && formatPhone(phone)}
+				onPress={() => navigation.replace(ROUTES.AIRTIME_AMOUNT, { phone, name })}
+			/>
+		),
+		[navigation],
 	)
 
 	return (

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BILLER_CATEGORIES } from '../../../rules/bills'
 import { billersQuery } from '../../api/catalog'
@@ -60,18 +60,21 @@ export const BillersScreen = ({ navigation }) => {
 		label: t(`bills.categories.${value}`),
 	}))
 
-	const row = ({ biller, payee, title, detail }) => (
-		<Row
-			icon={ICONS[biller.category]}
-			title={title}
-			detail={detail}
-			onPress={() =>
-				navigation.navigate(payee ? ROUTES.BILL_AMOUNT : ROUTES.BILL_REFERENCE, {
-					biller,
-					reference: payee?.destination,
-				})
-			}
-		/>
+	const row = useCallback(
+		({ biller, payee, title, detail }) => (
+			<Row
+				icon={ICONS[biller.category]}
+				title={title}
+				detail={detail}
+				onPress={() =>
+					navigation.navigate(payee ? ROUTES.BILL_AMOUNT : ROUTES.BILL_REFERENCE, {
+						biller,
+						reference: payee?.destination,
+					})
+				}
+			/>
+		),
+		[navigation],
 	)
 
 	return (

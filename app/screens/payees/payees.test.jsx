@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { fill, signIn, tap } from '../../testing/app'
 import { FIXTURES, standIn } from '../../testing/standIn'
+import * as payeeRow from './PayeeRow'
 
 const [BETO] = FIXTURES['GET /payees'].items
 const CARD = '4111111111111111'
@@ -37,6 +38,18 @@ test('a number is found however it is written, and another tab starts unsearched
 	}
 	await choose('Transfers')
 	expect(await screen.findByText('Beto')).toBeOnTheScreen()
+})
+
+test('typing a search draws no row again that it leaves in place', async () => {
+	const drawRow = jest.spyOn(payeeRow, 'PayeeRow')
+	await openPayees(eightPhones())
+	await choose('Airtime')
+	await screen.findByText('Prima 7')
+	drawRow.mockClear()
+
+	for (const typed of ['Pri', 'Prima', 'Prima 7']) await fill('Search', typed)
+	await waitFor(() => expect(screen.getAllByText(/^Prima/)).toHaveLength(1))
+	expect(drawRow.mock.calls.map(([{ payee }]) => payee.alias)).toEqual(['Prima 7'])
 })
 
 test('a payee deleted with the reply lost leads back to her whole list', async () => {
