@@ -11,7 +11,7 @@ const Header = ({ title, subtitle, onBack, action }) => {
 	return (
 		<Inline gap="xs" style={[styles.header, !onBack && styles.noBack, !action && styles.noAction]}>
 			{onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-			<View style={styles.fill}>
+			<View style={styles.titles}>
 				<Text role="heading" variant={onBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
 					{title}
 				</Text>
@@ -96,7 +96,14 @@ export const Screen = ({
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	header: { minHeight: HEADER_HEIGHT, padding: SPACE.xs },
+	// Its buttons stay at the top when a title wraps, clear of toasts.
+	header: {
+		minHeight: HEADER_HEIGHT,
+		alignItems: 'flex-start',
+		paddingHorizontal: SPACE.xs,
+		paddingVertical: SPACE.sm,
+	},
+	titles: { flex: 1, alignSelf: 'center' },
 	noBack: { paddingLeft: SPACE.md },
 	noAction: { paddingRight: SPACE.md },
 	content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm },

@@ -15,8 +15,9 @@ const LOOKS = [
 	{ viewport: LARGE, colorScheme: 'light', language: 'es', textScale: 2 },
 ]
 
-/** Runs in the page: text that sticks out sideways, and controls too small for a thumb. */
+/** Runs in the page: text that sticks out sideways, and controls too small for a thumb or in a toast's way. */
 const layoutFaults = () => {
+	const TOASTS_TOP = 64
 	const scrollsSideways = element =>
 		element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement))
 	const shown = selector =>
@@ -31,7 +32,12 @@ const layoutFaults = () => {
 	const small = shown('[role=button], [role=radio], [role=tab], [role=checkbox], input').filter(
 		control => Math.min(control.offsetWidth, control.offsetHeight) < 48,
 	)
+	const headerButtons = shown('[aria-label=Back], [aria-label=Regresar]').flatMap(back => [
+		...back.parentElement.querySelectorAll('[role=button]'),
+	])
+	const covered = headerButtons.filter(button => box(button).bottom > TOASTS_TOP)
 	return [
+		...covered.map(button => `under a toast: ${button.ariaLabel}`),
 		...clipped.map(text => `clipped: ${text.textContent}`),
 		...small.map(control => `small: ${control.ariaLabel ?? control.textContent}`),
 	]
